@@ -8,7 +8,6 @@ export const MAX_QUERY_KEYWORD_COUNT = 4;
 const STEM_LENGTH = 5;
 const PAIR_STEM_LENGTH = 3;
 const MAX_PAIRED_TERM_COUNT = 12;
-const MAX_QUERY_PAIR_COUNT = 2;
 
 function getStem(term: string): string {
   return [...term].slice(0, STEM_LENGTH).join('');
@@ -56,6 +55,11 @@ export function buildKeywords(title: string): string[] {
  */
 export function selectQueryKeywords(query: string): string[] {
   const terms = listSignificantTerms(query);
-  const pairs = listPairKeywords(terms).slice(0, MAX_QUERY_PAIR_COUNT);
-  return [...new Set([...pairs, ...terms.map(getStem)])].slice(0, MAX_QUERY_KEYWORD_COUNT);
+  const pairs = [terms.slice(0, 2), terms.slice(2, 4)].flatMap(listPairKeywords);
+  // The first term is usually the brand. Of the others, longer terms tend to be rarer.
+  const termsByPriority = [
+    ...terms.slice(0, 1),
+    ...terms.slice(1).sort((left, right) => right.length - left.length),
+  ];
+  return [...new Set([...pairs, ...termsByPriority.map(getStem)])].slice(0, MAX_QUERY_KEYWORD_COUNT);
 }

@@ -11,7 +11,6 @@ export interface SearchRow {
 
 /** The share of a query token's weight that each kind of match earns. */
 const MATCH_QUALITY = { exact: 1, allParts: 0.9, inflection: 0.9, completion: 0.8, correction: 0.8 };
-const STOP_WORD_WEIGHT = 0.05;
 const MIN_STEM_LENGTH = 3;
 
 /** Returns the regular singular and plural candidates of `term`. */
@@ -64,6 +63,7 @@ export class ListingIndex {
     const tokens = tokenizeText(query);
     return rankMatches(
       tokens.map((token, index) => this.matchToken(token, tokens[index - 1], tokens[index + 1])),
+      this.entriesById.size,
     );
   }
 
@@ -83,7 +83,7 @@ export class ListingIndex {
     if (matches.size === 0) {
       this.addTermMatches(matches, this.vocabulary.findCorrections(term), MATCH_QUALITY.correction);
     }
-    return { matches, weight: STOP_WORDS.has(term) ? STOP_WORD_WEIGHT : this.computeIdf(matches.size) };
+    return { matches, isStopWord: STOP_WORDS.has(term) };
   }
 
   private addTermMatches(matches: Matches, terms: string[], quality: number): void {
@@ -103,11 +103,6 @@ export class ListingIndex {
         matches.set(entry, MATCH_QUALITY.allParts);
       }
     }
-  }
-
-  /** Inverse document frequency. A token without matches weighs as much as the rarest one. */
-  private computeIdf(matchCount: number): number {
-    return Math.log(1 + this.entriesById.size / Math.max(1, matchCount));
   }
 }
 

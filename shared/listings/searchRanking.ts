@@ -9,35 +9,62 @@ export type Matches = Map<IndexEntry, number>;
 
 export interface TokenMatches {
   matches: Matches;
-  weight: number;
+  isStopWord: boolean;
 }
 
-/** A result must earn this share of the query's total weight. */
-const MIN_QUERY_COVERAGE = 0.3;
-/** A result must earn this share of the best result's weight. */
-const MIN_SHARE_OF_BEST = 0.65;
+interface Candidate {
+  entry: IndexEntry;
+  matchedWeight: number;
+  /** Excludes stop words. */
+  matchedTokenCount: number;
+}
+
+const STOP_WORD_WEIGHT = 0.05;
+/** A strong match earns these shares of the query's weight and of the best candidate's weight. */
+const MIN_QUERY_COVERAGE = 0.25;
+const MIN_SHARE_OF_BEST = 0.7;
+/** A partial match has this many query tokens, and is listed only within the first ranks. */
+const MIN_PARTIAL_MATCH_TOKEN_COUNT = 2;
+const MAX_PARTIAL_MATCH_RANK = 12;
 /** Among similar matches, the title with fewer other terms ranks higher. */
 const LENGTH_PENALTY_PER_TERM = 0.005;
 
-/** Returns the ids of the entries that match enough of the query, best first. */
-export function rankMatches(tokenMatches: TokenMatches[]): string[] {
-  const matchedWeights = new Map<IndexEntry, number>();
-  let queryWeight = 0;
-  let bestWeight = 0;
-  for (const { matches, weight } of tokenMatches) {
-    queryWeight += weight;
-    matches.forEach((quality, entry) => {
-      const matchedWeight = (matchedWeights.get(entry) ?? 0) + quality * weight;
-      matchedWeights.set(entry, matchedWeight);
-      if (matchedWeight > bestWeight) bestWeight = matchedWeight;
+/** Inverse document frequency. A token without matches weighs as much as the rarest one. */
+function computeTokenWeight({ matches, isStopWord }: TokenMatches, entryCount: number): number {
+  return isStopWord ? STOP_WORD_WEIGHT : Math.log(1 + entryCount / Math.max(1, matches.size));
+}
+
+function collectCandidates(tokens: TokenMatches[], entryCount: number): Candidate[] {
+  const candidates = new Map<IndexEntry, Candidate>();
+  for (const token of tokens) {
+    const weight = computeTokenWeight(token, entryCount);
+    token.matches.forEach((quality, entry) => {
+      const candidate = candidates.get(entry) ?? { entry, matchedWeight: 0, matchedTokenCount: 0 };
+      candidate.matchedWeight += quality * weight;
+      if (!token.isStopWord) candidate.matchedTokenCount += 1;
+      candidates.set(entry, candidate);
     });
   }
+  return [...candidates.values()];
+}
 
-  const minWeight = Math.max(queryWeight * MIN_QUERY_COVERAGE, bestWeight * MIN_SHARE_OF_BEST);
-  const results: { id: string; score: number }[] = [];
-  matchedWeights.forEach((matchedWeight, entry) => {
-    if (matchedWeight < minWeight) return;
-    results.push({ id: entry.id, score: matchedWeight / (1 + LENGTH_PENALTY_PER_TERM * entry.terms.length) });
-  });
-  return results.sort((left, right) => right.score - left.score).map((result) => result.id);
+function computeScore({ entry, matchedWeight }: Candidate): number {
+  return matchedWeight / (1 + LENGTH_PENALTY_PER_TERM * entry.terms.length);
+}
+
+/** Returns the ids of the entries that match enough of the query's `tokens`, best first. */
+export function rankMatches(tokens: TokenMatches[], entryCount: number): string[] {
+  const candidates = collectCandidates(tokens, entryCount);
+  const queryWeight = tokens.reduce((sum, token) => sum + computeTokenWeight(token, entryCount), 0);
+  const bestWeight = candidates.reduce((best, candidate) => Math.max(best, candidate.matchedWeight), 0);
+  const minStrongWeight = Math.max(queryWeight * MIN_QUERY_COVERAGE, bestWeight * MIN_SHARE_OF_BEST);
+  const isStrongMatch = (candidate: Candidate): boolean => candidate.matchedWeight >= minStrongWeight;
+
+  return candidates
+    .filter(
+      (candidate) => isStrongMatch(candidate) || candidate.matchedTokenCount >= MIN_PARTIAL_MATCH_TOKEN_COUNT,
+    )
+    .sort((left, right) => computeScore(right) - computeScore(left))
+    .filter((candidate, rank) => isStrongMatch(candidate) || rank < MAX_PARTIAL_MATCH_RANK)
+    .map((candidate) => candidate.entry.id);
 }

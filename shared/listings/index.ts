@@ -1,0 +1,2 @@
+export { findProhibited } from './prohibited';
+export { indexListings } from './searchIndex';
