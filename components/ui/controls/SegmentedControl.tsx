@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { CountBadge } from '@/components/ui/display/CountBadge';
+import { joinClasses } from '@/components/ui/primitives/joinClasses';
+import { Text } from '@/components/ui/primitives/Text';
+import { Touchable } from '@/components/ui/primitives/Touchable';
+
+interface SegmentedControlProps<Value extends string> {
+  /** Accessible name of the tab list. */
+  label: string;
+  segments: readonly { value: Value; label: string; count?: number }[];
+  value: Value;
+  onChange: (value: Value) => void;
+  className?: string;
+}
+
+export function SegmentedControl<Value extends string>({
+  label,
+  segments,
+  value,
+  onChange,
+  className,
+}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <View className={joinClasses('overflow-hidden rounded-full bg-fill', className)}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="grow"
+      >
+        <View role="tablist" aria-label={label} className="grow flex-row">
+          {segments.map(({ count = 0, ...segment }) => {
+            const isSelected = segment.value === value;
+            return (
+              <Touchable
+                key={segment.value}
+                role="tab"
+                aria-selected={isSelected}
+                aria-label={count > 0 ? `${segment.label}, ${count}` : segment.label}
+                onPress={() => onChange(segment.value)}
+                className="min-h-touch grow p-1"
+              >
+                <View
+                  className={joinClasses(
+                    'flex-row items-center justify-center gap-1.5 rounded-full px-3 py-2',
+                    isSelected ? 'bg-page' : 'bg-fill',
+                  )}
+                >
+                  <Text variant="label" tone={isSelected ? 'accent' : 'secondary'}>
+                    {segment.label}
+                  </Text>
+                  <CountBadge count={count} />
+                </View>
+              </Touchable>
+            );
+          })}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

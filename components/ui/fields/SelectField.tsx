@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Icon, type IconName } from '@/components/ui/primitives/Icon';
+import { joinClasses } from '@/components/ui/primitives/joinClasses';
+import { Text } from '@/components/ui/primitives/Text';
+import { Touchable } from '@/components/ui/primitives/Touchable';
+import { FieldFrame, type FieldProps } from '@/components/ui/fields/FieldFrame';
+import { getFieldBoxClasses } from '@/components/ui/fields/getFieldBoxClasses';
+
+interface SelectFieldProps extends FieldProps {
+  /** Display text of the selection; `null` or an empty string shows `placeholder`. */
+  value: string | null;
+  onPress: () => void;
+  placeholder?: string;
+  icon?: IconName;
+  isDisabled?: boolean;
+}
+
+export function SelectField({
+  value,
+  onPress,
+  placeholder = 'Choose',
+  icon = 'chevron-down',
+  isDisabled = false,
+  ...field
+}: SelectFieldProps): ReactElement {
+  const hasValue = Boolean(value);
+  return (
+    <FieldFrame {...field}>
+      <Touchable
+        aria-label={value ? `${field.label}: ${value}` : field.label}
+        disabled={isDisabled}
+        onPress={onPress}
+        className={joinClasses(
+          getFieldBoxClasses({ hasError: Boolean(field.error), isDisabled }),
+          'gap-2 px-3 py-2',
+        )}
+      >
+        <Text tone={hasValue ? 'ink' : 'quiet'} className="flex-1">
+          {hasValue ? value : placeholder}
+        </Text>
+        <Icon name={icon} size={18} tone="secondary" />
+      </Touchable>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,78 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/ui/controls/Button';
+import { ErrorState } from '@/components/ui/feedback/ErrorState';
+import { Notice } from '@/components/ui/feedback/Notice';
+import { ListSkeleton, type ListLayout } from '@/components/ui/feedback/Skeleton';
+
+interface PagedListState<Item> {
+  items: readonly Item[];
+  isLoading: boolean;
+  error: string | null;
+  hasMore: boolean;
+  loadMore: () => void;
+  retry: () => void;
+}
+
+interface PagedListProps<Item> {
+  list: PagedListState<Item>;
+  renderItem: (item: Item, index: number) => ReactNode;
+  getKey: (item: Item) => string;
+  /** Rendered only when there are no items and no unread page. */
+  empty: ReactElement;
+  /** `cards` and the two-column `grid` get gutters and gaps; `rows` span the full width. */
+  layout?: ListLayout;
+  /** Scrolls with the items, spans the full width and stays visible in every state. */
+  header?: ReactElement;
+}
+
+function getCellClasses(layout: ListLayout, index: number): string | undefined {
+  if (layout === 'rows') return undefined;
+  if (layout === 'cards') return 'px-4 py-1.5';
+  return index % 2 === 0 ? 'py-2 pl-4 pr-1.5' : 'py-2 pl-1.5 pr-4';
+}
+
+export function PagedList<Item>({
+  list,
+  renderItem,
+  getKey,
+  empty,
+  layout = 'cards',
+  header,
+}: PagedListProps<Item>): ReactElement {
+  const { items, isLoading, error, hasMore, loadMore, retry } = list;
+  const isEmpty = items.length === 0;
+  const canLoadMore = hasMore && !isLoading && error === null;
+
+  function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
+    return <View className={getCellClasses(layout, index)}>{renderItem(item, index)}</View>;
+  }
+
+  function renderStatus(): ReactElement | null {
+    if (error !== null && isEmpty) return <ErrorState message={error} onRetry={retry} />;
+    if (error !== null)
+      return (
+        <Notice tone="danger" message={error} action={{ label: 'Retry', onPress: retry }} className="m-4" />
+      );
+    if (isLoading) return <ListSkeleton layout={layout} count={isEmpty ? 4 : 2} />;
+    if (hasMore) return <Button label="Show more" variant="quiet" onPress={loadMore} className="m-4" />;
+    return isEmpty ? empty : null;
+  }
+
+  return (
+    <FlashList
+      tabIndex={0}
+      data={items}
+      renderItem={renderCell}
+      keyExtractor={getKey}
+      numColumns={layout === 'grid' ? 2 : 1}
+      ListHeaderComponent={header}
+      ListFooterComponent={<View className="pb-6">{renderStatus()}</View>}
+      onEndReached={canLoadMore ? loadMore : undefined}
+      // Anchoring would scroll newly inserted first items out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+    />
+  );
+}
