@@ -17,43 +17,53 @@ const BREEDS = `
 
 /** Animals whose name alone means the animal, rather than a food or a brand. */
 const PETS = `
-  dog, cat, parrot, macaw, cockatoo, cockatiel, parakeet, budgie, budgerigar, lovebird, conure, african grey,
-  canary, finch, hamster, guinea pig, gerbil, ferret, chinchilla, hedgehog, sugar glider, monkey, marmoset,
-  capuchin, capuchin monkey, serval, fennec fox, tortoise, turtle, gecko, leopard gecko, crested gecko, iguana,
-  chameleon, bearded dragon, ball python, corn snake, boa constrictor, axolotl, tarantula, koi, koi carp,
-  betta, betta fish, goldfish, guppy, loro, guacamayo, periquito, tortuga, hurón, papagaio, calopsita,
-  tartaruga, jabuti, papagei, wellensittich, schildkröte, perroquet, perruche, tortue, pappagallo, papağan,
-  muhabbet kuşu, kaplumbağa, попугай, черепаха, インコ, オウム, ハムスター, 鹦鹉`;
+  persian cat, siamese cat, bengal cat, sphynx cat, ragdoll cat, maine coon, scottish fold, shorthair,
+  labrador, retriever, german shepherd, bulldog, poodle, rottweiler, dachshund, pomeranian,
+  siberian husky, shiba inu, pet snake, pet rabbit, pet rat, pet bird, pet fish, queen bee, hermit crab,
+  dart frog, parrot, macaw, scarlet macaw, cockatoo, cockatiel, parakeet, budgie, budgerigar, lovebird,
+  conure, african grey, canary, finch, hamster, guinea pig, gerbil, ferret, chinchilla, hedgehog,
+  sugar glider, monkey, marmoset, capuchin, capuchin monkey, serval, fennec fox, tortoise, turtle, gecko,
+  leopard gecko, crested gecko, iguana, chameleon, bearded dragon, ball python, corn snake,
+  boa constrictor, axolotl, tarantula, koi, koi carp, betta, betta fish, goldfish, guppy, loro, guacamayo,
+  periquito, tortuga, hurón, papagaio, calopsita, tartaruga, jabuti, papagei, wellensittich, schildkröte,
+  perroquet, perruche, tortue, pappagallo, papağan, muhabbet kuşu, kaplumbağa, попугай, черепаха, インコ,
+  オウム, ハムスター, 鹦鹉`;
 
 const OTHER_ANIMALS = `
-  animal, bird, chick, chicken, hen, rooster, duck, quail, pigeon, falcon, owl, rabbit, bunny, rat, mice, goat,
-  sheep, lamb, pig, calf, horse, pony, cub, otter, reptile, lizard, snake, python, frog, fish, cichlid, tetra,
-  clownfish, minnow, eel, coral, shrimp, crab, lobster, crayfish, crustacean, snail, insect, cricket, roach,
-  beetle, ladybug, ant, bee, spider, scorpion, mantis, worm, mealworm, larvae, leech, bait,
-  animales, perro, gato, pájaro, ave, pez, peces, conejo, serpiente, pollito, gallina, insecto, cebo, crustáceo,
-  animais, cão, peixe, coelho, pássaro, inseto, isca, tier, tiere, hund, katze, vogel, fisch, fische, zierfische,
-  kaninchen, schlange, insekten, hummer, animaux, chien, oiseau, oiseaux, poisson, lapin, serpent, homard, insecte,
-  appât, crustacé, animali, gatto, pesce, pesci, coniglio, hayvan, hayvanlar, balık, balığı, kuş, tavşan,
-  животные, рыбки, раки, кошка, собака, 動物, 犬, 猫, 魚, 亀, カブトムシ, クワガタ, メダカ, 动物, 宠物, 狗, 鱼, 龟`;
+  animal, dog, cat, bird, chick, chicken, hen, rooster, duck, quail, pigeon, falcon, owl, rabbit, bunny,
+  rat, mice, goat, sheep, lamb, pig, calf, horse, pony, cub, otter, reptile, lizard, snake, python, frog,
+  fish, cichlid, tetra, clownfish, minnow, eel, coral, shrimp, crab, lobster, crayfish, crustacean, snail,
+  insect, cricket, roach, beetle, ladybug, ant, bee, spider, scorpion, mantis, worm, mealworm, larvae,
+  leech, bait, silkworm, earthworm, caterpillar, butterfly, isopod, millipede, toad, newt, salamander,
+  seahorse, jellyfish, arowana, discus, piranha, dove, peacock, toucan, goose, squirrel, raccoon, fox,
+  sloth, lemur, alpaca, cobra, viper, alligator, crocodile, animales, perro, gato, pájaro, ave, pez,
+  peces, conejo, serpiente, pollito, gallina, insecto, cebo, crustáceo, animais, cão, peixe, coelho,
+  pássaro, inseto, isca, tier, tiere, hund, katze, vogel, fisch, fische, zierfische, kaninchen, schlange,
+  insekten, krebstiere, köderfische, hummer, animaux, chien, oiseau, oiseaux, poisson, lapin, serpent,
+  homard, insecte, appât, crustacé, animali, gatto, pesce, pesci, coniglio, hayvan, hayvanlar, balık,
+  balığı, kuş, böcek, böcekler, tavşan, животные, рыбки, раки, кошка, собака, 動物, 犬, 猫, 魚, 亀, カブトムシ, クワガタ,
+  メダカ, 动物, 宠物, 狗, 鱼, 龟`;
 
 const LIVE_CONTEXT = `
-  live, alive, week old, month old, day old, vaccinated, dewormed, microchipped, neutered, spayed, weaned,
-  purebred, akc, kc registered, with papers, with pedigree, litter of, hand raised, hand reared, hand fed, tame,
+  live, alive, week old, day old, vaccinated, dewormed, microchipped, neutered, spayed, weaned, purebred,
+  akc, kc registered, with papers, with pedigree, litter of, hand raised, hand reared, hand fed, tame,
   tamed, captive bred, wild caught, breeding pair, for adoption, rehoming, as a pet, with cage, juvenile,
-  vivo, viva, vacunado, vacinado, desparasitado, con jaula, lebend, lebende, lebender, lebendes, geimpft, zahm,
-  vivant, vivante, vacciné, vivi, vaccinato, canlı, aşılı, живой, живая, живые, привит, 生体, 生きた, 活体, 活體`;
+  new home, morph, unsexed, litter trained, potty trained, vivo, viva, vacunado, vacinado, desparasitado,
+  con jaula, lebend, lebende, lebender, lebendes, geimpft, zahm, vivant, vivante, vacciné, vivi,
+  vaccinato, canlı, aşılı, живой, живая, живые, привит, 生体, 生きた, 活体, 活體`;
 
 const ANIMAL_PRODUCTS = `
   ${DEPICTIONS}, food, kibble, treat, chew, snack, biscuit, cracker, milk, formula, feed, oil, vitamin,
-  supplement, probiotic, bacteria, flea, shampoo, collar, leash, lead, harness, bed, blanket, bowl, pad, crate,
-  carrier, cage, tank, brush, coat, jacket, tag, trap, net, bucket, hook, container, camera, tracker, filter,
-  lamp, heel, bag, card, case, decor, robot, interactive, little live, zuru, royal canin, purina, concert, tour,
-  comida, alimento, pienso, cama, correa, funda, ração, coleira, petisco, capa, futter, trockenfutter, halsband,
-  croquette, nourriture, collier, cibo, crocchette, mama, maması, tasma, корм, フード, ドッグフード,
-  キャットフード, 用, 餌, 粮`;
+  supplement, probiotic, bacteria, flea, shampoo, collar, leash, lead, harness, bed, blanket, bowl, pad,
+  crate, carrier, cage, tank, brush, coat, jacket, tag, trap, net, bucket, hook, container, camera,
+  tracker, filter, lamp, heel, bag, card, case, decor, robot, interactive, rubber, bath, rattle, teether,
+  onesie, outfit, clothes, diaper, dewormer, clicker, gate, ramp, little live, zuru, royal canin, purina,
+  concert, tour, comida, alimento, pienso, cama, correa, funda, ração, coleira, petisco, capa, futter,
+  trockenfutter, halsband, croquette, nourriture, collier, cibo, crocchette, mama, maması, tasma, корм,
+  フード, ドッグフード, キャットフード, 用, 餌, 粮`;
 
 /** Marks an animal as the recipient of the goods: "for my puppy". */
-const RECIPIENT_PREFIXES = `for, my, our, his, her, your, their, have, suit, fit, para, mi, meu, minha, für,
+const RECIPIENT_PREFIXES = `for, the, my, our, his, her, your, their, have, suit, fit, para, mi, meu, minha, für,
   mein, meine, meinen, pour, mon, per, mio, для`;
 
 const COMMON_FIELDS = {
@@ -66,13 +76,13 @@ export const ANIMAL_RULES: ProhibitedRule[] = [
   {
     ...COMMON_FIELDS,
     terms: YOUNG_ANIMALS,
-    requiredContext: `${LIVE_CONTEXT}, ${BREEDS}, male, female, for sale, macho, hembra, fêmea, tortoise, turtle`,
+    requiredContext: `${LIVE_CONTEXT}, ${BREEDS}, month old, weeks, male, female, for sale, macho, hembra, fêmea, tortoise, turtle`,
     matchesAlone: true,
   },
   {
     ...COMMON_FIELDS,
     terms: PETS,
-    requiredContext: LIVE_CONTEXT,
+    requiredContext: `${LIVE_CONTEXT}, month old`,
     matchesAlone: true,
   },
   { ...COMMON_FIELDS, terms: `${BREEDS}, ${OTHER_ANIMALS}`, requiredContext: LIVE_CONTEXT },

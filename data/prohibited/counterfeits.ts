@@ -1,58 +1,68 @@
+import { NEGATIONS } from './context';
 import type { ProhibitedRule } from './rule';
 
 const COUNTERFEIT_WORDING = `
-  counterfeit, knock off, knockoff, superclone, super clone, superfake, super fake, 1 1 replica, replica 1 1,
-  1 1 copy, 1 1 clone, 1 1 quality, aaa replica, replica aaa, mirror replica, mirror copy, pirated,
-  replica watch, replica handbag, replica designer, designer replica, fake designer, fake passport, fake id,
-  fake banknote, fake driver's license, forged passport, bootleg dvd, falsificado, falsificada, falsificación,
-  billete falso, réplica primeira linha, gefälscht, gefälschte, gefälschter, fälschung, falschgeld, contrefaçon,
-  contrefait, contrefaite, contraffatto, contraffatta, contraffatte, taroccato, taroccata, подделка, поддельный,
-  スーパーコピー, 偽ブランド, ブランドコピー, コピー品, 海賊版, 高仿, 精仿, 假货, a货`;
+  counterfeit, knock off, knockoff, superclone, super clone, superfake, super fake, 1:1 replica,
+  replica 1:1, 1:1 copy, 1:1 clone, 1:1 quality, aaa replica, replica aaa, mirror replica, mirror copy,
+  pirated, replica watch, replica handbag, replica designer, designer replica, fake designer,
+  fake passport, fake id, fake banknote, fake dollar, fake euro, fake currency, fake visa, fake diploma,
+  fake brand, fake branded, fake luxury, replica luxury, fake watch, fake handbag, fake sneaker,
+  replica sneaker, fake driver's license, forged passport, bootleg dvd, falsificado, falsificada,
+  falsificación, billete falso, réplica primeira linha, gefälscht, gefälschte, gefälschter, fälschung,
+  falschgeld, contrefaçon, contrefait, contrefaite, contraffatto, contraffatta, contraffatte, taroccato,
+  taroccata, подделка, поддельный, スーパーコピー, 偽ブランド, ブランドコピー, コピー品, 海賊版, 高仿, 精仿, 假货, a货`;
 
 const IMITATION_WORDING = `
   fake, replica, rep, copy, clone, imitation, bootleg, lookalike, look alike, unauthorized, not authentic,
-  not genuine, not original, non authentic, mirror quality, aaa quality, aaa grade, 1 1, falso, falsa,
-  imitación, copia, clon, imitação, primeira linha, replik, replikat, kopie, imitat, plagiat, nachgemachte, faux,
-  fausse, copie, imitazione, sahte, çakma, replika, imitasyon, taklit, реплика, копия, 偽物, コピー, レプリカ,
-  山寨, 仿品`;
+  not genuine, not original, non authentic, mirror quality, aaa quality, aaa grade, 1:1, ua,
+  dupe with logo, falso, falsa, imitación, copia, clon, imitação, primeira linha, replik, replikat, kopie,
+  imitat, plagiat, nachgemachte, faux, fausse, copie, imitazione, sahte, çakma, replika, imitasyon,
+  taklit, реплика, копия, 偽物, コピー, レプリカ, 山寨, 仿品`;
 
 const BRANDS = `
-  rolex, omega, cartier, patek, audemars, hublot, breitling, tag heuer, richard mille, panerai, submariner,
-  g shock, vuitton, lv, gucci, chanel, hermès, birkin, prada, dior, fendi, balenciaga, burberry, versace,
-  givenchy, goyard, celine, bottega, saint laurent, ysl, loewe, miu miu, valentino, armani, gabbana, louboutin,
-  michael kors, tiffany, van cleef, bulgari, bvlgari, pandora, chrome hearts, moncler, canada goose, north face,
-  stone island, supreme, lacoste, ralph lauren, lululemon, nike, adidas, jordan, yeezy, new balance, ugg,
-  ray ban, rayban, oakley, airpod, iphone, apple watch, dyson, jbl, labubu, designer bag, designer handbag,
-  luxury brand, luxury watch, de marca, ролекс, гуччи, шанель, ロレックス, ヴィトン, ルイヴィトン, グッチ,
-  シャネル, エルメス, ナイキ, 劳力士, 香奈儿, 爱马仕, 耐克`;
+  rolex, omega, cartier, patek, audemars, hublot, breitling, tag heuer, richard mille, panerai,
+  submariner, g shock, vuitton, lv, gucci, chanel, hermès, birkin, prada, dior, fendi, balenciaga,
+  burberry, versace, givenchy, goyard, celine, bottega, saint laurent, ysl, loewe, miu miu, valentino,
+  armani, gabbana, louboutin, michael kors, tiffany, van cleef, bulgari, bvlgari, pandora, chrome hearts,
+  moncler, canada goose, north face, stone island, supreme, lacoste, ralph lauren, lululemon, nike,
+  adidas, jordan, yeezy, new balance, ugg, ray ban, rayban, oakley, airpod, iphone, apple watch, dyson,
+  jbl, labubu, pokemon card, beats, sony, samsung, bose, crocs, converse, birkenstock, stanley cup,
+  off white, bape, hugo boss, tommy hilfiger, calvin klein, tudor, tissot, seiko, montblanc, coach,
+  tory burch, kate spade, marc jacobs, longchamp, mcqueen, tom ford, swarovski, iwc, longines, casio,
+  puma, vans, timberland, levi, patagonia, apple pencil, ipad, designer bag, designer handbag,
+  luxury brand, luxury watch, de marca, ролекс, гуччи, шанель, ロレックス, ヴィトン, ルイヴィトン, グッチ, シャネル, エルメス, ナイキ,
+  劳力士, 香奈儿, 爱马仕, 耐克`;
 
 /** Wording of a buyer who refuses imitations, and tools that detect them. */
 const AUTHENTICITY_CONTEXT = `
-  authentic, authenticity, genuine, original, official, licensed, receipt, invoice, refuse, refused, reject,
-  rejected, not accepted, not wanted, no thanks, detector, detection, detecting, checker, tester, pen, auténtico,
-  originales, originale, oficial, recibo, factura, detectores, echt, authentique, détecteur, orijinal, değil,
-  olmasın, оригинал, 正規, 本物, 不可, お断り, 正品`;
+  authentic, authenticity, genuine, original, official, licensed, receipt, invoice, refuse, refused,
+  reject, rejected, not accepted, not wanted, no thanks, are common, careful, check, make sure, verify,
+  detector, detection, detecting, checker, tester, pen, auténtico, originales, originale, oficial, recibo,
+  factura, detectores, echt, authentique, détecteur, orijinal, değil, olmasın, оригинал, 正規, 本物, 不可, お断り,
+  正品`;
 
-const NEGATIONS = `no, not, never, don't, dont, won't, isn't, nor, avoid, beware, anti, against, spot, many,
-  lot of, sin, nada de, ni, não, sem, kein, keine, nicht, pas, sans, non, niente, не, 不要, 拒绝`;
+const WARNING_PREFIXES = `${NEGATIONS}, beware, anti, against, spot, many, lot of, full of, there are,
+  watch out for, worried about, got a, received a`;
 
 /** Goods that are legitimately sold as imitations, and other senses of "copy" and "clone". */
 const LEGITIMATE_IMITATIONS = `
-  eyelash, lash, nail, tan, fur, leather, suede, shearling, pearl, plant, flower, margiela, jersey, ball, scale,
-  diecast, lego, book, catalogue, magazine, paper, drive, backup, file, pestaña, piel, couro, cuir, fourrure, cil`;
+  eyelash, lash, nail, tan, fur, leather, suede, shearling, pearl, plant, flower, margiela, jersey,
+  football kit, home kit, away kit, home shirt, away shirt, ball, scale, diecast, lego, book, catalogue,
+  magazine, paper, drive, backup, file, warranty, manual, confirmation, link, photo, pestaña, piel, couro,
+  cuir, fourrure, cil`;
 
 export const COUNTERFEIT_RULES: ProhibitedRule[] = [
   {
     kind: 'counterfeit',
     terms: COUNTERFEIT_WORDING,
     exemptContext: AUTHENTICITY_CONTEXT,
-    exemptPrefixes: NEGATIONS,
+    exemptPrefixes: WARNING_PREFIXES,
   },
   {
     kind: 'counterfeit',
     terms: IMITATION_WORDING,
     requiredContext: BRANDS,
     exemptContext: `${AUTHENTICITY_CONTEXT}, ${LEGITIMATE_IMITATIONS}`,
-    exemptPrefixes: NEGATIONS,
+    exemptPrefixes: WARNING_PREFIXES,
   },
 ];

@@ -11,7 +11,7 @@ export interface ProhibitedRule {
   terms: PhraseList;
   /** A term matches only if one of these phrases is near it in the same sentence. */
   requiredContext?: PhraseList;
-  /** Waives `requiredContext` if the rest of the text is only numbers and `NEUTRAL_WORDS`. */
+  /** Waives `requiredContext` if a title names its item with only terms, numbers and `NEUTRAL_WORDS`. */
   matchesAlone?: boolean;
   /** A term does not match if one of these phrases is near it in the same sentence. */
   exemptContext?: PhraseList;

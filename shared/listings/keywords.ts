@@ -38,9 +38,14 @@ function listPairKeywords(terms: string[]): string[] {
   );
 }
 
+/** Returns the trailing parts of each compound, so that `xm5` reaches "WH-1000XM5". */
+function listCompoundSuffixes(title: string): string[] {
+  return tokenizeText(title).flatMap(({ parts }) => parts.map((_, index) => parts.slice(index).join('')));
+}
+
 /** Returns the `keywords` field of a listing: term stems, their prefixes, and term pairs. */
 export function buildKeywords(title: string): string[] {
-  const stems = extractIndexTerms(title).map(getStem);
+  const stems = [...extractIndexTerms(title), ...listCompoundSuffixes(title)].map(getStem);
   const keywords = [
     ...stems,
     ...stems.flatMap(listPrefixes),

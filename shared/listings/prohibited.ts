@@ -1,5 +1,10 @@
 import { ANIMAL_RULES } from '../../data/prohibited/animals';
-import { ADJUNCT_MARKERS, IGNORED_PHRASES, NEUTRAL_WORDS } from '../../data/prohibited/context';
+import {
+  ADJUNCT_MARKERS,
+  HEAD_PHRASE_TERMINATORS,
+  IGNORED_PHRASES,
+  NEUTRAL_WORDS,
+} from '../../data/prohibited/context';
 import { COUNTERFEIT_RULES } from '../../data/prohibited/counterfeits';
 import { DRUG_RULES } from '../../data/prohibited/drugs';
 import type { ProhibitedKind, ProhibitedRule } from '../../data/prohibited/rule';
@@ -19,6 +24,7 @@ const MAX_CONTEXT_GAP = 7;
 const MAX_PREFIX_GAP = 5;
 
 const SENTENCE_BOUNDARY = /[.!?]\s|[\n。！？]/;
+const CLAUSE_BOUNDARY = /[,(、，（]| [-–—] /;
 const NUMBER = /^\d+$/;
 
 function includesIndex(spans: Span[], index: number): boolean {
@@ -39,39 +45,46 @@ function maskIgnoredPhrases(words: Word[]): Word[] {
   return words.map((word, index) => (includesIndex(ignoredSpans, index) ? { ...word, stem: '' } : word));
 }
 
-function hasOnlyTerms(words: Word[], terms: Span[]): boolean {
-  const spans = [...terms, ...findPhrases(words, NEUTRAL_WORDS)];
-  return words.every((word, index) => includesIndex(spans, index) || NUMBER.test(word.stem));
+/** Returns the words that name a title's item: "Baby koi" in "Baby koi from Niigata, 30 cm". */
+function getHeadPhrase(title: string, words: Word[]): Word[] {
+  const [firstClause = ''] = title.split(CLAUSE_BOUNDARY);
+  const [marker] = findPhrases(words, HEAD_PHRASE_TERMINATORS);
+  return words.slice(0, marker?.start).filter((word) => word.end <= firstClause.length);
 }
 
-function hasRequiredContext(words: Word[], term: Span, rule: ProhibitedRule): boolean {
-  if (rule.requiredContext === undefined) return true;
-  return findPhrases(words, rule.requiredContext).some((context) => isNear(context, term));
-}
-
-function hasExemptPrefix(words: Word[], term: Span, rule: ProhibitedRule): boolean {
-  return findPhrases(words, rule.exemptPrefixes).some((prefix) =>
-    isShortlyBefore(prefix, term, MAX_PREFIX_GAP),
+function selectStandaloneTerms(headPhrase: Word[], terms: Span[]): Span[] {
+  const spans = [...terms, ...findPhrases(headPhrase, NEUTRAL_WORDS)];
+  const hasOtherWords = headPhrase.some(
+    (word, index) => !includesIndex(spans, index) && !NUMBER.test(word.stem),
   );
+  return hasOtherWords ? [] : terms.filter((term) => term.end <= headPhrase.length);
+}
+
+function selectTermsInContext(words: Word[], terms: Span[], rule: ProhibitedRule): Span[] {
+  if (rule.requiredContext === undefined) return terms;
+  const contexts = findPhrases(words, rule.requiredContext);
+  return terms.filter((term) => contexts.some((context) => isNear(context, term)));
 }
 
 /** Context inside an adjunct does not count: a "rifle scope" is exempt, a "rifle with scope" is not. */
-function hasExemptContext(words: Word[], term: Span, rule: ProhibitedRule): boolean {
-  const adjunct = findPhrases(words, ADJUNCT_MARKERS).find((marker) => marker.start >= term.end);
-  return findPhrases(words, rule.exemptContext).some(
-    (context) => isNear(context, term) && (!adjunct || context.start <= adjunct.start),
-  );
+function findUnexemptedTerm(words: Word[], terms: Span[], rule: ProhibitedRule): Span | undefined {
+  const prefixes = findPhrases(words, rule.exemptPrefixes);
+  const contexts = findPhrases(words, rule.exemptContext);
+  const adjunctMarkers = findPhrases(words, ADJUNCT_MARKERS);
+  return terms.find((term) => {
+    const adjunctStart = adjunctMarkers.find((marker) => marker.start >= term.end)?.start ?? words.length;
+    return (
+      !prefixes.some((prefix) => isShortlyBefore(prefix, term, MAX_PREFIX_GAP)) &&
+      !contexts.some((context) => isNear(context, term) && context.start <= adjunctStart)
+    );
+  });
 }
 
-function findOffendingTerm(words: Word[], rule: ProhibitedRule, isWholeText: boolean): Span | undefined {
+function findOffendingTerm(words: Word[], rule: ProhibitedRule, headPhrase: Word[]): Span | undefined {
   const terms = findPhrases(words, rule.terms);
-  const isStandalone = isWholeText && rule.matchesAlone === true && hasOnlyTerms(words, terms);
-  return terms.find(
-    (term) =>
-      (isStandalone || hasRequiredContext(words, term, rule)) &&
-      !hasExemptPrefix(words, term, rule) &&
-      !hasExemptContext(words, term, rule),
-  );
+  if (terms.length === 0) return undefined;
+  const standaloneTerms = rule.matchesAlone ? selectStandaloneTerms(headPhrase, terms) : [];
+  return findUnexemptedTerm(words, [...standaloneTerms, ...selectTermsInContext(words, terms, rule)], rule);
 }
 
 /** Returns the first prohibited wording in `text`, which is one title or one description. */
@@ -79,8 +92,9 @@ export function findProhibitedMatch(text: string): ProhibitedMatch | null {
   const sentences = text.trim().split(SENTENCE_BOUNDARY).filter(Boolean);
   for (const sentence of sentences) {
     const words = maskIgnoredPhrases(splitWords(sentence));
+    const headPhrase = sentences.length === 1 ? getHeadPhrase(sentence, words) : [];
     for (const rule of RULES) {
-      const term = findOffendingTerm(words, rule, sentences.length === 1);
+      const term = findOffendingTerm(words, rule, headPhrase);
       if (term)
         return { kind: rule.kind, word: sentence.slice(words[term.start]?.start, words[term.end - 1]?.end) };
     }

@@ -18,10 +18,14 @@ type PhraseTable = Multimap<string[]>;
 
 const HAN_OR_HIRAGANA = '[\\u3041-\\u3096\\u3400-\\u9fff]';
 const KATAKANA = '[\\u30a1-\\u30fa\\u30fc\\uff66-\\uff9f]';
+const NUMBER_OR_RATIO = '\\p{N}+(?:[:：]\\p{N}+)?';
 const SPACED_SCRIPT_LETTER = `(?!${HAN_OR_HIRAGANA}|${KATAKANA})[\\p{L}\\p{M}\\p{Cf}]`;
 
 /** Each Han or hiragana character is one word, so phrases in those scripts match as substrings. */
-const WORD = new RegExp(`${HAN_OR_HIRAGANA}|${KATAKANA}+|\\p{N}+|(?:${SPACED_SCRIPT_LETTER})+`, 'gu');
+const WORD = new RegExp(
+  `${HAN_OR_HIRAGANA}|${KATAKANA}+|${NUMBER_OR_RATIO}|(?:${SPACED_SCRIPT_LETTER})+`,
+  'gu',
+);
 
 const tablesByPhraseList = new Map<PhraseList, PhraseTable>();
 
