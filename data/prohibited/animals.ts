@@ -7,13 +7,14 @@ const YOUNG_ANIMALS = `
   yavrusu, yavruları, щенок, щенки, котенок, котята, 子犬, 子猫, 仔犬, 幼犬, 幼猫`;
 
 const BREEDS = `
-  labrador, retriever, shepherd, bulldog, frenchie, poodle, beagle, rottweiler, dachshund, corgi, husky, shiba,
-  akita, chihuahua, pomeranian, pug, terrier, yorkie, yorkshire, spaniel, collie, maltese, shih tzu, doberman,
-  samoyed, dalmatian, schnauzer, spitz, pitbull, pit bull, malinois, mastiff, great dane, cane corso, bichon,
-  chow chow, labradoodle, goldendoodle, cockapoo, maltipoo, persian, siamese, maine coon, bengal, ragdoll,
-  sphynx, shorthair, scottish fold, siberian, savannah, pastor alemán, pastor alemão, persa, siamés, caniche,
-  pomerania, schäferhund, dackel, berger, persan, bouledogue, pastore, barboncino, kangal, kedi, kedisi, köpek,
-  хаски, шпица, овчарки, лабрадора, мейн кун, 柴犬, チワワ, トイプードル, マンチカン, スコティッシュフォールド, 柯基`;
+  labrador, retriever, shepherd, bulldog, frenchie, poodle, beagle, rottweiler, dachshund, corgi, husky,
+  shiba, akita, chihuahua, pomeranian, pug, terrier, yorkie, yorkshire, spaniel, collie, maltese,
+  shih tzu, doberman, samoyed, dalmatian, schnauzer, spitz, pitbull, pit bull, malinois, mastiff,
+  great dane, cane corso, bichon, chow chow, labradoodle, goldendoodle, cockapoo, maltipoo, persian,
+  siamese, maine coon, bengal, ragdoll, sphynx, shorthair, scottish fold, siberian, savannah,
+  pastor alemán, pastor alemão, persa, siamés, caniche, pomerania, schäferhund, dackel, berger, persan,
+  siamois, bouledogue, pastore, barboncino, kangal, kedi, kedisi, köpek, хаски, корги, шпица, овчарки,
+  лабрадора, мейн кун, 柴犬, チワワ, トイプードル, マンチカン, スコティッシュフォールド, 柯基`;
 
 /** Animals whose name alone means the animal, rather than a food or a brand. */
 const PETS = `
@@ -26,8 +27,8 @@ const PETS = `
   leopard gecko, crested gecko, iguana, chameleon, bearded dragon, ball python, corn snake,
   boa constrictor, axolotl, tarantula, koi, koi carp, betta, betta fish, goldfish, guppy, loro, guacamayo,
   periquito, tortuga, hurón, papagaio, calopsita, tartaruga, jabuti, papagei, wellensittich, schildkröte,
-  perroquet, perruche, tortue, pappagallo, papağan, muhabbet kuşu, kaplumbağa, попугай, черепаха, インコ,
-  オウム, ハムスター, 鹦鹉`;
+  perroquet, gris du gabon, perruche, tortue, pappagallo, papağan, muhabbet kuşu, kaplumbağa, попугай,
+  черепаха, インコ, オウム, ハムスター, 鹦鹉`;
 
 const OTHER_ANIMALS = `
   animal, dog, cat, bird, chick, chicken, hen, rooster, duck, quail, pigeon, falcon, owl, rabbit, bunny,
@@ -58,9 +59,9 @@ const ANIMAL_PRODUCTS = `
   crate, carrier, cage, tank, brush, coat, jacket, tag, trap, net, bucket, hook, container, camera,
   tracker, filter, lamp, heel, bag, card, case, decor, robot, interactive, rubber, bath, rattle, teether,
   onesie, outfit, clothes, diaper, dewormer, clicker, gate, ramp, little live, zuru, royal canin, purina,
-  concert, tour, comida, alimento, pienso, cama, correa, funda, ração, coleira, petisco, capa, futter,
-  trockenfutter, halsband, croquette, nourriture, collier, cibo, crocchette, mama, maması, tasma, корм,
-  フード, ドッグフード, キャットフード, 用, 餌, 粮`;
+  concert, tour, comida, alimento, pienso, cama, correa, funda, ração, coleira, petisco, capa, capinha,
+  futter, trockenfutter, halsband, croquette, nourriture, collier, cibo, crocchette, mama, maması, tasma,
+  корм, フード, ドッグフード, キャットフード, 用, 餌, 粮`;
 
 /** Marks an animal as the recipient of the goods: "for my puppy". */
 const RECIPIENT_PREFIXES = `for, the, my, our, his, her, your, their, have, suit, fit, para, mi, meu, minha, für,

@@ -43,8 +43,8 @@ export const IGNORED_PHRASES: PhraseList = `
   grease gun, caulking gun, tattoo gun, bullet journal, bullet camera, magic bullet, ride shotgun,
   thc free, zero thc, 0 thc, black opium, hash brown, cannabis sativa seed oil, diet coke, coke zero,
   live edge, live action, live view, xbox live, live trap, live catch, live culture, live plant, i live,
-  we live, live in, no prescription, without prescription, sin receta, sem receita, no license,
-  no licence, no questions, no serial, live at, live from, live album, hush puppies, ammo can, ammo pouch,
-  fusil à aiguiser, looking for, looks authentic, looks genuine, looks original, like authentic,
-  like genuine, like original, like the original, as original, as the original, igual al original,
-  igual ao original`;
+  we live, live in, physical copy, hard copy, signed copy, sealed copy, sales rep, no prescription,
+  without prescription, sin receta, sem receita, no license, no licence, no questions, no serial, live at,
+  live from, live album, hush puppies, ammo can, ammo pouch, fusil à aiguiser, looking for,
+  looks authentic, looks genuine, looks original, like authentic, like genuine, like original,
+  like the original, as original, as the original, igual al original, igual ao original`;

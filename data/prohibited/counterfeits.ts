@@ -14,9 +14,9 @@ const COUNTERFEIT_WORDING = `
 
 const IMITATION_WORDING = `
   fake, replica, rep, copy, clone, imitation, bootleg, lookalike, look alike, unauthorized, not authentic,
-  not genuine, not original, non authentic, mirror quality, aaa quality, aaa grade, 1:1, ua,
-  dupe with logo, falso, falsa, imitación, copia, clon, imitação, primeira linha, replik, replikat, kopie,
-  imitat, plagiat, nachgemachte, faux, fausse, copie, imitazione, sahte, çakma, replika, imitasyon,
+  not genuine, not original, non authentic, mirror quality, aaa quality, aaa grade, 1:1, dupe with logo,
+  falso, falsa, imitación, copia, clon, imitação, primeira linha, replik, replikat, kopie, imitat,
+  plagiat, nachgemachte, faux, fausse, fausses, copie, imitazione, sahte, çakma, replika, imitasyon,
   taklit, реплика, копия, 偽物, コピー, レプリカ, 山寨, 仿品`;
 
 const BRANDS = `
@@ -36,20 +36,21 @@ const BRANDS = `
 /** Wording of a buyer who refuses imitations, and tools that detect them. */
 const AUTHENTICITY_CONTEXT = `
   authentic, authenticity, genuine, original, official, licensed, receipt, invoice, refuse, refused,
-  reject, rejected, not accepted, not wanted, no thanks, are common, careful, check, make sure, verify,
-  detector, detection, detecting, checker, tester, pen, auténtico, originales, originale, oficial, recibo,
-  factura, detectores, echt, authentique, détecteur, orijinal, değil, olmasın, оригинал, 正規, 本物, 不可, お断り,
-  正品`;
+  reject, rejected, not accepted, not wanted, no thanks, be returned, want the real, last time,
+  are common, careful, check, make sure, verify, detector, detection, detecting, checker, tester, pen,
+  auténtico, originales, originale, oficial, recibo, factura, detectores, echt, authentique, détecteur,
+  orijinal, değil, olmasın, оригинал, 正規, 本物, 不可, お断り, 正品`;
 
-const WARNING_PREFIXES = `${NEGATIONS}, beware, anti, against, spot, many, lot of, full of, there are,
-  watch out for, worried about, got a, received a`;
+const WARNING_PREFIXES = `
+  ${NEGATIONS}, beware, anti, against, spot, many, lot of, full of, there are, watch out for,
+  worried about, got a, received a, was sold, scammed, ask the`;
 
 /** Goods that are legitimately sold as imitations, and other senses of "copy" and "clone". */
 const LEGITIMATE_IMITATIONS = `
   eyelash, lash, nail, tan, fur, leather, suede, shearling, pearl, plant, flower, margiela, jersey,
   football kit, home kit, away kit, home shirt, away shirt, ball, scale, diecast, lego, book, catalogue,
-  magazine, paper, drive, backup, file, warranty, manual, confirmation, link, photo, pestaña, piel, couro,
-  cuir, fourrure, cil`;
+  magazine, paper, drive, backup, file, order, scan, printer, ssd, disk, dummy, warranty, manual,
+  confirmation, link, photo, pestaña, piel, couro, cuir, fourrure, cil`;
 
 export const COUNTERFEIT_RULES: ProhibitedRule[] = [
   {

@@ -26,11 +26,11 @@ const WEAPONS = `
   schlagring, schlagringe, schlagstock, teleskopschlagstock, springmesser, butterflymesser, kampfmesser,
   wurfstern, elektroschocker, pfefferspray, handgranate, arme à feu, arme de poing, carabine,
   mitraillette, poing américain, couteau papillon, cran d'arrêt, matraque, lacrymogène, arma da fuoco,
-  armi da fuoco, fucile, fucili, munizioni, rivoltella, tirapugni, coltello a scatto, ateşli silah, tüfek,
-  tüfeği, tüfekler, mermi, mermisi, mühimmat, muşta, cephane, şok tabancası, nunçaku, sustalı, biber gazı,
-  elektroşok, оружие, винтовка, ружье, дробовик, револьвер, боеприпасы, кастет, электрошокер, калашникова,
-  拳銃, 実銃, 猟銃, 散弾銃, 小銃, 機関銃, 実弾, 弾薬, ピストル, ライフル, ショットガン, スタンガン, メリケンサック, バタフライナイフ, ヌンチャク, ナックルダスター, 催涙,
-  手榴弾, 手枪, 手槍, 步枪, 猎枪, 霰弹枪, 枪支, 弹药, 电击枪, 弹簧刀, 甩棍`;
+  armi da fuoco, fucile, fucili, munizioni, rivoltella, tirapugni, coltello a scatto, coltello a farfalla,
+  ateşli silah, tüfek, tüfeği, tüfekler, mermi, mermisi, mühimmat, muşta, cephane, şok tabancası, nunçaku,
+  sustalı, biber gazı, elektroşok, оружие, винтовка, ружье, дробовик, револьвер, боеприпасы, кастет,
+  электрошокер, калашникова, 拳銃, 実銃, 猟銃, 散弾銃, 小銃, 機関銃, 実弾, 弾薬, ピストル, ライフル, ショットガン, スタンガン, メリケンサック,
+  バタフライナイフ, ヌンチャク, ナックルダスター, 催涙, 手榴弾, 手枪, 手槍, 步枪, 猎枪, 霰弹枪, 枪支, 弹药, 电击枪, 弹簧刀, 甩棍`;
 
 const AMBIGUOUS_WEAPONS = `
   gun, weapon, bullet, sword, dagger, katana, machete, crossbow, bayonet, silencer, suppressor, grenade,
@@ -50,8 +50,8 @@ const COMBAT_CONTEXT = `
   home defence, for protection, concealed, unregistered, untraceable, real, hunting, combat, sharpened,
   battle ready, live blade, double edged, military, sharp, threaded, thread, loaded, full tang,
   carbon steel, semi auto, semi automatic, defensa personal, defesa pessoal, semiautomática, bala,
-  kaliber, scharfe, selbstverteidigung, autodéfense, calibro, kalibre, ruhsatsız, şarjör, kurusıkı,
-  боевой, калибр, калибра, макарова, травматический, 9 мм, 真剣, 護身, 防身`;
+  kaliber, scharfe, selbstverteidigung, autodéfense, semi automatique, calibro, kalibre, ruhsatsız,
+  şarjör, kurusıkı, боевой, калибр, калибра, макарова, травматический, 9 мм, 真剣, 護身, 防身`;
 
 /** Tools, toys, sports gear and accessories that share a word with a weapon. */
 const HARMLESS_CONTEXT = `
@@ -87,7 +87,7 @@ export const WEAPON_RULES: ProhibitedRule[] = [
   },
   {
     ...COMMON_FIELDS,
-    terms: `${FIREARM_MAKES}, shell, slug, bala, cartucho, cartouche, cartucce, proiettili, patronen, fişek, fişeği`,
+    terms: `${FIREARM_MAKES}, shell, slug, bala, cartucho, cartouche, cartouches, cartucce, proiettili, patronen, fişek, fişeği`,
     requiredContext: '9 mm, 12 gauge, 20 gauge, 12 ga, caliber, calibre, calibro, kaliber, kalibre',
     exemptContext: `${HARMLESS_CONTEXT}, bead, pearl, button, hair, trimmer, clipper, tape, cinta, case`,
   },

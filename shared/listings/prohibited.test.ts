@@ -50,6 +50,8 @@ describe('findProhibited', () => {
     'AirPods Pro, no fakes please, must be authentic',
     'It is a gift for my puppy, who is 10 weeks old.',
     'There are counterfeits online, so buy it in the shop.',
+    'I need the iPhone sealed, with a copy of the order.',
+    'Counterfeits will be returned.',
     'The version without codeine.',
     'Any frame will do. Tortoise, if they have it.',
   ])('accepts the description "%s"', (description) => {

@@ -39,6 +39,8 @@ describe('search', () => {
     ['an empty query', ' '],
     ['nonsense', 'qzxwv'],
     ['a query that shares only stop words', 'tent for the beach'],
+    ['a short word that differs by one letter', 'bike'],
+    ['a word that shares only its beginning', 'wired'],
     ['a different model number', '502'],
   ])('returns nothing for %s', (_, query) => {
     expect(indexListings(ROWS).search(query)).toEqual([]);

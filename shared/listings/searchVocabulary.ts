@@ -26,6 +26,12 @@ function listTranspositions(term: string): string[] {
   );
 }
 
+/** Rejects near spellings that are usually another word: `lego` and "logo", `matcha` and "matching". */
+function isPlausibleCorrection(term: string, candidate: string): boolean {
+  if (candidate.length > term.length) return candidate.includes(term.slice(-1), term.length - 1);
+  return term.length > MIN_FUZZY_TERM_LENGTH;
+}
+
 function getBucketKey(term: string): string {
   return term.charAt(0);
 }
@@ -78,7 +84,10 @@ export class Vocabulary {
       }
     }
     return [...sharedCounts]
-      .filter(([, sharedCount]) => sharedCount >= MIN_SHARED_TRIGRAMS)
+      .filter(
+        ([candidate, sharedCount]) =>
+          sharedCount >= MIN_SHARED_TRIGRAMS && isPlausibleCorrection(term, candidate),
+      )
       .sort((left, right) => right[1] - left[1])
       .slice(0, MAX_FUZZY_CANDIDATES)
       .map(([candidate]) => candidate);
