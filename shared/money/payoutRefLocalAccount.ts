@@ -96,7 +96,7 @@ function findFieldError({ format, code, account }: AccountFields): string | null
   return null;
 }
 
-/** Parses the upper-case `words` of a reference to a form such as "Sort code 601613, account 31926819". */
+/** Parses the upper-case `words` of a reference to a form such as "Sort code 200000, account 55779911". */
 export function readLocalAccount(words: string[]): ParseResult<string> {
   const fields = extractFields(words);
   if (!fields) return { ok: false, message: UNKNOWN_FORMAT_MESSAGE };
