@@ -1,0 +1,3 @@
+import type { CommandTable } from '../commands/definition';
+
+export const chatCommands = {} satisfies CommandTable;

@@ -1,0 +1,3 @@
+export const peopleRefusals = {
+  memberUnavailable: 'You cannot reach this member.',
+};
