@@ -1,0 +1,3 @@
+import type { SweepTask } from '@/functions/src/services/sweepTask';
+
+export const moderationSweepTasks: SweepTask[] = [];

@@ -1,0 +1,5 @@
+import type { FunctionRuntime } from '@/functions/src/backend';
+
+export function createChatTriggers(_runtime: FunctionRuntime): Record<string, unknown> {
+  return {};
+}
