@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { getPhotoSource, type PhotoSource } from '@/services/photos/photoSource';
+import { sessionStore } from '@/services/session';
+import type { PhotoSize } from '@/shared/photos/documents';
+
+/** `isPrivate` marks a receipt, a chat photo or evidence, which is fetched with the member's ID token. */
+export function usePhotoSource(
+  photoId: string | null,
+  size: PhotoSize,
+  isPrivate = false,
+): PhotoSource | null {
+  const idToken = useStore(sessionStore, (state) => (isPrivate ? state.idToken : null));
+  const isAwaitingToken = isPrivate && !idToken;
+  return useMemo(
+    () => (photoId && !isAwaitingToken ? getPhotoSource(photoId, size, idToken) : null),
+    [photoId, size, idToken, isAwaitingToken],
+  );
+}

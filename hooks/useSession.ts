@@ -1,0 +1,12 @@
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+
+import { watchConnection } from '@/services/connection';
+import { sessionStore, watchSession } from '@/services/session';
+
+/** Starts watching the sign-in and the connection. Returns the member id, null when signed out, or undefined. */
+export function useSession(): string | null | undefined {
+  useEffect(() => watchSession(), []);
+  useEffect(() => watchConnection(), []);
+  return useStore(sessionStore, (state) => state.memberId);
+}
