@@ -1,8 +1,10 @@
+import { Image } from 'expo-image';
 import { onIdTokenChanged } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
 import { getFirebase } from '@/services/firebase';
 import { closeLiveSources } from '@/services/liveData/registry';
+import { pendingPhotos } from '@/services/photos/pendingPhotos';
 import { clearCache } from '@/services/storage/cache';
 
 const LAST_MEMBER_ID_KEY = 'lastMemberId';
@@ -20,7 +22,10 @@ function setMemberId(memberId: string | null): void {
   if (memberId === previousMemberId) return;
   if (previousMemberId) {
     closeLiveSources();
+    pendingPhotos.clear();
     void clearCache(previousMemberId);
+    void Image.clearMemoryCache();
+    void Image.clearDiskCache();
   }
   sessionStore.setState({ memberId, idToken: null });
 }

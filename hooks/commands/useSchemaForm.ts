@@ -1,16 +1,15 @@
-import { useEffect } from 'react';
 import {
   type DefaultValues,
   type FieldError,
   type FieldErrors,
   type FieldValues,
-  type Path,
   type ResolverResult,
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { useFieldRefusal } from '@/hooks/commands/useFieldRefusal';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import type { Refusal } from '@/shared/refusals';
 import type { ParseResult } from '@/shared/text/parseResult';
@@ -55,11 +54,6 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     defaultValues: defaultValues as DefaultValues<Values>,
     resolver: resolveValues,
   });
-  const { setError } = form;
-
-  useEffect(() => {
-    if (refusal?.field) setError(refusal.field as Path<Values>, { type: 'server', message: refusal.message });
-  }, [refusal, setError]);
-
+  useFieldRefusal(form.setError, refusal);
   return form;
 }

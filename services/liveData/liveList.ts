@@ -81,6 +81,10 @@ function connectList<Name extends CollectionName>(
       error: null,
     });
     writeCache(memberId, cacheKey, items);
+    // Saved one by one as well, so that a row's own screen opens at once, and offline.
+    if (!spec.parentPath) {
+      for (const { id, document } of liveRows) writeCache(memberId, `${spec.collection}/${id}`, document);
+    }
   }
 
   function openNextPage(): void {

@@ -78,3 +78,7 @@ export function getLiveSource<State>(
 export function closeLiveSources(): void {
   for (const source of sources.values()) source.close();
 }
+
+export function isLiveSourceOpen(key: string): boolean {
+  return sources.has(key);
+}

@@ -7,8 +7,8 @@ import { LIMITS } from '@/shared/limits';
 import { FULL_PHOTO_EDGE } from '@/shared/photos/documents';
 import { createRefusal, type Refusal, RefusalError, throwRefusal } from '@/shared/refusals';
 
-/** A PNG stays lossless until the server has put it on white, so it is made smaller than a JPEG. */
-const PNG_PHOTO_EDGE = 1200;
+/** Half of Android's 2 MB row limit, since a draft stores each photo as one value. */
+const MAX_BASE64_LENGTH = 1_000_000;
 
 export type PhotoOrigin = 'camera' | 'library';
 
@@ -19,26 +19,25 @@ export interface PickResult {
   refusal: Refusal | null;
 }
 
-/** Returns the asset as base64, scaled down. HEIC and other library formats become JPEG. */
-async function shrinkPhoto({
-  uri,
-  width,
-  height,
-  fileSize,
-  mimeType,
-}: ImagePicker.ImagePickerAsset): Promise<string> {
+/** Returns the asset as base64, scaled down. A PNG keeps its transparency; HEIC and all else becomes JPEG. */
+async function shrinkPhoto(asset: ImagePicker.ImagePickerAsset, maxEdge = FULL_PHOTO_EDGE): Promise<string> {
+  const { uri, width, height, fileSize, mimeType } = asset;
   if (fileSize && fileSize > LIMITS.photoBytes) throwRefusal('photoTooLarge');
   if (width * height > LIMITS.photoPixels) throwRefusal('photoTooManyPixels');
 
-  const isPng = mimeType === 'image/png';
-  const maxEdge = isPng ? PNG_PHOTO_EDGE : FULL_PHOTO_EDGE;
-  const context = ImageManipulator.manipulate(uri);
-  if (Math.max(width, height) > maxEdge)
-    context.resize(width > height ? { width: maxEdge } : { height: maxEdge });
-  const image = await context.renderAsync();
-  const format = isPng ? SaveFormat.PNG : SaveFormat.JPEG;
+  // The picker's own dimensions may be zero or ignore the EXIF orientation.
+  const original = await ImageManipulator.manipulate(uri).renderAsync();
+  const scale = Math.min(1, maxEdge / Math.max(original.width, original.height));
+  const image = await ImageManipulator.manipulate(original)
+    .resize({ width: Math.ceil(original.width * scale) })
+    .renderAsync();
+  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
   const { base64 } = await image.saveAsync({ base64: true, compress: 0.75, format });
-  return base64 ?? throwRefusal('photoUnreadable');
+  if (!base64) throwRefusal('photoUnreadable');
+  if (base64.length <= MAX_BASE64_LENGTH) return base64;
+
+  const fittingScale = 0.9 * Math.sqrt(MAX_BASE64_LENGTH / base64.length);
+  return shrinkPhoto(asset, Math.max(image.width, image.height) * fittingScale);
 }
 
 /** Opens the camera or the library, and registers each chosen photo in `pendingPhotos`. */

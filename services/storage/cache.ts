@@ -1,24 +1,121 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Platform } from 'react-native';
+import { z } from 'zod';
 
-function getKeyPrefix(memberId: string): string {
-  return `cache:${memberId}:`;
+import { isLiveSourceOpen } from '@/services/liveData/registry';
+import { parseStoredJson } from '@/services/storage/parseStoredJson';
+
+/** Raise it when a cached document changes shape. Entries of other versions are dropped and read again. */
+const CACHE_VERSION = 1;
+const KEY_PREFIX = 'cache:';
+const INDEX_KEY = 'cacheIndex';
+const FLUSH_DELAY_MS = 100;
+const MAX_ENTRY_COUNT = 3000;
+/** Lengths are UTF-16 code units, of up to three bytes each. Android cannot read a row above 2 MB. */
+const MAX_ENTRY_LENGTH = 300_000;
+/** A browser gives an origin about five million code units in all, and drafts need their share. */
+const MAX_TOTAL_LENGTH = Platform.OS === 'web' ? 1_500_000 : 16_000_000;
+
+const entrySchema = z.object({ version: z.literal(CACHE_VERSION), value: z.unknown() });
+const indexSchema = z.array(z.tuple([z.string(), z.number()]));
+
+/** Values that await the next flush, by `${memberId}:${key}`. */
+const unflushedValues = new Map<string, unknown>();
+let flushTimer: ReturnType<typeof setTimeout> | undefined;
+/** The length of each stored entry, least recently written first. It resolves after every queued update. */
+let indexQueue: Promise<Map<string, number>> | undefined;
+
+async function removeEntries(isRemoved: (entryKey: string) => boolean): Promise<void> {
+  const storageKeys = await AsyncStorage.getAllKeys();
+  const removedKeys = storageKeys.filter(
+    (key) => key.startsWith(KEY_PREFIX) && isRemoved(key.slice(KEY_PREFIX.length)),
+  );
+  if (removedKeys.length > 0) await AsyncStorage.multiRemove(removedKeys);
 }
 
-/** Returns the saved value, or undefined when there is none or it is damaged. */
-export async function readCache<Value>(memberId: string, key: string): Promise<Value | undefined> {
-  try {
-    const text = await AsyncStorage.getItem(getKeyPrefix(memberId) + key);
-    return text === null ? undefined : (JSON.parse(text) as Value);
-  } catch {
-    return undefined;
+/** Entries that a damaged index no longer lists could never be evicted, so they are removed with it. */
+async function loadIndex(): Promise<Map<string, number>> {
+  const entries = parseStoredJson(await AsyncStorage.getItem(INDEX_KEY), indexSchema);
+  if (!entries) await removeEntries(() => true);
+  return new Map(entries);
+}
+
+/** Runs updates one at a time. A failed one, as on a full disk, costs only the offline copy. */
+async function queueUpdate(update: (index: Map<string, number>) => Promise<void>): Promise<void> {
+  indexQueue = (indexQueue ?? loadIndex()).then(async (index) => {
+    await update(index)
+      .then(() => AsyncStorage.setItem(INDEX_KEY, JSON.stringify([...index])))
+      .catch(() => undefined);
+    return index;
+  });
+  await indexQueue;
+}
+
+/** A list that is too long keeps its first rows. Any other value that is too long is saved as missing. */
+function serializeEntry(value: unknown): string {
+  const text = JSON.stringify({ version: CACHE_VERSION, value });
+  if (text.length <= MAX_ENTRY_LENGTH) return text;
+  return serializeEntry(Array.isArray(value) ? value.slice(0, Math.floor(value.length / 2)) : undefined);
+}
+
+/** Removes the oldest entries from `index` until it fits, sparing those that the app is showing or keeping. */
+function evictEntries(index: Map<string, number>): Set<string> {
+  const evictedKeys = new Set<string>();
+  let totalLength = [...index.values()].reduce((sum, length) => sum + length, 0);
+  for (const [entryKey, length] of index) {
+    if (totalLength <= MAX_TOTAL_LENGTH && index.size <= MAX_ENTRY_COUNT) break;
+    if (isLiveSourceOpen(entryKey)) continue;
+    index.delete(entryKey);
+    evictedKeys.add(entryKey);
+    totalLength -= length;
   }
+  return evictedKeys;
+}
+
+async function flushValues(index: Map<string, number>): Promise<void> {
+  const entries = [...unflushedValues].map(([entryKey, value]) => ({
+    entryKey,
+    text: serializeEntry(value),
+  }));
+  unflushedValues.clear();
+  flushTimer = undefined;
+  for (const { entryKey, text } of entries) {
+    index.delete(entryKey);
+    index.set(entryKey, text.length);
+  }
+
+  const evictedKeys = evictEntries(index);
+  if (evictedKeys.size > 0) await removeEntries((entryKey) => evictedKeys.has(entryKey));
+  const keptEntries = entries.filter(({ entryKey }) => index.has(entryKey));
+  await Promise.all(
+    keptEntries.map(({ entryKey, text }) => AsyncStorage.setItem(KEY_PREFIX + entryKey, text)),
+  );
+}
+
+/** Returns the saved value, or undefined when there is none. A damaged entry is dropped. */
+export async function readCache<Value>(memberId: string, key: string): Promise<Value | undefined> {
+  const entryKey = `${memberId}:${key}`;
+  if (unflushedValues.has(entryKey)) return unflushedValues.get(entryKey) as Value;
+  const text = await AsyncStorage.getItem(KEY_PREFIX + entryKey);
+  const entry = parseStoredJson(text, entrySchema);
+  if (text !== null && !entry) await AsyncStorage.removeItem(KEY_PREFIX + entryKey);
+  return entry?.value as Value | undefined;
 }
 
 export function writeCache(memberId: string, key: string, value: unknown): void {
-  void AsyncStorage.setItem(getKeyPrefix(memberId) + key, JSON.stringify(value));
+  unflushedValues.set(`${memberId}:${key}`, value);
+  flushTimer ??= setTimeout(() => void queueUpdate(flushValues), FLUSH_DELAY_MS);
 }
 
-export async function clearCache(memberId: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(getKeyPrefix(memberId))));
+export function clearCache(memberId: string): Promise<void> {
+  function isMembersEntry(entryKey: string): boolean {
+    return entryKey.startsWith(`${memberId}:`);
+  }
+
+  return queueUpdate((index) => {
+    for (const entries of [unflushedValues, index]) {
+      for (const entryKey of entries.keys()) if (isMembersEntry(entryKey)) entries.delete(entryKey);
+    }
+    return removeEntries(isMembersEntry);
+  });
 }

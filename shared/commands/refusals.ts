@@ -17,4 +17,5 @@ export const commandRefusals = {
   noReply: 'We got no answer from Valisa. Check your connection and try again. It will not happen twice.',
   offline: 'You are offline. This needs a connection.',
   notSaved: 'We could not save this. Try again.',
+  draftNotStored: 'This draft could not be saved, because your phone is out of space. Keep this screen open.',
 };
