@@ -13,6 +13,63 @@ export const DEAL_STATES = [
 ] as const;
 export type DealState = (typeof DEAL_STATES)[number];
 
+/** Each action has one row in flow.ts and one description in events.ts. */
+export const DEAL_ACTIONS = [
+  'propose',
+  'accept',
+  'reject',
+  'cancel',
+  'startPayment',
+  'fund',
+  'cancelWithRefund',
+  'uploadProof',
+  'markInTransit',
+  'proposeMeeting',
+  'acceptMeeting',
+  'dismissMeeting',
+  'issueHandoverCode',
+  'allowCodes',
+  'confirmHandover',
+  'rate',
+  'openDispute',
+  'addStatement',
+  'concede',
+  'proposeDisputeWithdrawal',
+  'withdrawDispute',
+  'decideRefund',
+  'decideRelease',
+  'loseChargeback',
+] as const;
+export type DealAction = (typeof DEAL_ACTIONS)[number];
+
+export type DealRole = 'buyer' | 'traveler';
+/** `system` is a timer, a payment provider's event or the consequence of another command. */
+export type DealActor = DealRole | 'moderator' | 'system';
+
+/** Why the system cancelled a deal. */
+export type CancelReason =
+  | 'inactive'
+  | 'unpaid'
+  | 'notPurchased'
+  | 'rivalFunded'
+  | 'soldOut'
+  | 'listingRemoved'
+  | 'requestExpired'
+  | 'tripCancelled'
+  | 'memberUnavailable';
+
+export interface DealEvent {
+  action: DealAction;
+  actor: DealActor;
+  at: number;
+}
+
+/** A meeting time that replaces the handover time for the timers, but not in the terms. */
+export interface MeetingTime {
+  localTime: string;
+  at: number;
+}
+
 /** What the two parties negotiate. */
 export interface DealTerms {
   itemPrice: number;
@@ -55,7 +112,21 @@ export interface DealPaymentSummary {
   hasOpenChargeback: boolean;
 }
 
-export interface Deal extends DealTerms, DealItem, DealPaymentSummary {
+/** Computed from the rest of the deal on every write, so that queries can filter on them. */
+interface DerivedDealFields {
+  total: number;
+  /** False once the deal is delivered, cancelled or refunded. */
+  isActive: boolean;
+  /** The parties of an active deal who have a step to take. */
+  turnMemberIds: string[];
+  /** The parties of an active deal who have none. */
+  waitingMemberIds: string[];
+  /** When the sweep next acts on this deal. */
+  timerAt: number | null;
+}
+
+/** A deal without its derived fields. Its terms are those of the first proposal until a proposal is accepted. */
+export interface DealFields extends DealTerms, DealItem, DealPaymentSummary {
   id: string;
   buyerId: string;
   travelerId: string;
@@ -64,38 +135,78 @@ export interface Deal extends DealTerms, DealItem, DealPaymentSummary {
   requestId: string | null;
   offerId: string | null;
   tripId: string | null;
-  total: number;
   state: DealState;
+  timeline: DealEvent[];
+  lastProposalId: string | null;
+  lastProposedBy: DealRole;
+  /** A copy of the last proposal while it awaits an answer. */
+  pendingProposal: (DealTerms & { id: string }) | null;
   /** The photo id of the receipt. */
   proofUrl: string | null;
-  /** When the sweep next acts on this deal. */
-  timerAt: number | null;
+  meeting: MeetingTime | null;
+  pendingMeeting: (MeetingTime & { proposedBy: DealRole }) | null;
+  /** Wrong six-digit codes since the buyer last allowed codes. */
+  wrongAttemptsOnDeal: number;
+  /** Wrong six-digit codes since the current code was issued. */
+  wrongAttemptsOnCode: number;
+  /** The latest dispute. */
+  disputeId: string | null;
+  stateBeforeDispute: DealState | null;
+  /** Who has given a statement in the latest dispute. */
+  statementsBy: DealActor[];
+  /** Who has proposed to withdraw the open dispute. */
+  disputeWithdrawalBy: DealActor | null;
+  cancelReason: CancelReason | null;
+  ratedBy: DealActor[];
+  /** No timer counts from an earlier instant than this one. */
+  timerStartedAt: number;
+  /** The start of the current pause of the timer. */
+  timerPausedAt: number | null;
+  /** The total length of the current timer's finished pauses. */
+  timerPausedMs: number;
   createdAt: number;
   updatedAt: number;
 }
+
+export interface Deal extends DealFields, DerivedDealFields {}
 
 export interface TermProposal extends DealTerms {
   id: string;
   dealId: string;
   memberIds: string[];
   proposerId: string;
+  previousProposalId: string | null;
   status: 'pending' | 'accepted' | 'superseded' | 'rejected';
   createdAt: number;
 }
 
+/** The id is `${dealId}_${fromId}`. */
 export interface Rating {
   id: string;
   dealId: string;
   fromId: string;
   toId: string;
   /** The role that the rated member had in the deal. */
-  toRole: 'buyer' | 'traveler';
+  toRole: DealRole;
   stars: number;
   text: string;
   createdAt: number;
 }
 
+/** The hashes of a deal's current handover token and code. No client reads it. The id is the deal's. */
+export interface HandoverSecret {
+  id: string;
+  /** The buyer. */
+  ownerId: string;
+  tokenHash: string;
+  codeHash: string;
+  expiresAt: number;
+  /** The hashes that refreshes have replaced, newest first. */
+  replacedHashes: string[];
+}
+
 export interface DealCollections {
+  handoverSecrets: HandoverSecret;
   deals: Deal;
   termProposals: TermProposal;
   ratings: Rating;
