@@ -11,7 +11,7 @@ export const brandMark = {
   arcPath: 'M23.6 56.5A28 31 0 0 1 33.5 42.5M76.4 56.5A28 31 0 0 0 69.5 45.5',
   strokeWidth: 3,
   dashPattern: '3.6 5.8',
-  planeTransform: 'translate(50 37) scale(1.35)',
+  planeTransform: 'translate(52 37) scale(1.35)',
   origin: { cx: 22, cy: 67, r: 4.4 },
   destination: { cx: 78, cy: 67, r: 5.9 },
 } as const;

@@ -42,7 +42,7 @@ export function UiProvider({ children }: { children: ReactNode }): ReactElement 
         <KeyboardProvider>
           <StatusBar style="dark" />
           <View className="flex-1 items-center bg-fill">
-            <View className="w-full max-w-column flex-1 overflow-hidden bg-page">
+            <View className="w-full max-w-column flex-1 bg-page web:overflow-clip">
               <SheetHost>{children}</SheetHost>
               <ToastHost />
             </View>

@@ -9,7 +9,7 @@ export { IconButton } from '@/components/ui/controls/IconButton';
 export { SegmentedControl } from '@/components/ui/controls/SegmentedControl';
 export { SwitchRow } from '@/components/ui/controls/SwitchRow';
 export { Avatar } from '@/components/ui/display/Avatar';
-export { CountBadge } from '@/components/ui/display/CountBadge';
+export { CountBadge, formatBadgeLabel } from '@/components/ui/display/CountBadge';
 export { FigureTile } from '@/components/ui/display/FigureTile';
 export { KeyValue } from '@/components/ui/display/KeyValue';
 export { QrCode } from '@/components/ui/display/QrCode';

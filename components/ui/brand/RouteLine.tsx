@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { PLANE_PATH } from '@/constants/brandMark';
@@ -7,17 +7,23 @@ import { Text } from '@/components/ui/primitives/Text';
 
 const ARC_STROKE = { fill: 'none', stroke: colors.accent, strokeWidth: 1.2, strokeLinecap: 'round' } as const;
 
-/** Names above this length use the smaller serif size, so that they wrap between words at 320 points. */
-const LONG_NAME_LENGTH = 9;
+/** Names above this length use the smaller serif size, so that both usually fit on one line. */
+const LONG_NAME_LENGTH = 12;
 
 function FullArc(): ReactElement {
+  const [width, setWidth] = useState(0);
+  const centerX = width / 2;
+  const leftArc = `M13 21.5Q${width * 0.25} 9.5 ${centerX - 16} 9`;
+  const rightArc = `M${width - 13} 21.5Q${width * 0.75} 9.5 ${centerX + 16} 9`;
   return (
-    <Svg width="100%" height={28} viewBox="0 0 96 28">
-      <Path d="M9.5 19.5Q21 11.5 36 9.5M86.5 19.5Q75 11.5 60 9.5" strokeDasharray="2.5 3.8" {...ARC_STROKE} />
-      <Circle cx={4.5} cy={23} r={2.8} {...ARC_STROKE} />
-      <Circle cx={91.5} cy={23} r={3.4} fill={colors.accent} />
-      <Path d={PLANE_PATH} transform="translate(48 9) scale(0.72)" fill={colors.accent} />
-    </Svg>
+    <View className="h-7" onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
+      <Svg width={width} height={28}>
+        <Path d={leftArc + rightArc} strokeDasharray="3 4.5" {...ARC_STROKE} />
+        <Circle cx={5} cy={23.5} r={3.2} {...ARC_STROKE} />
+        <Circle cx={width - 5} cy={23.5} r={3.8} fill={colors.accent} />
+        <Path d={PLANE_PATH} transform={`translate(${centerX} 9) scale(0.8)`} fill={colors.accent} />
+      </Svg>
+    </View>
   );
 }
 
@@ -39,7 +45,7 @@ interface RouteEndpointProps {
 
 function RouteEndpoint({ name, detail, variant, className }: RouteEndpointProps): ReactElement {
   return (
-    <View className="flex-1">
+    <View className="max-w-full grow">
       <Text variant={variant} isHeading={false} maxFontSizeMultiplier={1.5} className={className}>
         {name}
       </Text>
@@ -87,9 +93,9 @@ export function RouteLine({
 
   const variant = Math.max(from.length, to.length) > LONG_NAME_LENGTH ? 'subheading' : 'heading';
   return (
-    <View accessible className="flex-row items-start gap-1">
+    <View accessible className="flex-row flex-wrap gap-x-4 pt-8">
       <RouteEndpoint name={from} detail={fromDetail} variant={variant} />
-      <View role="img" aria-label="to" className="w-[26%]">
+      <View role="img" aria-label="to" className="absolute inset-x-0 top-0">
         <FullArc />
       </View>
       <RouteEndpoint name={to} detail={toDetail} variant={variant} className="text-right" />

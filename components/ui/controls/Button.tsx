@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { Icon, type IconName } from '@/components/ui/primitives/Icon';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
@@ -50,18 +50,21 @@ export function Button({
       disabled={isDisabled || isLoading}
       onPress={onPress}
       className={joinClasses(
-        'max-w-full flex-row items-center justify-center gap-2 rounded-sm border py-2',
+        'max-w-full justify-center rounded-sm border py-2',
         isCompact ? 'min-h-touch px-3' : 'min-h-control px-4',
         surfaceClass,
         isDisabled && 'opacity-40',
         className,
       )}
     >
-      {isLoading && <ActivityIndicator aria-hidden color={colors[tone]} />}
-      {!isLoading && icon && <Icon name={icon} size={isCompact ? 18 : 20} tone={tone} />}
-      <Text variant={isCompact ? 'label' : 'bodyStrong'} tone={tone} className="shrink text-center">
-        {label}
-      </Text>
+      {/* The label keeps its space while loading, so the button does not change size. */}
+      <View className={joinClasses('flex-row items-center justify-center gap-2', isLoading && 'opacity-0')}>
+        {icon && <Icon name={icon} size={isCompact ? 18 : 20} tone={tone} />}
+        <Text variant={isCompact ? 'label' : 'bodyStrong'} tone={tone} className="shrink text-center">
+          {label}
+        </Text>
+      </View>
+      {isLoading && <ActivityIndicator aria-hidden color={colors[tone]} style={StyleSheet.absoluteFill} />}
     </Touchable>
   );
 }

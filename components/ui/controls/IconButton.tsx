@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { ColorName } from '@/constants/theme';
-import { CountBadge } from '@/components/ui/display/CountBadge';
+import { CountBadge, formatBadgeLabel } from '@/components/ui/display/CountBadge';
 import { Icon, type IconName } from '@/components/ui/primitives/Icon';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
 import { Touchable } from '@/components/ui/primitives/Touchable';
@@ -34,7 +34,7 @@ export function IconButton({
 }: IconButtonProps): ReactElement {
   return (
     <Touchable
-      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-label={formatBadgeLabel(label, count)}
       disabled={isDisabled}
       onPress={onPress}
       className={joinClasses(

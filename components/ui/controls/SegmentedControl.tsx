@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { CountBadge } from '@/components/ui/display/CountBadge';
+import { CountBadge, formatBadgeLabel } from '@/components/ui/display/CountBadge';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
 import { Text } from '@/components/ui/primitives/Text';
 import { Touchable } from '@/components/ui/primitives/Touchable';
@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
                 key={segment.value}
                 role="tab"
                 aria-selected={isSelected}
-                aria-label={count > 0 ? `${segment.label}, ${count}` : segment.label}
+                aria-label={formatBadgeLabel(segment.label, count)}
                 onPress={() => onChange(segment.value)}
                 className="min-h-touch grow p-1"
               >

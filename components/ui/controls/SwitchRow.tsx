@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Platform, Switch, View } from 'react-native';
+import { Platform, Pressable, Switch, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { RowContent, type RowContentProps } from '@/components/ui/layout/RowContent';
 
@@ -14,8 +14,17 @@ interface SwitchRowProps extends RowContentProps {
 
 export function SwitchRow({ value, onChange, isDisabled = false, ...content }: SwitchRowProps): ReactElement {
   return (
-    <View className="min-h-header flex-row items-center gap-3 px-4 py-3">
-      <RowContent {...content} />
+    <View className="flex-row items-center pr-4">
+      {/* Extends the touch target to the whole row. Screen readers and the Tab key use the Switch. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        disabled={isDisabled}
+        onPress={() => onChange(!value)}
+        className="min-h-header flex-1 flex-row items-center gap-3 px-4 py-3"
+      >
+        <RowContent {...content} />
+      </Pressable>
       <Switch
         aria-label={content.title}
         value={value}

@@ -5,12 +5,21 @@ import { Text } from '@/components/ui/primitives/Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
+function formatBadgeCount(count: number): string {
+  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+}
+
+/** Returns the accessible name of a control that displays a CountBadge. */
+export function formatBadgeLabel(label: string, count: number): string {
+  return count === 0 ? label : `${label}, ${formatBadgeCount(count)}`;
+}
+
 interface CountBadgeProps {
   count: number;
   className?: string;
 }
 
-/** Renders nothing for 0. Hidden from screen readers: the parent's label must include the count. */
+/** Renders nothing for 0. Hidden from screen readers: name the parent with `formatBadgeLabel`. */
 export function CountBadge({ count, className }: CountBadgeProps): ReactElement | null {
   if (count === 0) return null;
   return (
@@ -22,7 +31,7 @@ export function CountBadge({ count, className }: CountBadgeProps): ReactElement 
       )}
     >
       <Text variant="captionStrong" tone="page" maxFontSizeMultiplier={1.3}>
-        {count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Text>
     </View>
   );

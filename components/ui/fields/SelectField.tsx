@@ -23,11 +23,12 @@ export function SelectField({
   isDisabled = false,
   ...field
 }: SelectFieldProps): ReactElement {
-  const hasValue = Boolean(value);
+  const hasValue = value !== null && value !== '';
+  const displayText = hasValue ? value : placeholder;
   return (
     <FieldFrame {...field}>
       <Touchable
-        aria-label={value ? `${field.label}: ${value}` : field.label}
+        aria-label={`${field.label}: ${displayText}`}
         disabled={isDisabled}
         onPress={onPress}
         className={joinClasses(
@@ -36,7 +37,7 @@ export function SelectField({
         )}
       >
         <Text tone={hasValue ? 'ink' : 'quiet'} className="flex-1">
-          {hasValue ? value : placeholder}
+          {displayText}
         </Text>
         <Icon name={icon} size={18} tone="secondary" />
       </Touchable>

@@ -29,7 +29,7 @@ export function Stepper({ value, onChange, min = 1, max, ...field }: StepperProp
           isDisabled={value <= min}
           onPress={() => onChange(Math.min(value - 1, max))}
         />
-        <Text variant="bodyStrong" aria-live="polite" className="min-w-touch text-center">
+        <Text variant="bodyStrong" aria-live="polite" className="px-4">
           {value}
         </Text>
         <IconButton

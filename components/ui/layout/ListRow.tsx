@@ -28,12 +28,7 @@ export function ListRow({
   );
   const cells = (
     <>
-      <RowContent {...content} />
-      {value ? (
-        <Text variant="small" tone="secondary" className="max-w-[40%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      <RowContent {...content} value={value} />
       {trailing ? <View className="max-w-[50%]">{trailing}</View> : null}
     </>
   );

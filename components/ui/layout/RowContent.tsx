@@ -21,7 +21,8 @@ export function RowContent({
   icon,
   leading,
   isDestructive = false,
-}: RowContentProps): ReactElement {
+  value,
+}: RowContentProps & { value?: string }): ReactElement {
   const { backgroundClass, textTone } = STATUS_TONES[isDestructive ? 'danger' : 'info'];
   return (
     <>
@@ -32,7 +33,16 @@ export function RowContent({
         </View>
       )}
       <View className="flex-1">
-        <Text tone={isDestructive ? 'danger' : 'ink'}>{title}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text tone={isDestructive ? 'danger' : 'ink'} className="max-w-full">
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="small" tone="secondary" className="max-w-full">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="small" tone="secondary">
             {subtitle}

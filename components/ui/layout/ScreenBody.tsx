@@ -6,7 +6,6 @@ import {
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { dimensions } from '@/constants/theme';
 import { Footer } from '@/components/ui/layout/Footer';
 
 /** Distance kept between the caret and the footer, so that the field's error stays visible. */

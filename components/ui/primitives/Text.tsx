@@ -61,7 +61,7 @@ export function Text({
   return (
     <NativeText
       {...(isSerif && isHeading && { role: 'heading', 'aria-level': headingLevel })}
-      className={joinClasses(VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
+      className={joinClasses('web:min-w-0', VARIANT_CLASSES[variant], TONE_CLASSES[tone], className)}
       style={isSerif ? SERIF_STYLE : undefined}
       {...textProps}
     />

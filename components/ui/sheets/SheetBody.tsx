@@ -3,19 +3,27 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Footer } from '@/components/ui/layout/Footer';
 import type { SheetContent } from '@/components/ui/sheets/sheetStack';
 
+/** Height of SheetHeader with a one-line title, used until the header is measured. */
+const MIN_HEADER_HEIGHT = 68;
+
+interface SheetBodyProps extends SheetContent {
+  topInset: number;
+}
+
 /** The body and footer, limited to the height between the sheet's header and the keyboard. */
-export function SheetBody({ body = 'scroll', footer, children }: SheetContent): ReactElement {
+export function SheetBody({ body = 'scroll', footer, children, topInset }: SheetBodyProps): ReactElement {
   const { animatedLayoutState } = useBottomSheetInternal();
   const keyboardHeight = useKeyboardState((keyboard) => keyboard.height);
   const insets = useSafeAreaInsets();
+  const maxSheetHeight = useSafeAreaFrame().height - topInset - keyboardHeight;
 
   const heightStyle = useAnimatedStyle(() => {
-    const { containerHeight, handleHeight } = animatedLayoutState.get();
-    const availableHeight = Math.max(0, containerHeight - handleHeight - keyboardHeight);
+    const availableHeight =
+      maxSheetHeight - Math.max(animatedLayoutState.get().handleHeight, MIN_HEADER_HEIGHT);
     return body === 'fixed' ? { height: availableHeight } : { maxHeight: availableHeight };
   });
 

@@ -1,37 +1,36 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { FocusLayer } from '@/components/ui/sheets/FocusLayer';
 import { SheetContext } from '@/components/ui/sheets/SheetContext';
 import { SheetPanel } from '@/components/ui/sheets/SheetPanel';
 import { useSheetStack } from '@/components/ui/sheets/sheetStack';
-
-/** Props that hide an inactive layer from screen readers and, on web, from keyboard focus. */
-function getLayerProps(isActive: boolean): { 'aria-hidden': boolean; inert?: boolean } {
-  return { 'aria-hidden': !isActive, ...Platform.select({ web: { inert: !isActive } }) };
-}
+import { useCloseRequest } from '@/components/ui/sheets/useCloseRequest';
 
 /** Renders the sheet stack over `children`. Only the top layer is interactive. */
 export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   const entries = useSheetStack((stack) => stack.entries);
   const topEntry = entries.filter((entry) => entry.isOpen).pop();
+  useCloseRequest(topEntry?.content.onClose);
+
   return (
     <>
-      <View collapsable={false} className="flex-1" {...getLayerProps(topEntry === undefined)}>
+      <FocusLayer isActive={topEntry === undefined} className="flex-1">
         {children}
-      </View>
+      </FocusLayer>
       {entries.map((entry) => (
-        <View
+        <FocusLayer
           key={entry.key}
+          isActive={entry === topEntry}
           role="dialog"
           aria-label={entry.content.title}
           aria-modal={entry === topEntry}
-          className="absolute inset-0"
+          // A browser scrolls BottomSheet's `overflow: hidden` container to reveal a focused element; `clip` prevents it.
+          className="absolute inset-0 web:[&>*]:!overflow-clip"
           style={{ pointerEvents: entry.isOpen ? 'auto' : 'none' }}
-          {...getLayerProps(entry === topEntry)}
         >
           <SheetContext value={entry.content}>
-            <SheetPanel content={entry.content} isOpen={entry.isOpen} isTopmost={entry === topEntry} />
+            <SheetPanel content={entry.content} isOpen={entry.isOpen} />
           </SheetContext>
-        </View>
+        </FocusLayer>
       ))}
     </>
   );

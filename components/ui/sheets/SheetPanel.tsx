@@ -7,23 +7,20 @@ import { dimensions, motion } from '@/constants/theme';
 import { SheetBody } from '@/components/ui/sheets/SheetBody';
 import { SheetBackdrop, SheetBackground, SheetHeader } from '@/components/ui/sheets/SheetChrome';
 import type { SheetContent } from '@/components/ui/sheets/sheetStack';
-import { useCloseRequest } from '@/components/ui/sheets/useCloseRequest';
 
 const ANIMATION_CONFIG = { duration: motion.sheetDurationMs, easing: Easing.out(Easing.cubic) };
 
 interface SheetPanelProps {
   content: SheetContent;
   isOpen: boolean;
-  isTopmost: boolean;
 }
 
 /** Keeps one BottomSheet's position in step with `isOpen`. */
-export function SheetPanel({ content, isOpen, isTopmost }: SheetPanelProps): ReactElement {
+export function SheetPanel({ content, isOpen }: SheetPanelProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
-  const insets = useSafeAreaInsets();
+  const topInset = useSafeAreaInsets().top + dimensions.gutter;
   const [swipeCloseCount, setSwipeCloseCount] = useState(0);
 
-  useCloseRequest(isTopmost, content.onClose);
   useLayoutEffect(() => Keyboard.dismiss(), [isOpen]);
 
   useEffect(() => {
@@ -44,7 +41,7 @@ export function SheetPanel({ content, isOpen, isTopmost }: SheetPanelProps): Rea
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
-      topInset={insets.top + dimensions.gutter}
+      topInset={topInset}
       animationConfigs={ANIMATION_CONFIG}
       enablePanDownToClose
       enableContentPanningGesture={false}
@@ -55,7 +52,7 @@ export function SheetPanel({ content, isOpen, isTopmost }: SheetPanelProps): Rea
       handleComponent={SheetHeader}
       onClose={handleClosed}
     >
-      <SheetBody {...content} />
+      <SheetBody {...content} topInset={topInset} />
     </BottomSheet>
   );
 }

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { BackHandler } from 'react-native';
 
-/** Calls `onClose` on Android's back button or gesture while `isEnabled`. */
-export function useCloseRequest(isEnabled: boolean, onClose: () => void): void {
+/** Calls `onClose`, if defined, on Android's back button or gesture. */
+export function useCloseRequest(onClose: (() => void) | undefined): void {
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!onClose) return;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       onClose();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onClose]);
+  }, [onClose]);
 }

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 
-/** Calls `onClose` on the Escape key while `isEnabled`. */
-export function useCloseRequest(isEnabled: boolean, onClose: () => void): void {
+/** Calls `onClose`, if defined, on the Escape key. */
+export function useCloseRequest(onClose: (() => void) | undefined): void {
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!onClose) return;
     function handleKeyDown(event: KeyboardEvent): void {
-      if (event.key === 'Escape' && !event.isComposing) onClose();
+      if (event.key === 'Escape' && !event.isComposing) onClose?.();
     }
     // Capture phase: react-native-web's TextInput stops the propagation of key events.
     document.addEventListener('keydown', handleKeyDown, true);
     return () => document.removeEventListener('keydown', handleKeyDown, true);
-  }, [isEnabled, onClose]);
+  }, [onClose]);
 }
