@@ -35,5 +35,36 @@ service cloud.firestore {
       allow get: if isSignedIn();
       allow list: if isSignedIn() && hasBoundedLimit();
     }
+
+    // A query for other members' listings must filter on `isHidden` and `state` to satisfy this.
+    function isPublishedListing(removedState) {
+      return isSignedIn() && resource.data.isHidden == false && resource.data.state != removedState;
+    }
+
+    match /requests/{requestId} {
+      allow get: if isPublishedListing('deleted') || isCaller(resource.data.buyerId) || isModerator();
+      allow list: if hasBoundedLimit() && (isPublishedListing('deleted') || isCaller(resource.data.buyerId));
+    }
+
+    match /offers/{offerId} {
+      allow get: if isPublishedListing('removed') || isCaller(resource.data.travelerId) || isModerator();
+      allow list: if hasBoundedLimit() && (isPublishedListing('removed') || isCaller(resource.data.travelerId));
+    }
+
+    match /savedListings/{memberId} {
+      // Rules cannot iterate, so the paths are checked as one joined string.
+      function isValidSavedListings(data) {
+        return data.keys().hasOnly(['id', 'ownerId', 'listingPaths'])
+          && data.id == memberId
+          && data.ownerId == memberId
+          && data.listingPaths is list
+          && data.listingPaths.size() <= 200
+          && data.listingPaths.join(' ').size() <= 10000
+          && data.listingPaths.join(' ').matches('((requests|offers)/[A-Za-z0-9]+ ?)*');
+      }
+
+      allow get: if isCaller(memberId);
+      allow create, update: if isCaller(memberId) && isValidSavedListings(request.resource.data);
+    }
   }
 }

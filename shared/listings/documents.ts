@@ -1,10 +1,11 @@
+import type { CategoryId } from '../../data/categories';
 import type { PlaceLocation } from '../places/place';
 
 interface ListingFields {
   id: string;
   title: string;
   description: string;
-  category: string;
+  category: CategoryId;
   /** Photo ids. */
   photos: string[];
   currency: string;
@@ -12,6 +13,8 @@ interface ListingFields {
   /** The weight of one unit: the owner's figure, or the category's estimate. */
   unitWeightGrams: number;
   isWeightEstimated: boolean;
+  /** `originCountry`, or `ANYWHERE_ORIGIN_KEY` in place of null, which a Firestore `in` filter cannot match. */
+  originKey: string;
   destCity: string;
   destCountry: string;
   destLocation: PlaceLocation;
@@ -34,6 +37,10 @@ export interface ItemRequest extends ListingFields {
   deadline: string;
   /** The instant at which `deadline` ends in the destination city. */
   deadlineEndsAt: number;
+  /** When the sweep next acts on this request. */
+  timerAt: number | null;
+  /** The agreed deal that holds this request, or that delivered it. */
+  matchedDealId: string | null;
   state: 'open' | 'matched' | 'closed' | 'deleted';
 }
 
@@ -49,8 +56,18 @@ export interface ItemOffer extends ListingFields {
 }
 
 export type Listing = ItemRequest | ItemOffer;
+export type ListingKind = Listing['kind'];
+
+/** One document per member, so that the hearts of a whole screen cost one read. The id is the member's. */
+interface SavedListings {
+  id: string;
+  ownerId: string;
+  /** Document paths such as "requests/abc", most recently saved first. */
+  listingPaths: string[];
+}
 
 export interface ListingCollections {
   requests: ItemRequest;
   offers: ItemOffer;
+  savedListings: SavedListings;
 }

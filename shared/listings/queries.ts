@@ -1,0 +1,69 @@
+import { LIMITS } from '../limits';
+import type { QuerySpec } from '../store/query';
+
+/** Every request of a member, deleted ones included. */
+export function buildRequestsByOwnerQuery(memberId: string): QuerySpec<'requests'> {
+  return { collection: 'requests', where: [['buyerId', '==', memberId]], limit: LIMITS.queryLimit };
+}
+
+/** Every offer of a member, removed ones included. */
+export function buildOffersByOwnerQuery(memberId: string): QuerySpec<'offers'> {
+  return { collection: 'offers', where: [['travelerId', '==', memberId]], limit: LIMITS.queryLimit };
+}
+
+export function buildMyRequestsQuery(memberId: string): QuerySpec<'requests'> {
+  return {
+    collection: 'requests',
+    where: [
+      ['buyerId', '==', memberId],
+      ['state', 'in', ['open', 'matched', 'closed']],
+    ],
+    orderBy: ['createdAt', 'desc'],
+    limit: LIMITS.pageSize,
+  };
+}
+
+export function buildMyOffersQuery(memberId: string): QuerySpec<'offers'> {
+  return {
+    collection: 'offers',
+    where: [
+      ['travelerId', '==', memberId],
+      ['state', 'in', ['active', 'soldout']],
+    ],
+    orderBy: ['createdAt', 'desc'],
+    limit: LIMITS.pageSize,
+  };
+}
+
+/** The open requests of a member, as other members may list them. */
+export function buildPublishedRequestsQuery(memberId: string): QuerySpec<'requests'> {
+  return {
+    ...buildMyRequestsQuery(memberId),
+    where: [
+      ['buyerId', '==', memberId],
+      ['state', '==', 'open'],
+      ['isHidden', '==', false],
+    ],
+  };
+}
+
+/** The active offers of a member, as other members may list them. */
+export function buildPublishedOffersQuery(memberId: string): QuerySpec<'offers'> {
+  return {
+    ...buildMyOffersQuery(memberId),
+    where: [
+      ['travelerId', '==', memberId],
+      ['state', '==', 'active'],
+      ['isHidden', '==', false],
+    ],
+  };
+}
+
+export function buildDueRequestsQuery(now: number): QuerySpec<'requests'> {
+  return {
+    collection: 'requests',
+    where: [['timerAt', '<=', now]],
+    orderBy: ['timerAt', 'asc'],
+    limit: LIMITS.queryLimit,
+  };
+}
