@@ -66,5 +66,14 @@ service cloud.firestore {
       allow get: if isCaller(memberId);
       allow create, update: if isCaller(memberId) && isValidSavedListings(request.resource.data);
     }
+
+    match /trips/{tripId} {
+      allow get: if isSignedIn();
+      allow list: if isSignedIn() && hasBoundedLimit();
+    }
+
+    match /tripInvitations/{invitationId} {
+      allow list: if isCaller(resource.data.ownerId) && hasBoundedLimit();
+    }
   }
 }

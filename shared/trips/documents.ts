@@ -11,6 +11,8 @@ export interface Trip {
   toCity: string;
   toCountry: string;
   toLocation: PlaceLocation;
+  /** Every `routeKey` that a request on this route can have. See routeKeys.ts. */
+  routeKeys: string[];
   /** Calendar days in the departure and arrival cities. */
   departAt: string;
   arriveAt: string;
@@ -26,6 +28,18 @@ export interface Trip {
   createdAt: number;
 }
 
+/** A buyer's invitation to make an offer. The id is `${requestId}_${tripId}`. */
+interface TripInvitation {
+  id: string;
+  /** The buyer. */
+  ownerId: string;
+  requestId: string;
+  tripId: string;
+  createdAt: number;
+  deleteAt: number;
+}
+
 export interface TripCollections {
   trips: Trip;
+  tripInvitations: TripInvitation;
 }

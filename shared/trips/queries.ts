@@ -1,0 +1,73 @@
+import { LIMITS } from '../limits';
+import type { QuerySpec } from '../store/query';
+import type { TripState } from './documents';
+import { OPEN_TRIP_STATES } from './states';
+
+/** Every trip of one traveler, in no order. */
+export function buildTravelerTripsQuery(travelerId: string): QuerySpec<'trips'> {
+  return { collection: 'trips', where: [['travelerId', '==', travelerId]], limit: LIMITS.queryLimit };
+}
+
+/** A traveler's planned and active trips, soonest first. */
+export function buildOpenTripsQuery(travelerId: string): QuerySpec<'trips'> {
+  return {
+    collection: 'trips',
+    where: [
+      ['travelerId', '==', travelerId],
+      ['state', 'in', OPEN_TRIP_STATES],
+    ],
+    orderBy: ['departAt', 'asc'],
+    limit: LIMITS.pageSize,
+  };
+}
+
+/** A traveler's completed or cancelled trips, latest first. */
+export function buildEndedTripsQuery(travelerId: string, state: TripState): QuerySpec<'trips'> {
+  return {
+    collection: 'trips',
+    where: [
+      ['travelerId', '==', travelerId],
+      ['state', '==', state],
+    ],
+    orderBy: ['departAt', 'desc'],
+    limit: LIMITS.pageSize,
+  };
+}
+
+/** A superset of the trips that match a request, earliest arrival first. Filter it with `isTripMatch`. */
+export function buildCandidateTripsQuery(routeKey: string, deadline: string): QuerySpec<'trips'> {
+  return {
+    collection: 'trips',
+    where: [
+      ['routeKeys', 'array-contains', routeKey],
+      ['state', 'in', OPEN_TRIP_STATES],
+      ['isHidden', '==', false],
+      ['arriveAt', '<=', deadline],
+    ],
+    orderBy: ['arriveAt', 'asc'],
+    limit: LIMITS.pageSize,
+  };
+}
+
+export function buildDueTripsQuery(now: number): QuerySpec<'trips'> {
+  return {
+    collection: 'trips',
+    where: [['timerAt', '<=', now]],
+    orderBy: ['timerAt', 'asc'],
+    limit: LIMITS.queryLimit,
+  };
+}
+
+export function buildRequestInvitationsQuery(
+  buyerId: string,
+  requestId: string,
+): QuerySpec<'tripInvitations'> {
+  return {
+    collection: 'tripInvitations',
+    where: [
+      ['ownerId', '==', buyerId],
+      ['requestId', '==', requestId],
+    ],
+    limit: LIMITS.queryLimit,
+  };
+}
