@@ -1,0 +1,9 @@
+import 'tsx/cjs';
+
+import config from '../app.config';
+
+export default {
+  ...config,
+  icon: '../assets/icon.png',
+  web: { ...config.web, favicon: '../assets/favicon.png' },
+};

@@ -1,0 +1,13 @@
+import { ports } from '@/dev/stack/addresses';
+import { startEmulators } from '@/dev/stack/emulators';
+import { buildFunctions } from '@/dev/stack/functionsBundle';
+import { startHttpServer } from '@/dev/stack/httpServer';
+import type { Service } from '@/dev/stack/service';
+import { createStandInServer } from '@/dev/standIns/server';
+
+/** Starts everything that the app talks to: the stand-in server, and the emulators with the dev functions. */
+export async function startBackend(resources: AsyncDisposableStack): Promise<Service> {
+  await buildFunctions();
+  await startHttpServer(createStandInServer(), ports.standIns);
+  return startEmulators(resources);
+}

@@ -1,0 +1,22 @@
+import { host, LOOPBACK_HOST, ports } from '@/dev/stack/addresses';
+import { devAppDirectory } from '@/dev/stack/directories';
+import { type Service, startService } from '@/dev/stack/service';
+
+export function startMetro(resources: AsyncDisposableStack): Promise<Service> {
+  return startService(resources, {
+    program: 'expo',
+    args: ['start', '--port', String(ports.app), host === LOOPBACK_HOST ? '--localhost' : '--lan'],
+    cwd: devAppDirectory,
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      EXPO_PUBLIC_DEV_HOST: host,
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      // With --localhost, Metro binds the first address of "localhost", which can be ::1.
+      NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
+    },
+    readyPattern: /Waiting on/,
+    routinePatterns: [/Logs for your project|React DevTools|Running application|\(1 module\)/],
+  });
+}

@@ -1,0 +1,25 @@
+import { Hono } from 'hono';
+import { cors } from 'hono/cors';
+
+import { functionsUrl, paypalUrl } from '@/dev/stack/addresses';
+import { createClockRoutes } from '@/dev/standIns/clockRoutes';
+import { createOutboxRoutes } from '@/dev/standIns/notifier/outboxRoutes';
+import { createPayPalStandIn } from '@/dev/standIns/paypal';
+
+export function createStandInServer(): Hono {
+  const clock = { offsetMs: 0 };
+  const paypal = createPayPalStandIn({
+    publicUrl: paypalUrl,
+    webhookUrl: `${functionsUrl}/paypalWebhook`,
+    now: () => Date.now() + clock.offsetMs,
+  });
+  return new Hono()
+    .use('/outbox/*', cors())
+    .route('/clock', createClockRoutes(clock))
+    .route('/outbox', createOutboxRoutes())
+    .route('/paypal', paypal.app)
+    .get('/legal/terms', (context) => context.text('A release build opens EXPO_PUBLIC_TERMS_URL here.'))
+    .get('/legal/privacy', (context) =>
+      context.text('A release build opens EXPO_PUBLIC_PRIVACY_POLICY_URL here.'),
+    );
+}
