@@ -1,0 +1,44 @@
+import { globSync, readFileSync } from 'node:fs';
+
+import { build } from 'esbuild';
+
+import { functionsBuildOptions } from '@/scripts/functionsBuildOptions';
+import { findDevelopmentSources } from '@/scripts/releaseSources';
+import { runProgram } from '@/scripts/runProgram';
+import { runScript, ScriptError } from '@/scripts/runScript';
+
+function checkReleaseSources(bundleName: string, sources: string[]): void {
+  const developmentSources = findDevelopmentSources(sources);
+  if (developmentSources.length > 0) {
+    throw new ScriptError(`${bundleName} contains development code: ${developmentSources.join(', ')}`);
+  }
+  console.log(`${bundleName}: ${sources.length} sources, none from dev/ or test/`);
+}
+
+async function buildFunctions(): Promise<void> {
+  const outfile = 'functions/lib/index.js';
+  const { metafile } = await build({
+    ...functionsBuildOptions,
+    entryPoints: ['functions/src/index.ts'],
+    outfile,
+    sourcemap: true,
+    metafile: true,
+  });
+  checkReleaseSources(outfile, Object.keys(metafile.inputs));
+}
+
+async function buildApp(): Promise<void> {
+  await runProgram('expo', ['export', '--platform', 'all', '--source-maps', '--output-dir', 'dist']);
+  const sourceMapPaths = globSync('dist/_expo/static/js/**/*.map');
+  if (sourceMapPaths.length === 0) throw new ScriptError('expo export wrote no source maps to dist/.');
+  for (const sourceMapPath of sourceMapPaths) {
+    const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
+    checkReleaseSources(sourceMapPath, sources);
+  }
+}
+
+// `npm run build -- functions` skips the app. A deploy of the functions runs it.
+void runScript(async () => {
+  await buildFunctions();
+  if (process.argv[2] !== 'functions') await buildApp();
+});

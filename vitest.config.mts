@@ -1,0 +1,32 @@
+import { defaultExclude, defineConfig } from 'vitest/config';
+
+// Transactions that collide in the Firestore emulator wait about 3 s before each retry.
+const EMULATOR_TIMEOUT_MS = 60_000;
+const EMULATOR_SUITES = ['functions', 'rules'];
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'unit',
+          include: ['**/*.test.ts'],
+          exclude: [...defaultExclude, 'test/{functions,rules,native}/**'],
+          testTimeout: 30_000,
+        },
+      },
+      ...EMULATOR_SUITES.map((name) => ({
+        extends: true as const,
+        test: {
+          name,
+          include: [`test/${name}/**/*.test.ts`],
+          setupFiles: ['test/support/emulatorEnvironment.ts'],
+          testTimeout: EMULATOR_TIMEOUT_MS,
+          hookTimeout: EMULATOR_TIMEOUT_MS,
+        },
+      })),
+    ],
+  },
+});
