@@ -75,5 +75,73 @@ service cloud.firestore {
     match /tripInvitations/{invitationId} {
       allow list: if isCaller(resource.data.ownerId) && hasBoundedLimit();
     }
+
+    // Rules are not filters, so the list rule names each field by which a query can select the caller's deals.
+    match /deals/{dealId} {
+      allow get: if includesCaller(resource.data.memberIds);
+      allow list: if hasBoundedLimit()
+        && (includesCaller(resource.data.memberIds)
+          || includesCaller(resource.data.turnMemberIds)
+          || includesCaller(resource.data.waitingMemberIds)
+          || isCaller(resource.data.buyerId)
+          || isCaller(resource.data.travelerId));
+    }
+
+    match /termProposals/{proposalId} {
+      allow get: if includesCaller(resource.data.memberIds);
+    }
+
+    match /ratings/{ratingId} {
+      allow list: if isSignedIn() && hasBoundedLimit();
+    }
+
+    match /operatorSettings/{settingsId} {
+      allow get: if isSignedIn();
+    }
+
+    match /payments/{paymentId} {
+      allow get: if includesCaller(resource.data.memberIds);
+      allow list: if hasBoundedLimit() && resource.data.method in ['bank', 'crypto'] && isModerator();
+    }
+
+    // The traveler never sees the buyer's transfer details, even as a moderator.
+    match /transfers/{paymentId} {
+      allow get: if isCaller(resource.data.ownerId) || (!isCaller(resource.data.travelerId) && isModerator());
+    }
+
+    match /refunds/{refundId} {
+      allow list: if hasBoundedLimit()
+        && (isCaller(resource.data.ownerId) || (resource.data.status == 'awaiting_moderator' && isModerator()));
+    }
+
+    // A moderator pays out the balance of a suspended member.
+    match /wallets/{memberId} {
+      allow get: if isCaller(memberId) || (isModerator() && getUser(memberId).suspended);
+    }
+
+    match /statementLines/{lineId} {
+      allow list: if hasBoundedLimit() && isCaller(resource.data.ownerId);
+    }
+
+    match /payoutMethods/{memberId} {
+      allow get: if isCaller(memberId);
+    }
+
+    match /payouts/{payoutId} {
+      allow list: if hasBoundedLimit()
+        && (isCaller(resource.data.ownerId) || (resource.data.isManual == true && isModerator()));
+    }
+
+    match /books/{currency} {
+      allow list: if hasBoundedLimit() && isModerator();
+    }
+
+    match /reconciliations/{subjectId} {
+      allow list: if hasBoundedLimit() && isModerator();
+    }
+
+    match /chargebacks/{disputeId} {
+      allow list: if hasBoundedLimit() && isModerator();
+    }
   }
 }

@@ -1,0 +1,2 @@
+export { readAmount } from './amount';
+export { readPayoutRef } from './payoutRef';
