@@ -33,6 +33,8 @@ export interface ItemRequest extends ListingFields {
   quantity: number;
   /** Null means anywhere. */
   originCountry: string | null;
+  /** Identifies the origin and the destination's area, for the queries that match trips. */
+  routeKey: string;
   /** A calendar day in the destination city. */
   deadline: string;
   /** The instant at which `deadline` ends in the destination city. */

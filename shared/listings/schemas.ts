@@ -8,11 +8,10 @@ import { createPriceSchema, findPriceCapMessage, quantitySchema } from '../money
 import { countrySchema, placeSchema } from '../places/place';
 import { idSchema } from '../store/id';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../text/schemas';
+import { GRAMS_PER_KG } from '../trips/weight';
 import { categorySchema } from './category';
 import { productUrlSchema } from './productUrl';
 import { findProhibitedMatch } from './prohibited';
-
-const GRAMS_PER_KG = 1000;
 
 /** Used behind `pipe`, so that over-long text is refused without being scanned. */
 const permittedWordingSchema = z.string().superRefine((text, context) => {

@@ -1,4 +1,3 @@
-import { buildListingFields } from '@/functions/src/services/listings/listingFields';
 import { syncListingPhotos } from '@/functions/src/services/listings/listingPhotos';
 import { setOfferStock } from '@/functions/src/services/listings/reservations';
 import { takeDownListing } from '@/functions/src/services/listings/takeDownListing';
@@ -9,6 +8,7 @@ import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
 import { LIMITS } from '@/shared/limits';
 import type { ItemOffer } from '@/shared/listings/documents';
+import { buildListingFields } from '@/shared/listings/listingFields';
 import type { OfferInput } from '@/shared/listings/schemas';
 import { computeDistanceKm } from '@/shared/places/distance';
 import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';

@@ -1,4 +1,3 @@
-import { buildListingFields } from '@/functions/src/services/listings/listingFields';
 import { syncListingPhotos } from '@/functions/src/services/listings/listingPhotos';
 import { takeDownListing } from '@/functions/src/services/listings/takeDownListing';
 import { resolveDayEnd } from '@/functions/src/services/timeZones';
@@ -6,8 +5,10 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
 import type { ItemRequest } from '@/shared/listings/documents';
+import { buildListingFields } from '@/shared/listings/listingFields';
 import type { RequestInput } from '@/shared/listings/schemas';
 import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
+import { buildRouteKey } from '@/shared/trips/routeKeys';
 
 type EditableFields = Omit<
   ItemRequest,
@@ -24,6 +25,7 @@ function buildRequestFields(input: RequestInput, now: number): EditableFields {
     itemPrice,
     quantity,
     originCountry,
+    routeKey: buildRouteKey(originCountry, destination.location),
     deadline,
     deadlineEndsAt,
     timerAt: deadlineEndsAt,

@@ -46,14 +46,13 @@ export async function restoreListing(unit: UnitOfWork, deal: Reservation): Promi
   if (listing?.kind === 'offer' && listing.state !== 'removed') {
     setOfferStock(unit, listing.id, listing.qtyAvailable + deal.quantity);
   }
-  if (listing?.state === 'matched' && listing.matchedDealId === deal.id) {
-    // After the deadline the timer is due at once, so that the sweep cancels the remaining negotiations.
-    unit.update('requests', listing.id, {
-      state: unit.now < listing.deadlineEndsAt ? 'open' : 'closed',
-      matchedDealId: null,
-      timerAt: listing.deadlineEndsAt,
-    });
-  }
+  if (listing?.kind !== 'request' || listing.matchedDealId !== deal.id) return;
+
+  unit.update('requests', listing.id, { matchedDealId: null });
+  if (listing.state !== 'matched') return;
+  // After the deadline the timer is due at once, so that the sweep cancels the remaining negotiations.
+  const state = unit.now < listing.deadlineEndsAt ? 'open' : 'closed';
+  unit.update('requests', listing.id, { state, timerAt: listing.deadlineEndsAt });
 }
 
 /** Closes the request of a delivered deal. An offer keeps its remaining stock. */

@@ -1,3 +1,4 @@
+import { cancelUnfundedDeals } from '@/functions/src/services/deals/cancelUnfundedDeals';
 import { syncListingPhotos } from '@/functions/src/services/listings/listingPhotos';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Listing, ListingKind } from '@/shared/listings/documents';
@@ -10,6 +11,7 @@ export async function takeDownListing(unit: UnitOfWork, kind: ListingKind, id: s
     kind === 'request'
       ? unit.update('requests', id, { state: 'deleted', photos: [], keywords: [], timerAt: null })
       : unit.update('offers', id, { state: 'removed', photos: [], keywords: [] });
+  await cancelUnfundedDeals(unit, kind === 'request' ? { requestId: id } : { offerId: id }, 'listingRemoved');
   await syncListingPhotos(unit, listing, photos);
   return listing;
 }

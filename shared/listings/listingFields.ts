@@ -1,8 +1,8 @@
-import { CATEGORIES } from '@/data/categories';
-import type { Listing } from '@/shared/listings/documents';
-import { buildKeywords } from '@/shared/listings/keywords';
-import { ANYWHERE_ORIGIN_KEY } from '@/shared/listings/listing';
-import type { OfferInput, RequestInput } from '@/shared/listings/schemas';
+import { CATEGORIES } from '../../data/categories';
+import type { Listing } from './documents';
+import { buildKeywords } from './keywords';
+import { ANYWHERE_ORIGIN_KEY } from './listing';
+import type { OfferInput, RequestInput } from './schemas';
 
 type EditableFields = Omit<Listing, 'id' | 'kind' | 'state' | 'originCountry' | 'isHidden' | 'createdAt'>;
 
