@@ -41,4 +41,18 @@ const tripIdSchema = z.object({ tripId: idSchema });
 
 export const tripCommands = {
   publishTrip: { access: 'activeMember', input: tripSchema, result: tripIdSchema, rateLimit: 'listings' },
+  editTrip: {
+    access: 'activeMember',
+    input: tripSchema.safeExtend(tripIdSchema.shape),
+    result: emptySchema,
+    rateLimit: 'listings',
+  },
+  cancelTrip: { access: 'member', input: tripIdSchema, result: emptySchema },
+  deleteTrip: { access: 'member', input: tripIdSchema, result: emptySchema },
+  inviteTraveler: {
+    access: 'activeMember',
+    input: tripIdSchema.extend({ requestId: idSchema }),
+    result: emptySchema,
+    rateLimit: 'conversations',
+  },
 } satisfies CommandTable;

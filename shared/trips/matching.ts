@@ -1,6 +1,7 @@
 import { LIMITS } from '../limits';
 import type { ItemRequest } from '../listings/documents';
 import { computeDistanceKm } from '../places/distance';
+import type { PlaceLocation } from '../places/place';
 import type { Trip } from './documents';
 import { isTripOpen } from './states';
 import { getRemainingGrams } from './weight';
@@ -10,6 +11,10 @@ export function getRequestGrams({ unitWeightGrams, quantity }: ItemRequest): num
   return unitWeightGrams * quantity;
 }
 
+export function isNearDestination(trip: Pick<Trip, 'toLocation'>, location: PlaceLocation): boolean {
+  return computeDistanceKm(trip.toLocation, location) <= LIMITS.nearbyDistanceKm;
+}
+
 /** True when the trip starts in the listing's origin country and ends at or near its destination. */
 export function matchesRoute(
   trip: Pick<Trip, 'fromCountry' | 'toLocation'>,
@@ -17,7 +22,7 @@ export function matchesRoute(
 ): boolean {
   return (
     (listing.originCountry === null || listing.originCountry === trip.fromCountry) &&
-    computeDistanceKm(trip.toLocation, listing.destLocation) <= LIMITS.nearbyDistanceKm
+    isNearDestination(trip, listing.destLocation)
   );
 }
 

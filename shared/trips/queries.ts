@@ -1,3 +1,4 @@
+import { ESCROW_STATES } from '../deals/states';
 import { LIMITS } from '../limits';
 import type { QuerySpec } from '../store/query';
 import type { TripState } from './documents';
@@ -46,6 +47,45 @@ export function buildCandidateTripsQuery(routeKey: string, deadline: string): Qu
     ],
     orderBy: ['arriveAt', 'asc'],
     limit: LIMITS.pageSize,
+  };
+}
+
+/** The items offered on a trip, as its traveler sees them. */
+export function buildTripOffersQuery(travelerId: string, tripId: string): QuerySpec<'offers'> {
+  return {
+    collection: 'offers',
+    where: [
+      ['travelerId', '==', travelerId],
+      ['tripId', '==', tripId],
+      ['state', 'in', ['active', 'soldout']],
+    ],
+    limit: LIMITS.pageSize,
+  };
+}
+
+/** The items offered on a trip, as other members may list them. */
+export function buildPublishedTripOffersQuery(tripId: string): QuerySpec<'offers'> {
+  return {
+    collection: 'offers',
+    where: [
+      ['tripId', '==', tripId],
+      ['state', '==', 'active'],
+      ['isHidden', '==', false],
+    ],
+    limit: LIMITS.pageSize,
+  };
+}
+
+/** The deals of a trip from agreement to delivery, as its traveler sees them. */
+export function buildTripSheetDealsQuery(travelerId: string, tripId: string): QuerySpec<'deals'> {
+  return {
+    collection: 'deals',
+    where: [
+      ['travelerId', '==', travelerId],
+      ['tripId', '==', tripId],
+      ['state', 'in', ['agreed', ...ESCROW_STATES, 'delivered']],
+    ],
+    limit: LIMITS.queryLimit,
   };
 }
 

@@ -1,11 +1,20 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui';
+import { MyTripList } from '@/components/trips/MyTripList';
+import { IconButton, Screen } from '@/components/ui';
 
 export default function TripsRoute(): ReactElement {
   return (
-    <Screen header="tab" title="Trips">
-      {null}
+    <Screen
+      header="tab"
+      title="My trips"
+      body="fixed"
+      actions={
+        <IconButton icon="add" label="New trip" variant="filled" onPress={() => router.push('/trips/new')} />
+      }
+    >
+      <MyTripList />
     </Screen>
   );
 }

@@ -1,0 +1,23 @@
+import { requireOwnTrip } from '@/functions/src/services/trips/ownTrip';
+import { takeDownTripOffers } from '@/functions/src/services/trips/tripOffers';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { EmptyResult } from '@/shared/commands/definition';
+import type { CommandInput } from '@/shared/commands/table';
+import { buildTripDealsQuery } from '@/shared/deals/queries';
+import { throwRefusal } from '@/shared/refusals';
+
+export async function deleteTrip(
+  unit: UnitOfWork,
+  memberId: string,
+  { tripId }: CommandInput<'deleteTrip'>,
+): Promise<EmptyResult> {
+  const [trip, activeDeals] = await Promise.all([
+    requireOwnTrip(unit, tripId, memberId),
+    unit.query({ ...buildTripDealsQuery(memberId, tripId), limit: 1 }),
+  ]);
+  if (activeDeals.length > 0) throwRefusal('tripHasActiveDeal');
+
+  await takeDownTripOffers(unit, trip);
+  unit.delete('trips', tripId);
+  return {};
+}
