@@ -95,6 +95,98 @@ service cloud.firestore {
       allow list: if isSignedIn() && hasBoundedLimit();
     }
 
+    function hasAccount(memberId) {
+      return exists(/databases/$(database)/documents/users/$(memberId));
+    }
+
+    function canExchangeMessages(memberIds) {
+      return hasAccount(memberIds[0])
+        && hasAccount(memberIds[1])
+        && !exists(/databases/$(database)/documents/blocks/$(memberIds[0] + '_' + memberIds[1]))
+        && !exists(/databases/$(database)/documents/blocks/$(memberIds[1] + '_' + memberIds[0]));
+    }
+
+    function isOwnTextMessage(data) {
+      return data.keys().hasOnly(['kind', 'text', 'senderId', 'createdAt'])
+        && data.kind == 'text'
+        && data.text is string
+        && data.text.trim().size() > 0
+        && data.text.size() <= 4000
+        && isCaller(data.senderId)
+        && data.createdAt == request.time;
+    }
+
+    // True when the owner changes only `fields` and stamps `changedAt` with the server's time.
+    function isOwnReadMark(fields) {
+      return isCaller(resource.data.ownerId)
+        && request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields.concat(['changedAt']))
+        && request.resource.data.changedAt == request.time;
+    }
+
+    match /deals/{dealId}/messages/{messageId} {
+      function getParentDeal() {
+        return get(/databases/$(database)/documents/deals/$(dealId)).data;
+      }
+
+      // A block does not close the chat of an active deal.
+      function canWriteInDeal(deal) {
+        return includesCaller(deal.memberIds)
+          && (deal.isActive ? hasAccount(request.auth.uid) : canExchangeMessages(deal.memberIds));
+      }
+
+      allow list: if hasBoundedLimit() && includesCaller(getParentDeal().memberIds);
+      allow create: if isOwnTextMessage(request.resource.data) && canWriteInDeal(getParentDeal());
+    }
+
+    // The id names the two members, so they can listen before the thread exists.
+    match /threads/{threadId} {
+      allow get: if includesCaller(threadId.split('_'));
+
+      match /messages/{messageId} {
+        allow list: if hasBoundedLimit() && includesCaller(threadId.split('_'));
+        allow create: if isOwnTextMessage(request.resource.data)
+          && includesCaller(threadId.split('_'))
+          && exists(/databases/$(database)/documents/threads/$(threadId))
+          && canExchangeMessages(threadId.split('_'));
+      }
+    }
+
+    match /chatSummaries/{summaryId} {
+      // A mark older than the latest message would clear messages that the owner has not seen.
+      function isFullyRead(data) {
+        return data.readAt is number
+          && data.readAt >= data.lastMessageAt
+          && data.unreadMessageIds == []
+          && data.hasUnread == false;
+      }
+
+      allow get: if isCaller(summaryId.split('_')[0]);
+      allow list: if hasBoundedLimit() && isCaller(resource.data.ownerId);
+      allow update: if isOwnReadMark(['readAt', 'unreadMessageIds', 'hasUnread'])
+        && isFullyRead(request.resource.data);
+    }
+
+    match /inboxItems/{itemId} {
+      allow list: if hasBoundedLimit() && isCaller(resource.data.ownerId);
+      allow update: if isOwnReadMark(['isRead']) && request.resource.data.isRead == true;
+    }
+
+    match /settings/{memberId} {
+      function isValidSettings(data) {
+        return data.keys().hasOnly(['id', 'ownerId', 'mutedTopics'])
+          && data.id == memberId
+          && data.ownerId == memberId
+          && data.mutedTopics is list
+          && data.mutedTopics.size() <= 5
+          && data.mutedTopics.hasOnly(['deals', 'messages', 'money', 'people', 'routeAlerts']);
+      }
+
+      allow get: if isCaller(memberId);
+      allow create, update: if isCaller(memberId)
+        && hasAccount(memberId)
+        && isValidSettings(request.resource.data);
+    }
+
     match /operatorSettings/{settingsId} {
       allow get: if isSignedIn();
     }

@@ -1,14 +1,75 @@
-import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
-import type { NotificationEvent } from '@/shared/inbox/notifier';
+import { FieldValue } from 'firebase-admin/firestore';
 
-/** Writes an inbox item in the unit's transaction, and hands the event to the Notifier after the commit. */
-export function notifyMember(unit: UnitOfWork, memberId: string, event: NotificationEvent): void {
-  unit.set('inboxItems', {
+import type { Backend } from '@/functions/src/backend';
+import { hasAccount } from '@/functions/src/services/inbox/hasAccount';
+import { readDocument } from '@/functions/src/store/read';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { InboxItem } from '@/shared/inbox/documents';
+import { formatNotificationTitle, type NotificationEvent } from '@/shared/inbox/notifier';
+
+const MAX_SOURCE_ID_COUNT = 100;
+
+interface MergedNotification {
+  /** Events with the same key share one inbox item. It becomes part of a document id. */
+  mergeKey: string;
+  /** The id of the document that caused the event. A repeat of it changes nothing. */
+  sourceId: string;
+  /** Receives the number of events since the member last read the item. */
+  buildEvent: (eventCount: number) => NotificationEvent;
+}
+
+async function sendNotification(backend: Backend, memberId: string, event: NotificationEvent): Promise<void> {
+  if (!backend.notifier) return;
+  const actor = event.actorId ? await readDocument(backend.firestore, 'users', event.actorId) : null;
+  const title = formatNotificationTitle(event.title, actor?.displayName ?? 'A member');
+  await backend.notifier.send(memberId, { ...event, title });
+}
+
+async function writeInboxItem(
+  unit: UnitOfWork,
+  fields: Pick<InboxItem, 'id' | 'ownerId' | 'eventCount' | 'sourceIds'>,
+  event: NotificationEvent,
+): Promise<void> {
+  const { id, ownerId } = fields;
+  const [isMember, settings] = await Promise.all([hasAccount(unit, ownerId), unit.get('settings', ownerId)]);
+  if (!isMember) return;
+
+  const item: Omit<InboxItem, 'changedAt'> = {
     ...event,
-    id: unit.createId(),
-    ownerId: memberId,
+    ...fields,
+    actorId: event.actorId ?? null,
     isRead: false,
     createdAt: unit.now,
-  });
-  unit.afterCommit(async () => unit.backend.notifier?.send(memberId, event));
+  };
+  unit.setAtPath(`inboxItems/${id}`, { ...item, changedAt: FieldValue.serverTimestamp() });
+  if (!settings?.mutedTopics.includes(event.topic)) {
+    unit.afterCommit(() => sendNotification(unit.backend, ownerId, event));
+  }
+}
+
+/**
+ * Writes an inbox item in the unit's transaction, and hands the event to the Notifier after the commit.
+ * It does nothing for a deleted account.
+ */
+export function notifyMember(unit: UnitOfWork, memberId: string, event: NotificationEvent): Promise<void> {
+  return writeInboxItem(
+    unit,
+    { id: unit.createId(), ownerId: memberId, eventCount: 1, sourceIds: [] },
+    event,
+  );
+}
+
+/** Like `notifyMember`, for triggers: it is idempotent, and merges related events into one inbox item. */
+export async function notifyMemberMerged(
+  unit: UnitOfWork,
+  memberId: string,
+  { mergeKey, sourceId, buildEvent }: MergedNotification,
+): Promise<void> {
+  const id = `${memberId}_${mergeKey}`;
+  const previous = await unit.get('inboxItems', id);
+  if (previous?.sourceIds.includes(sourceId)) return;
+
+  const eventCount = previous && !previous.isRead ? previous.eventCount + 1 : 1;
+  const sourceIds = [...(previous?.sourceIds ?? []), sourceId].slice(-MAX_SOURCE_ID_COUNT);
+  await writeInboxItem(unit, { id, ownerId: memberId, eventCount, sourceIds }, buildEvent(eventCount));
 }

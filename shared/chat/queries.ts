@@ -1,0 +1,42 @@
+import { LIMITS } from '../limits';
+import type { QuerySpec } from '../store/query';
+
+/** More than a tall phone shows, so that opening a thread reads one page. */
+const MESSAGE_PAGE_SIZE = 30;
+
+type SummaryQuery = QuerySpec<'chatSummaries'>;
+
+/** The messages under `threadPath`, such as "deals/abc", newest first. */
+export function buildMessagesQuery(threadPath: string): QuerySpec<'messages'> {
+  return {
+    collection: 'messages',
+    parentPath: threadPath,
+    where: [],
+    orderBy: ['createdAt', 'desc'],
+    limit: MESSAGE_PAGE_SIZE,
+  };
+}
+
+export function buildChatsQuery(ownerId: string): SummaryQuery {
+  return {
+    collection: 'chatSummaries',
+    where: [['ownerId', '==', ownerId]],
+    orderBy: ['lastMessageAt', 'desc'],
+    limit: LIMITS.pageSize,
+  };
+}
+
+export function buildLatestChatChangeQuery(ownerId: string): SummaryQuery {
+  return { ...buildChatsQuery(ownerId), orderBy: ['changedAt', 'desc'], limit: 1 };
+}
+
+export function buildUnreadChatsQuery(ownerId: string): SummaryQuery {
+  return {
+    collection: 'chatSummaries',
+    where: [
+      ['ownerId', '==', ownerId],
+      ['hasUnread', '==', true],
+    ],
+    limit: LIMITS.queryLimit,
+  };
+}
