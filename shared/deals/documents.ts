@@ -1,4 +1,5 @@
-import type { PaymentMethod, PaymentStatus } from '../money/documents';
+import type { CategoryId } from '../../data/categories';
+import type { PaymentMethod, PaymentStage, PaymentStatus } from '../money/documents';
 
 export const DEAL_STATES = [
   'negotiating',
@@ -85,7 +86,7 @@ export interface DealTerms {
 export interface DealItem {
   title: string;
   description: string;
-  category: string;
+  category: CategoryId;
   productUrl: string | null;
   photoId: string | null;
   quantity: number;
@@ -103,6 +104,7 @@ export interface DealPaymentSummary {
   paymentId: string | null;
   paymentMethod: PaymentMethod | null;
   paymentStatus: PaymentStatus | null;
+  paymentStage: PaymentStage | null;
   /** The provider's message after a failed attempt. */
   paymentMessage: string | null;
   /** When pay-to details were first shown or a capture first went pending. It extends the timer once. */
@@ -180,7 +182,7 @@ export interface TermProposal extends DealTerms {
   createdAt: number;
 }
 
-/** The id is `${dealId}_${fromId}`. */
+/** The id is the deal's id and the author's role, such as "abc_buyer". */
 export interface Rating {
   id: string;
   dealId: string;

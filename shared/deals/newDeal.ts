@@ -2,9 +2,9 @@ import type { Listing } from '../listings/documents';
 import { deriveDeal } from './deriveDeal';
 import type { Deal, DealItem, DealTerms } from './documents';
 
-type DealOrigin = Pick<
+export type DealOrigin = Pick<
   Deal,
-  'id' | 'buyerId' | 'travelerId' | 'requestId' | 'offerId' | 'tripId' | 'lastProposedBy'
+  'buyerId' | 'travelerId' | 'requestId' | 'offerId' | 'tripId' | 'lastProposedBy'
 >;
 
 export function copyListingItem(listing: Listing, quantity: number): DealItem {
@@ -25,7 +25,7 @@ export function copyListingItem(listing: Listing, quantity: number): DealItem {
 }
 
 /** Returns a `negotiating` deal that is about to receive its first proposal. */
-export function buildNewDeal(fields: DealOrigin & DealItem & DealTerms, now: number): Deal {
+export function buildNewDeal(fields: { id: string } & DealOrigin & DealItem & DealTerms, now: number): Deal {
   return deriveDeal(
     {
       ...fields,
@@ -37,6 +37,7 @@ export function buildNewDeal(fields: DealOrigin & DealItem & DealTerms, now: num
       paymentId: null,
       paymentMethod: null,
       paymentStatus: null,
+      paymentStage: null,
       paymentMessage: null,
       paymentStartedAt: null,
       isAwaitingModerator: false,

@@ -7,12 +7,7 @@ export const dealRefusals = {
     `You cannot do this now. The deal’s status is “${DEAL_STATE_LABELS[state]}”.`,
   wrongDealActor: 'This step of the deal is not yours to take.',
   dealWithSelf: 'You cannot make a deal with yourself.',
-  dealListingClosed: 'This listing is no longer taking new deals.',
   dealTripUnavailable: 'This trip has been cancelled. Choose another one.',
-  dealQuantityUnavailable: (availableCount: number): string =>
-    availableCount === 0
-      ? 'This item has sold out.'
-      : `Only ${availableCount} left. Choose a lower quantity.`,
   termsNotPayable: (reason: string): string => reason,
   handoverTimePassed: (city: string): string =>
     `That time has already passed in ${city}. Propose a later one.`,
@@ -25,7 +20,7 @@ export const dealRefusals = {
   disputeTooEarly: `You can open a dispute ${DURATIONS.buyerDisputeAfterHandover / DAY_MS} days after the agreed handover time.`,
   disputeWithdrawalProposed: 'Withdrawing this dispute has already been proposed.',
   handoverCodeExpired: 'Code expired, ask the buyer to refresh',
-  handoverCodeNotIssued: 'There is no code yet. Ask the buyer to open Show QR.',
+  handoverCodeNotIssued: 'There is no valid code. Ask the buyer to open Show QR.',
   handoverCodeWrong: 'That code is not right. Check it with the buyer and try again.',
   handoverCodeVoided: 'Too many wrong tries for this code. Ask the buyer to refresh it.',
   handoverCodesLocked: 'Too many wrong codes. Scan the QR, or ask the buyer to allow codes again.',

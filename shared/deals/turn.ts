@@ -1,11 +1,10 @@
+import { isAwaitingBuyer } from '../money/paymentProgress';
 import type { DealFields, DealRole } from './documents';
 import { DEAL_ROLES, getOtherRole } from './roles';
 
 /** True when the buyer has paid and a moderator or PayPal has yet to confirm it. */
 export function isPaymentBeingConfirmed(deal: DealFields): boolean {
-  const isCapturePending =
-    deal.paymentMethod === 'paypal' && deal.paymentStatus === 'pending' && deal.paymentStartedAt !== null;
-  return deal.isAwaitingModerator || isCapturePending;
+  return deal.paymentStatus === 'pending' && !isAwaitingBuyer({ stage: deal.paymentStage });
 }
 
 function hasStateStep(deal: DealFields, role: DealRole): boolean {

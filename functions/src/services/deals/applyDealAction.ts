@@ -1,0 +1,65 @@
+import { appendMessage } from '@/functions/src/services/chat/appendMessage';
+import { runStateEffects } from '@/functions/src/services/deals/stateEffects';
+import { updateDeal } from '@/functions/src/services/deals/updateDeal';
+import { notifyMember } from '@/functions/src/services/inbox/notifyMember';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { Deal, DealAction, DealActor, DealEvent, DealFields } from '@/shared/deals/documents';
+import { describeDealEvent, isAnnouncedIn } from '@/shared/deals/events';
+import { findActionRefusal } from '@/shared/deals/flow';
+import { DEAL_ROLES, getPartyId } from '@/shared/deals/roles';
+import { getTransitionChanges } from '@/shared/deals/transition';
+import { RefusalError } from '@/shared/refusals';
+
+function announceEvent(unit: UnitOfWork, deal: Deal, event: DealEvent): void {
+  const text = describeDealEvent(deal, event);
+  const actorRole = DEAL_ROLES.find((role) => role === event.actor);
+  const actorId = actorRole ? getPartyId(deal, actorRole) : null;
+
+  if (isAnnouncedIn('chat', event.action))
+    appendMessage(unit, `deals/${deal.id}`, actorId, { kind: 'event', text });
+  if (!isAnnouncedIn('inbox', event.action)) return;
+  for (const memberId of deal.memberIds.filter((id) => id !== actorId)) {
+    notifyMember(unit, memberId, {
+      topic: 'deals',
+      title: text,
+      body: deal.title,
+      link: `/deals/${deal.id}`,
+    });
+  }
+}
+
+/** Refuses unless the flow table lets `actor` take `action` on `deal` now. */
+export function assertActionAllowed(
+  unit: UnitOfWork,
+  deal: Deal,
+  action: DealAction,
+  actor: DealActor,
+): void {
+  const refusal = findActionRefusal(deal, action, actor, unit.now);
+  if (refusal) throw new RefusalError(refusal);
+}
+
+/**
+ * Applies one row of the flow table, which is the only way in which a deal's state changes. It stores `changes`,
+ * moves the listing, trip and money as the new state requires, and writes the timeline, chat line and inbox items.
+ */
+export async function applyDealAction(
+  unit: UnitOfWork,
+  dealId: string,
+  action: DealAction,
+  actor: DealActor,
+  changes: Partial<DealFields> = {},
+): Promise<Deal> {
+  const deal = await unit.require('deals', dealId);
+  assertActionAllowed(unit, deal, action, actor);
+
+  const event = { action, actor, at: unit.now };
+  const paymentChanges = await runStateEffects(unit, deal, action);
+  const updatedDeal = await updateDeal(unit, dealId, {
+    ...paymentChanges,
+    ...changes,
+    ...getTransitionChanges(deal, event),
+  });
+  announceEvent(unit, updatedDeal, event);
+  return updatedDeal;
+}

@@ -1,0 +1,29 @@
+import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
+import {
+  cancelDeals,
+  cancelUnfundedDeals,
+  findUnfundedDeals,
+} from '@/functions/src/services/deals/cancelUnfundedDeals';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { Deal, DealPaymentSummary } from '@/shared/deals/documents';
+
+/** An offer is sold out for good only when no unpaid deal can return stock to it. */
+async function cancelSoldOutRivals(unit: UnitOfWork, offerId: string): Promise<void> {
+  const offer = await unit.get('offers', offerId);
+  if (offer?.state !== 'soldout') return;
+  const rivals = await findUnfundedDeals(unit, { offerId });
+  if (rivals.every(({ state }) => state === 'negotiating')) await cancelDeals(unit, rivals, 'soldOut');
+}
+
+/** Moves an `agreed` deal to `funded`, and cancels the rival deals that can no longer be agreed. */
+export async function fundDeal(
+  unit: UnitOfWork,
+  dealId: string,
+  actor: 'system' | 'moderator',
+  paymentChanges: Partial<DealPaymentSummary>,
+): Promise<Deal> {
+  const deal = await applyDealAction(unit, dealId, 'fund', actor, paymentChanges);
+  if (deal.requestId) await cancelUnfundedDeals(unit, { requestId: deal.requestId }, 'rivalFunded');
+  if (deal.offerId) await cancelSoldOutRivals(unit, deal.offerId);
+  return deal;
+}

@@ -1,0 +1,93 @@
+import { addProposal } from '@/functions/src/services/deals/negotiation';
+import { resolveTerms } from '@/functions/src/services/deals/resolveTerms';
+import { assertListingAvailable } from '@/functions/src/services/listings/reservations';
+import { assertNotBlocked } from '@/functions/src/services/people/blockGuard';
+import { attachPhotos } from '@/functions/src/services/photos/attachments';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { CommandInput, CommandResult } from '@/shared/commands/table';
+import type { TermsInput } from '@/shared/deals/commands';
+import { buildNewDeal, copyListingItem, type DealOrigin } from '@/shared/deals/newDeal';
+import { buildOwnOfferDealQuery, buildOwnRequestDealQuery } from '@/shared/deals/queries';
+import { getOtherRole, getPartyId } from '@/shared/deals/roles';
+import type { Listing } from '@/shared/listings/documents';
+import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
+
+interface DealOpening {
+  listing: Listing;
+  quantity: number;
+  origin: DealOrigin;
+  input: TermsInput;
+}
+
+async function openDeal(
+  unit: UnitOfWork,
+  { listing, quantity, origin, input }: DealOpening,
+): Promise<CommandResult<'makeOffer' | 'buyItem'>> {
+  if (origin.buyerId === origin.travelerId) throwRefusal('dealWithSelf');
+  assertListingAvailable(listing, quantity, unit.now);
+
+  const item = copyListingItem(listing, quantity);
+  const terms = resolveTerms(unit, item, input);
+  const deal = buildNewDeal({ id: unit.createId(), ...origin, ...item, ...terms }, unit.now);
+  await Promise.all([
+    assertNotBlocked(unit, deal.buyerId, deal.travelerId),
+    attachPhotos(unit, deal.photoId ? [deal.photoId] : [], {
+      ownerId: getPartyId(deal, getOtherRole(origin.lastProposedBy)),
+      documentPath: `deals/${deal.id}`,
+      audience: 'public',
+    }),
+  ]);
+  unit.set('deals', deal);
+  return { dealId: deal.id, proposalId: await addProposal(unit, deal, origin.lastProposedBy, terms) };
+}
+
+export async function makeOffer(
+  unit: UnitOfWork,
+  travelerId: string,
+  input: CommandInput<'makeOffer'>,
+): Promise<CommandResult<'makeOffer'>> {
+  const { requestId, tripId } = input;
+  const [request, trip, [activeDeal]] = await Promise.all([
+    unit.require('requests', requestId),
+    tripId ? unit.require('trips', tripId) : null,
+    unit.query(buildOwnRequestDealQuery(travelerId, requestId)),
+  ]);
+  if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
+  if (trip && trip.travelerId !== travelerId) throwRefusal('notFound');
+  if (trip?.state === 'cancelled') throwFieldRefusal('tripId', 'dealTripUnavailable');
+
+  return openDeal(unit, {
+    listing: request,
+    quantity: request.quantity,
+    origin: {
+      buyerId: request.buyerId,
+      travelerId,
+      requestId,
+      offerId: null,
+      tripId,
+      lastProposedBy: 'traveler',
+    },
+    input,
+  });
+}
+
+export async function buyItem(
+  unit: UnitOfWork,
+  buyerId: string,
+  input: CommandInput<'buyItem'>,
+): Promise<CommandResult<'buyItem'>> {
+  const { offerId, quantity } = input;
+  const [offer, [activeDeal]] = await Promise.all([
+    unit.require('offers', offerId),
+    unit.query(buildOwnOfferDealQuery(buyerId, offerId)),
+  ]);
+  if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
+
+  const { travelerId, tripId } = offer;
+  return openDeal(unit, {
+    listing: offer,
+    quantity,
+    origin: { buyerId, travelerId, requestId: null, offerId, tripId, lastProposedBy: 'buyer' },
+    input,
+  });
+}
