@@ -12,6 +12,7 @@ import {
 
 import { moveDevClock } from '@/dev/standIns/clock';
 import { buildLaunchOptions } from '@/test/browser/support/chromium';
+import { emulateNetworkState } from '@/test/browser/support/connection';
 import { FakeCamera } from '@/test/browser/support/fakeCamera';
 import { PageMonitor } from '@/test/browser/support/pageMonitor';
 import { storeSession } from '@/test/browser/support/signIn';
@@ -68,6 +69,7 @@ export const test = baseTest.extend<TestFixtures, { fakeCamera: FakeCamera }>({
   // The built-in `page` fixture belongs to this context, and is signed out.
   context: async ({ context, pageMonitor }, provide) => {
     await pageMonitor.watchContext(context);
+    await emulateNetworkState(context);
     await provide(context);
   },
 
@@ -78,6 +80,7 @@ export const test = baseTest.extend<TestFixtures, { fakeCamera: FakeCamera }>({
       contexts.push(context);
       await context.grantPermissions(camera === 'granted' ? ['camera'] : []);
       await pageMonitor.watchContext(context);
+      await emulateNetworkState(context);
       const page = await context.newPage();
       await storeSession(page, account);
       await page.goto(route);
