@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { localTimeSchema } from '../calendar/day';
 import { type CommandTable, emptySchema } from '../commands/definition';
 import { LIMITS } from '../limits';
+import { currencySchema } from '../money/currency';
 import { createPriceSchema, findPriceCapMessage, quantitySchema } from '../money/price';
 import { idSchema } from '../store/id';
 import { normalizeDigits } from '../text/digits';
@@ -45,6 +46,10 @@ export const ratingSchema = z.object({
   text: createOptionalTextSchema('Your review', LIMITS.ratingTextLength).default(''),
 });
 
+/** `expectedItem` is what the member priced. The deal is refused if the listing has since been edited to differ. */
+const openingTermsSchema = termsSchema.extend({
+  expectedItem: z.object({ currency: currencySchema, quantity: quantitySchema }).nullable().default(null),
+});
 const dealIdSchema = z.object({ dealId: idSchema });
 const proposalAnswerSchema = dealIdSchema.extend({ proposalId: idSchema });
 const meetingSchema = dealIdSchema.extend({ localTime: localTimeSchema });
@@ -54,13 +59,13 @@ const openedDealSchema = dealIdSchema.extend({ proposalId: idSchema.nullable() }
 export const dealCommands = {
   makeOffer: {
     access: 'activeMember',
-    input: termsSchema.extend({ requestId: idSchema, tripId: idSchema.nullable().default(null) }),
+    input: openingTermsSchema.extend({ requestId: idSchema, tripId: idSchema.nullable().default(null) }),
     result: openedDealSchema,
     rateLimit: 'conversations',
   },
   buyItem: {
     access: 'activeMember',
-    input: termsSchema.extend({ offerId: idSchema, quantity: quantitySchema }),
+    input: openingTermsSchema.extend({ offerId: idSchema, quantity: quantitySchema }),
     result: openedDealSchema,
     rateLimit: 'conversations',
   },

@@ -5,6 +5,8 @@ import { UNFUNDED_STATES } from './states';
 type DealQuery = QuerySpec<'deals'>;
 type DealFilter = QueryFilter<'deals'>;
 
+/** Firestore's limit. */
+const MAX_IN_FILTER_VALUES = 30;
 const IS_ACTIVE: DealFilter = ['isActive', '==', true];
 
 function buildRecentDealsQuery(...where: DealFilter[]): DealQuery {
@@ -101,5 +103,14 @@ export function buildMemberRatingsQuery(memberId: string): QuerySpec<'ratings'> 
     where: [['toId', '==', memberId]],
     orderBy: ['createdAt', 'desc'],
     limit: LIMITS.pageSize,
+  };
+}
+
+/** The member cards of the first `MAX_IN_FILTER_VALUES` of `travelerIds`. */
+export function buildTravelerCardsQuery(travelerIds: string[]): QuerySpec<'users'> {
+  return {
+    collection: 'users',
+    where: [['id', 'in', travelerIds.slice(0, MAX_IN_FILTER_VALUES)]],
+    limit: LIMITS.queryLimit,
   };
 }

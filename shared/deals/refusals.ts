@@ -7,6 +7,7 @@ export const dealRefusals = {
     `You cannot do this now. The deal’s status is “${DEAL_STATE_LABELS[state]}”.`,
   wrongDealActor: 'This step of the deal is not yours to take.',
   dealWithSelf: 'You cannot make a deal with yourself.',
+  dealListingChanged: 'This listing has just been edited. Close this and look at it again.',
   dealTripUnavailable: 'This trip has been cancelled. Choose another one.',
   termsNotPayable: (reason: string): string => reason,
   handoverTimePassed: (city: string): string =>

@@ -17,3 +17,7 @@ export function getMeetingTime(
 ): MeetingTime {
   return deal.meeting ?? { localTime: deal.handoverLocalTime, at: deal.handoverAt };
 }
+
+export function getLatestTotal(deal: Deal): number {
+  return computeTotal(getLatestTerms(deal), deal.quantity);
+}

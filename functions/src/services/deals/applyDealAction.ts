@@ -10,7 +10,11 @@ import { DEAL_ROLES, getPartyId } from '@/shared/deals/roles';
 import { getTransitionChanges } from '@/shared/deals/transition';
 import { RefusalError } from '@/shared/refusals';
 
-function announceEvent(unit: UnitOfWork, deal: Deal, event: DealEvent): void {
+export function notifyParty(unit: UnitOfWork, deal: Deal, memberId: string, title: string): Promise<void> {
+  return notifyMember(unit, memberId, { topic: 'deals', title, body: deal.title, link: `/deals/${deal.id}` });
+}
+
+async function announceEvent(unit: UnitOfWork, deal: Deal, event: DealEvent): Promise<void> {
   const text = describeDealEvent(deal, event);
   const actorRole = DEAL_ROLES.find((role) => role === event.actor);
   const actorId = actorRole ? getPartyId(deal, actorRole) : null;
@@ -18,14 +22,8 @@ function announceEvent(unit: UnitOfWork, deal: Deal, event: DealEvent): void {
   if (isAnnouncedIn('chat', event.action))
     appendMessage(unit, `deals/${deal.id}`, actorId, { kind: 'event', text });
   if (!isAnnouncedIn('inbox', event.action)) return;
-  for (const memberId of deal.memberIds.filter((id) => id !== actorId)) {
-    notifyMember(unit, memberId, {
-      topic: 'deals',
-      title: text,
-      body: deal.title,
-      link: `/deals/${deal.id}`,
-    });
-  }
+  const recipientIds = deal.memberIds.filter((memberId) => memberId !== actorId);
+  await Promise.all(recipientIds.map((memberId) => notifyParty(unit, deal, memberId, text)));
 }
 
 /** Refuses unless the flow table lets `actor` take `action` on `deal` now. */
@@ -54,12 +52,9 @@ export async function applyDealAction(
   assertActionAllowed(unit, deal, action, actor);
 
   const event = { action, actor, at: unit.now };
-  const paymentChanges = await runStateEffects(unit, deal, action);
-  const updatedDeal = await updateDeal(unit, dealId, {
-    ...paymentChanges,
-    ...changes,
-    ...getTransitionChanges(deal, event),
-  });
-  announceEvent(unit, updatedDeal, event);
-  return updatedDeal;
+  const [paymentChanges] = await Promise.all([
+    runStateEffects(unit, deal, action),
+    announceEvent(unit, { ...deal, ...changes }, event),
+  ]);
+  return updateDeal(unit, dealId, { ...paymentChanges, ...changes, ...getTransitionChanges(deal, event) });
 }

@@ -13,12 +13,14 @@ export async function uploadProof(
   { dealId, photoId }: CommandInput<'uploadProof'>,
 ): Promise<EmptyResult> {
   const { deal, role } = await requirePartyDeal(unit, dealId, memberId);
-  await applyDealAction(unit, dealId, 'uploadProof', role, { proofUrl: photoId });
-  await attachPhotos(unit, [photoId], {
-    ownerId: memberId,
-    documentPath: `deals/${dealId}`,
-    audience: { memberIds: deal.memberIds, includesModerators: true },
-  });
+  await Promise.all([
+    applyDealAction(unit, dealId, 'uploadProof', role, { proofUrl: photoId }),
+    attachPhotos(unit, [photoId], {
+      ownerId: memberId,
+      documentPath: `deals/${dealId}`,
+      audience: { memberIds: deal.memberIds, includesModerators: true },
+    }),
+  ]);
   return {};
 }
 

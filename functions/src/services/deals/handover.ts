@@ -1,5 +1,9 @@
 import type { TwoPhaseHandler } from '@/functions/src/commands/handler';
-import { applyDealAction, assertActionAllowed } from '@/functions/src/services/deals/applyDealAction';
+import {
+  applyDealAction,
+  assertActionAllowed,
+  notifyParty,
+} from '@/functions/src/services/deals/applyDealAction';
 import {
   hashCode,
   matchesHandoverSecret,
@@ -7,7 +11,6 @@ import {
 } from '@/functions/src/services/deals/handoverSecret';
 import { requirePartyDeal } from '@/functions/src/services/deals/partyDeal';
 import { updateDeal } from '@/functions/src/services/deals/updateDeal';
-import { notifyMember } from '@/functions/src/services/inbox/notifyMember';
 import { hashToken } from '@/functions/src/services/tokens';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { EmptyResult } from '@/shared/commands/definition';
@@ -44,12 +47,8 @@ async function recordWrongAttempt(unit: UnitOfWork, deal: Deal): Promise<CodeRef
     wrongAttemptsOnDeal: deal.wrongAttemptsOnDeal + 1,
   });
   if (areCodesLocked(updatedDeal)) {
-    notifyMember(unit, deal.buyerId, {
-      topic: 'deals',
-      title: `The traveler typed ${updatedDeal.wrongAttemptsOnDeal} wrong codes, so only your QR works now`,
-      body: deal.title,
-      link: `/deals/${deal.id}`,
-    });
+    const title = `The traveler typed ${updatedDeal.wrongAttemptsOnDeal} wrong codes, so only your QR works now`;
+    await notifyParty(unit, deal, deal.buyerId, title);
   }
   return findAttemptLimitRefusal(updatedDeal) ?? 'handoverCodeWrong';
 }

@@ -5,7 +5,6 @@ import { assertNotBlocked } from '@/functions/src/services/people/blockGuard';
 import { attachPhotos } from '@/functions/src/services/photos/attachments';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
-import type { TermsInput } from '@/shared/deals/commands';
 import { buildNewDeal, copyListingItem, type DealOrigin } from '@/shared/deals/newDeal';
 import { buildOwnOfferDealQuery, buildOwnRequestDealQuery } from '@/shared/deals/queries';
 import { getOtherRole, getPartyId } from '@/shared/deals/roles';
@@ -16,7 +15,7 @@ interface DealOpening {
   listing: Listing;
   quantity: number;
   origin: DealOrigin;
-  input: TermsInput;
+  input: CommandInput<'makeOffer' | 'buyItem'>;
 }
 
 async function openDeal(
@@ -27,9 +26,16 @@ async function openDeal(
   assertListingAvailable(listing, quantity, unit.now);
 
   const item = copyListingItem(listing, quantity);
+  const expectedItem = input.expectedItem ?? item;
+  if (expectedItem.currency !== item.currency || expectedItem.quantity !== quantity) {
+    throwRefusal('dealListingChanged');
+  }
+
   const terms = resolveTerms(unit, item, input);
   const deal = buildNewDeal({ id: unit.createId(), ...origin, ...item, ...terms }, unit.now);
-  await Promise.all([
+  unit.set('deals', deal);
+  const [proposalId] = await Promise.all([
+    addProposal(unit, deal, origin.lastProposedBy, terms),
     assertNotBlocked(unit, deal.buyerId, deal.travelerId),
     attachPhotos(unit, deal.photoId ? [deal.photoId] : [], {
       ownerId: getPartyId(deal, getOtherRole(origin.lastProposedBy)),
@@ -37,8 +43,7 @@ async function openDeal(
       audience: 'public',
     }),
   ]);
-  unit.set('deals', deal);
-  return { dealId: deal.id, proposalId: await addProposal(unit, deal, origin.lastProposedBy, terms) };
+  return { dealId: deal.id, proposalId };
 }
 
 export async function makeOffer(

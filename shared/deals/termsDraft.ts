@@ -1,0 +1,59 @@
+import { addDays, getUtcDay } from '../calendar/day';
+import type { Listing } from '../listings/documents';
+import { getUnitPrice } from '../listings/listing';
+import type { Trip } from '../trips/documents';
+import type { TermsInput } from './commands';
+import type { Deal } from './documents';
+import { getLatestTerms } from './terms';
+
+const SUGGESTED_TIME = '18:00';
+
+/** What the terms sheet edits. */
+export interface TermsDraft extends TermsInput {
+  quantity: number;
+  tripId: string | null;
+}
+
+/**
+ * Suggests the evening after the trip arrives, no later than a request's deadline and no earlier than tomorrow.
+ * Without a trip or a deadline the day is left empty.
+ */
+export function suggestHandoverTime(deadline: string | null, arrivalDay: string | null, now: number): string {
+  const [day] = [deadline, arrivalDay && addDays(arrivalDay, 1)]
+    .filter((candidate) => candidate !== null)
+    .sort();
+  if (!day) return `T${SUGGESTED_TIME}`;
+  const tomorrow = addDays(getUtcDay(now), 1);
+  return `${day < tomorrow ? tomorrow : day}T${SUGGESTED_TIME}`;
+}
+
+export function buildListingDraft(listing: Listing, trip: Trip | null, now: number): TermsDraft {
+  const request = listing.kind === 'request' ? listing : null;
+  return {
+    itemPrice: getUnitPrice(listing),
+    reward: listing.reward,
+    quantity: request?.quantity ?? 1,
+    tripId: trip?.id ?? null,
+    handoverPlace: '',
+    handoverLocalTime: suggestHandoverTime(request?.deadline ?? null, trip?.arriveAt ?? null, now),
+  };
+}
+
+export function buildCounterDraft(deal: Deal): TermsDraft {
+  const { handoverAt, ...terms } = getLatestTerms(deal);
+  return { ...terms, quantity: deal.quantity, tripId: deal.tripId };
+}
+
+/** Repeats the terms of a cancelled deal, except those that the time or an edit of the listing has overtaken. */
+export function buildRepeatDraft(deal: Deal, listing: Listing, trip: Trip | null, now: number): TermsDraft {
+  const draft = buildListingDraft(listing, trip, now);
+  const { itemPrice, reward } = deal.currency === listing.currency ? deal : draft;
+  return {
+    ...draft,
+    itemPrice,
+    reward,
+    quantity: listing.kind === 'offer' ? Math.min(deal.quantity, listing.qtyAvailable) : draft.quantity,
+    handoverPlace: deal.handoverPlace,
+    handoverLocalTime: deal.handoverAt > now ? deal.handoverLocalTime : draft.handoverLocalTime,
+  };
+}
