@@ -4,6 +4,9 @@ import type { QuerySpec } from '../store/query';
 import type { TripState } from './documents';
 import { OPEN_TRIP_STATES } from './states';
 
+/** Larger than a list's page, because the first page alone gives the trip screen its earnings figure. */
+const CANDIDATE_REQUEST_PAGE_SIZE = 50;
+
 /** Every trip of one traveler, in no order. */
 export function buildTravelerTripsQuery(travelerId: string): QuerySpec<'trips'> {
   return { collection: 'trips', where: [['travelerId', '==', travelerId]], limit: LIMITS.queryLimit };
@@ -47,6 +50,21 @@ export function buildCandidateTripsQuery(routeKey: string, deadline: string): Qu
     ],
     orderBy: ['arriveAt', 'asc'],
     limit: LIMITS.pageSize,
+  };
+}
+
+/** A superset of the requests that match a trip, earliest deadline first. Filter it with `isTripMatch`. */
+export function buildCandidateRequestsQuery(routeKeys: string[], arriveAt: string): QuerySpec<'requests'> {
+  return {
+    collection: 'requests',
+    where: [
+      ['routeKey', 'in', routeKeys],
+      ['state', '==', 'open'],
+      ['isHidden', '==', false],
+      ['deadline', '>=', arriveAt],
+    ],
+    orderBy: ['deadline', 'asc'],
+    limit: CANDIDATE_REQUEST_PAGE_SIZE,
   };
 }
 

@@ -30,7 +30,8 @@ export async function editTrip(
   if (input.departAt !== previousTrip.departAt)
     assertDayNotPassed('departAt', input.departAt, input.from, unit.now);
   assertDayNotPassed('arriveAt', input.arriveAt, input.to, unit.now);
-  if (getCapacityGrams(input) < previousTrip.reservedGrams) {
+  // A traveler may have agreed to more than the capacity, which must not block a change of date.
+  if (input.capacityKg < previousTrip.capacityKg && getCapacityGrams(input) < previousTrip.reservedGrams) {
     throwFieldRefusal('capacityKg', 'tripCapacityBelowReserved', previousTrip.reservedGrams);
   }
 

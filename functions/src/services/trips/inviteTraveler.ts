@@ -34,9 +34,10 @@ export async function inviteTraveler(
     deleteAt: request.deadlineEndsAt,
   });
   const reward = formatAmount(request.reward, request.currency);
-  notifyMember(unit, trip.travelerId, {
+  await notifyMember(unit, trip.travelerId, {
     topic: 'deals',
-    title: 'A buyer invites you to make an offer',
+    actorId: memberId,
+    title: '{name} invites you to make an offer',
     body: `“${request.title}” fits your trip from ${formatTripRoute(trip)}, for a reward of ${reward}.`,
     link: `/${getListingPath(request)}`,
   });

@@ -19,10 +19,11 @@ export async function notifyTripBuyers(
     const deals = await Promise.all(page.map(({ id }) => unit.require('deals', id)));
     for (const deal of deals.filter(({ isActive }) => isActive)) {
       appendMessage(unit, `deals/${deal.id}`, trip.travelerId, { kind: 'event', text: body });
-      notifyMember(unit, deal.buyerId, {
+      await notifyMember(unit, deal.buyerId, {
         topic: 'deals',
-        title: `${title}: ${deal.title}`,
-        body,
+        actorId: trip.travelerId,
+        title,
+        body: `${deal.title}: ${body}`,
         link: `/deals/${deal.id}`,
       });
     }

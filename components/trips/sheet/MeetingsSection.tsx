@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { MemberAvatar } from '@/components/people/MemberAvatar';
+import { Card, Icon, Section, Text } from '@/components/ui';
+import { useMemberCard } from '@/hooks/people/useMemberCard';
+import { formatLocalTime } from '@/shared/calendar/format';
+import type { Deal } from '@/shared/deals/documents';
+import { getMeetingTime } from '@/shared/deals/terms';
+
+function MeetingCard({ deal }: { deal: Deal }): ReactElement {
+  const { name } = useMemberCard(deal.buyerId);
+  return (
+    <Card onPress={() => router.push(`/deals/${deal.id}`)}>
+      <Text variant="label" tone="accent">
+        {formatLocalTime(getMeetingTime(deal).localTime, deal.destCity)}
+      </Text>
+      <View className="flex-row items-center gap-3">
+        <MemberAvatar memberId={deal.buyerId} />
+        <View className="flex-1">
+          <Text variant="bodyStrong">{name}</Text>
+          <Text variant="small">{deal.handoverPlace}</Text>
+          <Text variant="caption" tone="secondary" numberOfLines={1}>
+            {deal.title}
+          </Text>
+        </View>
+        <Icon name="chevron-forward" size={16} tone="quiet" />
+      </View>
+    </Card>
+  );
+}
+
+export function MeetingsSection({ deals }: { deals: Deal[] }): ReactElement {
+  return (
+    <Section title="Who to meet">
+      {deals.map((deal) => (
+        <MeetingCard key={deal.id} deal={deal} />
+      ))}
+    </Section>
+  );
+}

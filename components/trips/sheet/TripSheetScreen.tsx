@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CustomsSection } from '@/components/trips/sheet/CustomsSection';
+import { GoodsSections } from '@/components/trips/sheet/GoodsSections';
+import { MeetingsSection } from '@/components/trips/sheet/MeetingsSection';
+import { MoneySection } from '@/components/trips/sheet/MoneySection';
+import { TripRoute } from '@/components/trips/TripRoute';
+import { EmptyState, FigureTile, navigateBack, Screen } from '@/components/ui';
+import { ListStatus } from '@/components/trips/ListStatus';
+import { useLiveList } from '@/hooks/data/useLiveList';
+import type { Trip } from '@/shared/trips/documents';
+import { buildTripSheetDealsQuery } from '@/shared/trips/queries';
+import { buildTripSheet } from '@/shared/trips/tripSheet';
+import { formatWeight, getCapacityGrams } from '@/shared/trips/weight';
+
+export function TripSheetScreen({ trip }: { trip: Trip }): ReactElement {
+  const deals = useLiveList(buildTripSheetDealsQuery(trip.travelerId, trip.id));
+  const { dealsByStatus, meetings, totals, weightGrams } = buildTripSheet(deals.items);
+
+  return (
+    <Screen title="Trip sheet">
+      <TripRoute trip={trip} />
+      <ListStatus
+        list={deals}
+        empty={
+          <EmptyState
+            icon="reader-outline"
+            title="Nothing to carry yet"
+            message="Once you agree a deal on this trip, this sheet lists what to buy and who to meet. It works without a connection."
+            action={{ label: 'Back to the trip', onPress: navigateBack }}
+          />
+        }
+      />
+      {deals.items.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          <FigureTile label="To buy" value={String(dealsByStatus.safeToBuy.length)} isEmphasized />
+          <FigureTile label="To meet" value={String(meetings.length)} />
+          <FigureTile
+            label="Weight"
+            value={formatWeight(weightGrams)}
+            caption={`Estimated, of ${formatWeight(getCapacityGrams(trip))}`}
+          />
+        </View>
+      )}
+      <GoodsSections dealsByStatus={dealsByStatus} />
+      {meetings.length > 0 && <MeetingsSection deals={meetings} />}
+      {totals.length > 0 && <MoneySection totals={totals} />}
+      {totals.length > 0 && <CustomsSection totals={totals} />}
+    </Screen>
+  );
+}

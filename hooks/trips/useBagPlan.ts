@@ -1,0 +1,54 @@
+import { useMemo, useState } from 'react';
+
+import { useDeviceRegion } from '@/hooks/useDeviceRegion';
+import type { ItemRequest } from '@/shared/listings/documents';
+import { readAmount } from '@/shared/money/amount';
+import { type BagPlan, type CurrencyBudget, planBag, rankCurrencies } from '@/shared/trips/bagPlan';
+import type { Trip } from '@/shared/trips/documents';
+import { getRemainingGrams } from '@/shared/trips/weight';
+
+interface BudgetField extends CurrencyBudget {
+  text: string;
+  error?: string;
+}
+
+export interface BagPlanner {
+  plan: BagPlan;
+  /** One for each currency of the requests, in the order in which they fill the bag. */
+  budgets: BudgetField[];
+  setCashText: (currency: string, text: string) => void;
+  setFirstCurrency: (currency: string) => void;
+}
+
+/** Blank text means no limit. Invalid text allows no cash, so that the plan never exceeds what was meant. */
+function readBudget(currency: string, text: string, locale: string): BudgetField {
+  if (text.trim() === '') return { currency, text, cash: null };
+  const amount = readAmount(text, currency, locale);
+  return amount.ok
+    ? { currency, text, cash: amount.value }
+    : { currency, text, cash: 0, error: amount.message };
+}
+
+/** Plans the best-paying set of `requests` for the space left on `trip` and the cash that the traveler types. */
+export function useBagPlan(trip: Trip, requests: ItemRequest[]): BagPlanner {
+  const { locale } = useDeviceRegion();
+  const [cashTexts, setCashTexts] = useState<Record<string, string>>({});
+  const [firstCurrency, setFirstCurrency] = useState<string>();
+
+  const budgets = useMemo(
+    () =>
+      rankCurrencies(requests, firstCurrency).map((currency) =>
+        readBudget(currency, cashTexts[currency] ?? '', locale),
+      ),
+    [requests, firstCurrency, cashTexts, locale],
+  );
+  const remainingGrams = getRemainingGrams(trip);
+  const plan = useMemo(() => planBag(requests, remainingGrams, budgets), [requests, remainingGrams, budgets]);
+
+  return {
+    plan,
+    budgets,
+    setCashText: (currency, text) => setCashTexts((current) => ({ ...current, [currency]: text })),
+    setFirstCurrency,
+  };
+}
