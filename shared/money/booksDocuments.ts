@@ -13,7 +13,7 @@ export interface CurrencyBooks {
 
 /** An amount on which the ledger disagrees with another record. */
 export interface Difference {
-  subject: 'escrow' | 'received' | 'owedBack' | 'withdrawing' | 'paypal';
+  subject: 'escrow' | 'partPayments' | 'owedBack' | 'withdrawing' | 'paypal';
   ledgerAmount: number;
   recordedAmount: number;
 }
@@ -31,7 +31,7 @@ export interface Reconciliation extends PolledDocument {
 
 /** A dispute that the payer opened at PayPal, with the evidence to answer it. The id is PayPal's. */
 export interface Chargeback extends PolledDocument {
-  dealId: string;
+  paymentId: string;
   captureId: string;
   amount: number;
   currency: string;
@@ -41,6 +41,8 @@ export interface Chargeback extends PolledDocument {
   terms: { title: string; itemPrice: number; quantity: number; reward: number; total: number };
   receiptPhotoId: string | null;
   releasedAt: number | null;
+  /** When the traveler scanned the buyer's QR or typed the code. Null after a release by a moderator. */
+  scannedAt: number | null;
 }
 
 export interface BooksCollections {

@@ -1,3 +1,105 @@
-import type { CommandTable } from '../commands/definition';
+import { z } from 'zod';
 
-export const moneyCommands = {} satisfies CommandTable;
+import { daySchema } from '../calendar/day';
+import { type CommandTable, emptySchema } from '../commands/definition';
+import { LIMITS } from '../limits';
+import { idSchema } from '../store/id';
+import { createRequiredTextSchema } from '../text/schemas';
+import { currencySchema } from './currency';
+import { PAYMENT_METHODS } from './documents';
+import { readPayoutRef } from './payoutRef';
+import { createPriceSchema } from './price';
+import { unwrapParseResult } from './unwrapParseResult';
+
+/** Stands for the operator's own money outside the listed accounts, as a transfer's source or destination. */
+export const EXTERNAL_ACCOUNT_ID = 'external';
+
+/** Far above any deal's total, and low enough that sums and fees stay exact integers. */
+const MAX_MINOR_UNITS = 100_000_000_000;
+const MAX_REFERENCE_LENGTH = 200;
+
+const amountSchema = createPriceSchema('Amount').max(MAX_MINOR_UNITS, 'Amount is too large');
+const feeSchema = z.int('Fee is required').min(0).max(MAX_MINOR_UNITS, 'Fee is too large');
+/** The fee that the screen showed. The command is refused if the server computes another. */
+const shownFeeSchema = feeSchema.nullable().default(null);
+const methodSchema = z.enum(PAYMENT_METHODS, 'Choose a method');
+const reasonSchema = createRequiredTextSchema('Reason', LIMITS.reasonLength);
+const referenceSchema = createRequiredTextSchema('The reference', MAX_REFERENCE_LENGTH);
+const payoutResultSchema = z.object({ payoutId: z.string() });
+
+const payoutMethodSchema = z
+  .object({
+    method: methodSchema,
+    reference: z.string('Enter where the money should go'),
+    /** For crypto, the operator's account that names the asset and the network. */
+    accountId: idSchema.nullable().default(null),
+  })
+  .refine(({ method, accountId }) => method !== 'crypto' || accountId !== null, {
+    path: ['accountId'],
+    message: 'Choose a coin and network',
+  })
+  .transform(({ method, reference, accountId }, context) => ({
+    method,
+    reference: unwrapParseResult(readPayoutRef(method, reference), context, ['reference']),
+    accountId: method === 'crypto' ? accountId : null,
+  }));
+
+export const moneyCommands = {
+  publishOperatorSettings: {
+    access: 'signedIn',
+    input: emptySchema,
+    result: emptySchema,
+    skipsReceipt: true,
+  },
+
+  startPayment: {
+    access: 'activeMember',
+    input: z.object({
+      dealId: idSchema,
+      method: methodSchema,
+      /** Null selects the method's first account in the deal's currency. */
+      accountId: idSchema.nullable().default(null),
+      /** The app URL that PayPal returns the buyer to. Null selects the first of the operator's app URLs. */
+      returnUrl: z.string().max(LIMITS.productUrlLength).nullable().default(null),
+      shownFee: shownFeeSchema,
+    }),
+    result: z.object({ paymentId: z.string(), approvalUrl: z.string().nullable() }),
+  },
+  refreshPayment: {
+    access: 'member',
+    input: z.object({ paymentId: idSchema }),
+    result: emptySchema,
+    skipsReceipt: true,
+  },
+
+  // Profile setup saves the payout method before the profile exists.
+  setPayoutMethod: {
+    access: 'signedIn',
+    input: payoutMethodSchema,
+    result: emptySchema,
+    requiresRecentSignIn: true,
+  },
+  withdrawBalance: {
+    access: 'activeMember',
+    input: z.object({
+      currency: currencySchema,
+      /** Includes the fee. Null withdraws everything. */
+      amount: amountSchema.nullable().default(null),
+      shownFee: shownFeeSchema,
+    }),
+    result: payoutResultSchema,
+  },
+
+  refreshBooks: { access: 'moderator', input: emptySchema, result: emptySchema, skipsReceipt: true },
+  createLedgerExport: {
+    access: 'moderator',
+    input: z
+      .object({ firstDay: daySchema, lastDay: daySchema })
+      .refine(({ firstDay, lastDay }) => firstDay <= lastDay, {
+        path: ['lastDay'],
+        message: 'The last day cannot be before the first',
+      }),
+    result: z.object({ url: z.string() }),
+    skipsReceipt: true,
+  },
+} satisfies CommandTable;

@@ -87,6 +87,8 @@ export interface Refund extends PolledDocument {
   dealId: string | null;
   /** The operator's account that holds the money. */
   accountId: string;
+  /** Identifies the money's arrival on that account's statement. */
+  reference: string | null;
   amount: number;
   currency: string;
   /**
@@ -166,7 +168,7 @@ export interface Payout extends PolledDocument {
   claimedBy: string | null;
   /** PayPal's batch id, or the reference that the moderator entered. */
   providerRef: string | null;
-  /** Why it failed or is delayed. */
+  /** Why it failed or, while it is pending, the error code with which PayPal refuses it for now. */
   message: string | null;
 }
 

@@ -95,3 +95,11 @@ export function findUnpayableTermsMessage(
     ? `Only PayPal carries ${currency}, and it takes only whole amounts. Round the total.`
     : `No payment method carries ${currency}. The listing needs another currency.`;
 }
+
+/** Joins methods for use inside a sentence: "PayPal, bank transfer or crypto". */
+export function formatMethodList(methods: PaymentMethod[]): string {
+  const labels = methods.map((method) =>
+    method === 'paypal' ? METHOD_LABELS.paypal : METHOD_LABELS[method].toLowerCase(),
+  );
+  return labels.join(', ').replace(/, (?=[^,]*$)/, ' or ');
+}

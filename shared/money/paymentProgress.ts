@@ -1,7 +1,7 @@
 import type { Payment } from './documents';
 
 /** True while only the buyer can move the attempt on, so that closing it cannot strand money. */
-export function isAwaitingBuyer({ stage }: Payment): boolean {
+export function isAwaitingBuyer({ stage }: Pick<Payment, 'stage'>): boolean {
   return stage === 'awaiting_approval' || stage === 'awaiting_transfer';
 }
 
@@ -10,7 +10,11 @@ export function isUnderWay(payment: Payment): boolean {
   return payment.status === 'pending' && (!isAwaitingBuyer(payment) || payment.receivedAmount > 0);
 }
 
-/** Returns what the buyer still has to send. A closed attempt has returned its part payments. */
-export function getAmountDue({ status, amount, fee, receivedAmount }: Payment): number {
-  return amount + fee - (status === 'pending' ? receivedAmount : 0);
+/** Returns what has arrived and waits for a top-up. A closed attempt has returned its part payments. */
+export function getPartPaidAmount({ status, receivedAmount }: Payment): number {
+  return status === 'pending' ? receivedAmount : 0;
+}
+
+export function getAmountDue(payment: Payment): number {
+  return payment.amount + payment.fee - getPartPaidAmount(payment);
 }

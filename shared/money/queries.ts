@@ -1,8 +1,6 @@
 import { LIMITS } from '../limits';
 import type { QuerySpec } from '../store/query';
 
-export type PolledCollection = 'payments' | 'refunds' | 'payouts' | 'chargebacks' | 'reconciliations';
-
 interface DueClauses {
   where: ['nextCheckAt', '<=', number][];
   orderBy: ['nextCheckAt', 'asc'];
@@ -33,8 +31,15 @@ export function buildDueReconciliationsQuery(now: number): QuerySpec<'reconcilia
   return { collection: 'reconciliations', ...buildDueClauses(now) };
 }
 
-export function buildPaymentByProviderRefQuery(providerRef: string): QuerySpec<'payments'> {
-  return { collection: 'payments', where: [['providerRef', '==', providerRef]], limit: 1 };
+export function buildPaymentByOrderQuery(orderId: string): QuerySpec<'payments'> {
+  return {
+    collection: 'payments',
+    where: [
+      ['method', '==', 'paypal'],
+      ['providerRef', '==', orderId],
+    ],
+    limit: 1,
+  };
 }
 
 export function buildPendingPaymentQuery(memberId: string): QuerySpec<'payments'> {

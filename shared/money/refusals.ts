@@ -1,7 +1,6 @@
 import { formatCount } from '../text/formatCount';
 
 export const moneyRefusals = {
-  dealNotPayable: 'This deal is not waiting for a payment.',
   methodUnavailable: (reason: string): string => reason,
   accountUnavailable: 'That option is no longer offered. Choose another one.',
   feeChanged: 'The fee has changed. Check the new amount and try again.',
@@ -14,6 +13,8 @@ export const moneyRefusals = {
   transferNotReported: 'This transfer is no longer waiting for a decision.',
   transferAlreadyBooked: 'This transfer has already been counted. One transfer pays for one deal.',
   chargebackOpen: 'The payment is being disputed at PayPal. The money stays in escrow until PayPal decides.',
+  wrongNetwork: (network: string): string =>
+    `This is not an address on ${network}. Check the network in your wallet`,
   payoutMethodMissing: 'Add a payout method first.',
   payoutMethodDelayed: (hourCount: number): string =>
     `The payout method was changed recently. For safety, withdrawals start in ${formatCount(hourCount, 'hour')}.`,

@@ -9,6 +9,7 @@ import { startRefund } from '@/functions/src/services/money/refunds/settleRefund
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Deal } from '@/shared/deals/documents';
 import type { Payment } from '@/shared/money/documents';
+import { PAYMENT_FAILURE_MESSAGES } from '@/shared/money/labels';
 import { creditAccount, debitAccount } from '@/shared/money/ledger';
 import { isAwaitingBuyer } from '@/shared/money/paymentProgress';
 import { throwRefusal } from '@/shared/refusals';
@@ -56,7 +57,5 @@ export async function closePendingPayments(unit: UnitOfWork, deal: Deal): Promis
   if (!deal.paymentId || deal.paymentStatus !== 'pending') return {};
   const payment = await unit.require('payments', deal.paymentId);
   if (!isAwaitingBuyer(payment)) return {};
-  return summarizePayment(
-    await failPayment(unit, payment, 'This payment was closed before it was finished.'),
-  );
+  return summarizePayment(await failPayment(unit, payment, PAYMENT_FAILURE_MESSAGES.closed));
 }

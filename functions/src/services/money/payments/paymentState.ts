@@ -10,6 +10,7 @@ export function summarizePayment(payment: Payment): PaymentSummary {
     paymentId: payment.id,
     paymentMethod: payment.method,
     paymentStatus: payment.status,
+    paymentStage: payment.stage,
     paymentMessage: payment.message,
     isAwaitingModerator: payment.stage === 'awaiting_moderator',
     hasOpenChargeback: payment.status === 'held' && payment.openDisputeIds.length > 0,

@@ -46,7 +46,7 @@ export async function creditRefund(unit: UnitOfWork, refund: Refund): Promise<vo
     creditAccount('releasable', refund.ownerId, refund.amount),
   ]);
   unit.update('refunds', refund.id, { status: 'credited', message: null, nextCheckAt: null });
-  notifyMember(unit, refund.ownerId, {
+  await notifyMember(unit, refund.ownerId, {
     topic: 'money',
     title: 'Your refund is in your wallet',
     body: `PayPal could not return ${formatAmount(refund.amount, refund.currency)}, so it is yours to withdraw.`,

@@ -45,6 +45,7 @@ export async function openRefund(
     paymentId: payment.id,
     dealId: payment.dealId,
     accountId: payment.accountId,
+    reference: payment.captureId ?? payment.providerRef,
     amount: owedAmount,
     currency,
     status,

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Notice, Text } from '@/components/ui';
+import { useOperatorSettings } from '@/hooks/money/useOperatorSettings';
+import {
+  findMethodObstacle,
+  findUnpayableTermsMessage,
+  formatMethodList,
+  listUsableMethods,
+} from '@/shared/money/methods';
+
+interface CurrencyNoticeProps {
+  currency: string;
+  /** The deal total, once it is known. */
+  amount?: number | null;
+}
+
+/** Says which methods can pay a currency in and out, and warns when the amount or the currency rules one out. */
+export function CurrencyNotice({ currency, amount }: CurrencyNoticeProps): ReactElement | null {
+  const { data: settings } = useOperatorSettings();
+  if (!settings) return null;
+
+  const total = amount ?? 0;
+  const unpayableMessage = findUnpayableTermsMessage(settings, currency, total);
+  if (unpayableMessage) return <Notice tone="warning" message={unpayableMessage} />;
+
+  const summary = `${currency} is paid in and out by ${formatMethodList(listUsableMethods(settings, currency, total))}.`;
+  const amountObstacle = listUsableMethods(settings, currency)
+    .map((method) => findMethodObstacle(settings, method, currency, total))
+    .find((obstacle) => obstacle !== null);
+  if (amountObstacle)
+    return <Notice tone="warning" message={`${amountObstacle} At this total, ${summary}`} />;
+
+  return (
+    <Text variant="caption" tone="secondary">
+      {summary}
+    </Text>
+  );
+}

@@ -1,0 +1,54 @@
+import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
+
+import type { CommandPayload } from '@/shared/commands/table';
+import type { PaymentMethod } from '@/shared/money/documents';
+import type { CommandClient } from '@/test/support/commandClient';
+
+type ApprovalDecision = 'completed' | 'refused' | 'pending';
+
+export const SAMPLE_PAYOUT_METHODS = {
+  paypal: { method: 'paypal', reference: 'kenji.payouts@example.com' },
+  bank: { method: 'bank', reference: 'PT50000201231234567890154' },
+  crypto: {
+    method: 'crypto',
+    accountId: 'eurc-base',
+    reference: '0xfB6916095ca1df60bB79Ce92cE3Ea74c37c5d359',
+  },
+} satisfies Record<PaymentMethod, CommandPayload<'setPayoutMethod'>>;
+
+/** Returns a value that is valid both as a bank's transaction number and as a transaction hash. */
+export function createTransferRef() {
+  return randomBytes(32).toString('hex');
+}
+
+/** Starts a PayPal payment and decides on the stand-in's approval page, without returning to the app. */
+export async function approvePayPalPayment(
+  buyer: CommandClient,
+  dealId: string,
+  decision: ApprovalDecision = 'completed',
+) {
+  const { paymentId, approvalUrl } = await buyer.runCommand('startPayment', { dealId, method: 'paypal' });
+  assert(approvalUrl, `Payment ${paymentId} has no approval URL`);
+  const response = await fetch(approvalUrl, {
+    method: 'POST',
+    body: new URLSearchParams({ decision }),
+    redirect: 'manual',
+  });
+  assert.equal(response.status, 303);
+  return paymentId;
+}
+
+/** Pays an `agreed` deal. Resolves to the Payment's id once PayPal's outcome is booked. */
+export async function payByPayPal(buyer: CommandClient, dealId: string, decision?: ApprovalDecision) {
+  const paymentId = await approvePayPalPayment(buyer, dealId, decision);
+  await buyer.runCommand('refreshPayment', { paymentId });
+  return paymentId;
+}
+
+/** Sets the member's first payout method and withdraws all of `currency`. Resolves to the payout's id. */
+export async function withdrawBalance(member: CommandClient, method: PaymentMethod, currency = 'EUR') {
+  await member.runCommand('setPayoutMethod', SAMPLE_PAYOUT_METHODS[method]);
+  const { payoutId } = await member.runCommand('withdrawBalance', { currency });
+  return payoutId;
+}
