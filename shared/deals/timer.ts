@@ -7,7 +7,7 @@ export type DealTimer =
   | { at: number; action: 'cancel' | 'cancelWithRefund'; cancelReason: CancelReason }
   | { at: number; action: 'openDispute' };
 
-export function isTimerPaused(deal: DealFields): boolean {
+function isTimerPaused(deal: DealFields): boolean {
   return deal.hasOpenChargeback || (deal.state === 'agreed' && deal.isAwaitingModerator);
 }
 

@@ -1,7 +1,9 @@
 import { addDays, getUtcDay } from '@/shared/calendar/day';
 import type { CommandPayload, CommandResult } from '@/shared/commands/table';
 import type { TermsInput } from '@/shared/deals/commands';
+import type { DealState } from '@/shared/deals/documents';
 import { publishRequest } from '@/test/scenarios/listings';
+import { payByPayPal } from '@/test/scenarios/money';
 import { uploadPhoto } from '@/test/scenarios/photos';
 import type { CommandClient } from '@/test/support/commandClient';
 
@@ -47,4 +49,48 @@ export async function uploadProof(traveler: CommandClient, dealId: string, recei
 export async function confirmHandover(buyer: CommandClient, traveler: CommandClient, dealId: string) {
   const { token } = await buyer.runCommand('issueHandoverCode', { dealId });
   await traveler.runCommand('confirmHandoverByToken', { dealId, token });
+}
+
+export type PlayableState = Exclude<DealState, 'disputed' | 'refunded'>;
+
+export interface PlayDealOptions {
+  terms?: Partial<CommandPayload<'makeOffer'>>;
+  request?: Partial<CommandPayload<'publishRequest'>>;
+}
+
+/** Takes an `agreed` deal on to `state`, paying by PayPal. */
+export async function advanceAgreedDeal(
+  buyer: CommandClient,
+  traveler: CommandClient,
+  dealId: string,
+  state: Exclude<PlayableState, 'negotiating'>,
+) {
+  if (state === 'agreed') return;
+  if (state === 'cancelled') {
+    await buyer.runCommand('cancelDeal', { dealId });
+    return;
+  }
+  await payByPayPal(buyer, dealId);
+  if (state === 'funded') return;
+  await uploadProof(traveler, dealId);
+  if (state === 'purchased') return;
+  await traveler.runCommand('markInTransit', { dealId });
+  if (state === 'in_transit') return;
+  await confirmHandover(buyer, traveler, dealId);
+}
+
+/** Publishes a request, makes an offer on it and plays the deal to `state`. Resolves to the deal's id. */
+export async function playDeal(
+  buyer: CommandClient,
+  traveler: CommandClient,
+  state: PlayableState,
+  options: PlayDealOptions = {},
+) {
+  const requestId = await publishRequest(buyer, options.request);
+  const proposal = await makeOffer(traveler, requestId, options.terms);
+  if (state !== 'negotiating') {
+    await buyer.runCommand('acceptTerms', proposal);
+    await advanceAgreedDeal(buyer, traveler, proposal.dealId, state);
+  }
+  return proposal.dealId;
 }

@@ -1,0 +1,2 @@
+/** Phones decode QR codes natively, so only the web version has anything to prepare. */
+export function prepareQrDecoder(): void {}
