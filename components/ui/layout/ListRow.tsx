@@ -2,7 +2,6 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/ui/primitives/Icon';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
-import { Text } from '@/components/ui/primitives/Text';
 import { Touchable } from '@/components/ui/primitives/Touchable';
 import { RowContent, type RowContentProps } from '@/components/ui/layout/RowContent';
 

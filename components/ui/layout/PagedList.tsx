@@ -11,6 +11,8 @@ interface PagedListState<Item> {
   isLoading: boolean;
   error: string | null;
   hasMore: boolean;
+  /** When true, only the "Show more" button calls `loadMore`; scrolling to the end does not. */
+  isAutoLoadPaused?: boolean;
   loadMore: () => void;
   retry: () => void;
 }
@@ -41,9 +43,9 @@ export function PagedList<Item>({
   layout = 'cards',
   header,
 }: PagedListProps<Item>): ReactElement {
-  const { items, isLoading, error, hasMore, loadMore, retry } = list;
+  const { items, isLoading, error, hasMore, isAutoLoadPaused = false, loadMore, retry } = list;
   const isEmpty = items.length === 0;
-  const canLoadMore = hasMore && !isLoading && error === null;
+  const canAutoLoad = hasMore && !isAutoLoadPaused && !isLoading && error === null;
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     return <View className={getCellClasses(layout, index)}>{renderItem(item, index)}</View>;
@@ -69,7 +71,7 @@ export function PagedList<Item>({
       numColumns={layout === 'grid' ? 2 : 1}
       ListHeaderComponent={header}
       ListFooterComponent={<View className="pb-6">{renderStatus()}</View>}
-      onEndReached={canLoadMore ? loadMore : undefined}
+      onEndReached={canAutoLoad ? loadMore : undefined}
       // Anchoring would scroll newly inserted first items out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
