@@ -53,6 +53,8 @@ export function checkNoChargeback(deal: Deal): Refusal | null {
 }
 
 export function checkDisputeTime(deal: Deal, actor: DealActor, now: number): Refusal | null {
+  // The timer of a `funded` deal refunds it instead.
+  if (actor === 'system' && deal.state === 'funded') return createRefusal('wrongDealState', deal.state);
   const isTooEarly = deal.state === 'in_transit' && actor === 'buyer' && now < getBuyerDisputeTime(deal);
   return isTooEarly ? createRefusal('disputeTooEarly') : null;
 }

@@ -75,9 +75,15 @@ const PAYMENT_CHECK_GUIDANCE: Guidance = {
   advice: 'Nothing should be bought yet. We will tell you both when the money is in escrow.',
 };
 
-function getNegotiationGuidance(deal: Deal, role: DealRole): Guidance {
+function getNegotiationGuidance(deal: Deal, role: DealRole, now: number): Guidance {
   const otherRole = getOtherRole(role);
   const isProposer = deal.lastProposedBy === role;
+  if (deal.pendingProposal && deal.pendingProposal.handoverAt <= now) {
+    return {
+      headline: 'The proposed handover time has passed',
+      advice: 'Either of you can propose a new one.',
+    };
+  }
   if (deal.pendingProposal) {
     return isProposer
       ? {
@@ -113,9 +119,9 @@ function getOutcomeGuidance(deal: Deal): Guidance {
   };
 }
 
-export function getGuidance(deal: Deal, role: DealRole): Guidance {
+export function getGuidance(deal: Deal, role: DealRole, now: number): Guidance {
   if (deal.isActive && deal.hasOpenChargeback) return CHARGEBACK_GUIDANCE;
-  if (deal.state === 'negotiating') return getNegotiationGuidance(deal, role);
+  if (deal.state === 'negotiating') return getNegotiationGuidance(deal, role, now);
   if (deal.state === 'agreed' && isPaymentBeingConfirmed(deal)) return PAYMENT_CHECK_GUIDANCE;
   if (deal.state === 'disputed') return getDisputeGuidance(deal, role);
   return STEP_GUIDANCE[deal.state]?.[role] ?? getOutcomeGuidance(deal);

@@ -1,0 +1,78 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { CommandButton } from '@/components/commands/CommandButton';
+import { AddReceiptButton } from '@/components/deals/detail/AddReceiptButton';
+import { ProposeTermsButton } from '@/components/deals/ProposeTermsButton';
+import { ProposalButtons } from '@/components/deals/terms/ProposalButtons';
+import { Button } from '@/components/ui';
+import { useCommand } from '@/hooks/commands/useCommand';
+import type { Deal } from '@/shared/deals/documents';
+import type { MainAction } from '@/shared/deals/guidance';
+import { isPaymentBeingConfirmed } from '@/shared/deals/turn';
+
+function MarkInTransitButton({ dealId }: { dealId: string }): ReactElement {
+  const markInTransit = useCommand('markInTransit');
+  return (
+    <CommandButton
+      label="Mark in transit"
+      icon="airplane-outline"
+      command={markInTransit}
+      onPress={() => void markInTransit.run({ dealId })}
+    />
+  );
+}
+
+export function MainButton({ deal, action }: { deal: Deal; action: MainAction }): ReactElement | null {
+  const { id, pendingProposal } = deal;
+  switch (action) {
+    case 'accept':
+      return pendingProposal && <ProposalButtons deal={deal} proposalId={pendingProposal.id} />;
+    case 'propose':
+      return <ProposeTermsButton deal={deal} variant={pendingProposal ? 'secondary' : 'primary'} />;
+    case 'startPayment':
+      return isPaymentBeingConfirmed(deal) ? (
+        <Button
+          label="View payment"
+          variant="secondary"
+          onPress={() => router.push(`/deals/${id}/checkout`)}
+        />
+      ) : (
+        <CommandButton
+          label="Pay into escrow"
+          icon="lock-closed-outline"
+          onPress={() => router.push(`/deals/${id}/checkout`)}
+        />
+      );
+    case 'uploadProof':
+      return <AddReceiptButton dealId={id} />;
+    case 'markInTransit':
+      return <MarkInTransitButton dealId={id} />;
+    case 'issueHandoverCode':
+      return (
+        <CommandButton
+          label="Show QR"
+          icon="qr-code-outline"
+          onPress={() => router.push(`/deals/${id}/show-qr`)}
+        />
+      );
+    case 'confirmHandover':
+      return (
+        <CommandButton
+          label="Scan QR"
+          icon="scan-outline"
+          onPress={() => router.push(`/deals/${id}/scan-qr`)}
+        />
+      );
+    case 'rate':
+      return (
+        <Button
+          label="Rate this deal"
+          icon="star-outline"
+          onPress={() => router.push(`/deals/${id}/rating`)}
+        />
+      );
+    case 'addStatement':
+      return <Button label="View dispute" onPress={() => router.push(`/deals/${id}/dispute`)} />;
+  }
+}
