@@ -15,3 +15,14 @@ export function computeDistanceKm(from: Coordinates, to: Coordinates): number {
     Math.cos(fromLatitude) * Math.cos(toLatitude) * Math.sin(longitudeDelta / 2) ** 2;
   return 2 * EARTH_RADIUS_KM * Math.asin(Math.min(1, Math.sqrt(haversine)));
 }
+
+/** Returns the position of a point relative to the Earth's centre. */
+export function computeCartesianKm(point: Coordinates): [x: number, y: number, z: number] {
+  const latitude = point.latitude * RADIANS_PER_DEGREE;
+  const longitude = point.longitude * RADIANS_PER_DEGREE;
+  return [
+    EARTH_RADIUS_KM * Math.cos(latitude) * Math.cos(longitude),
+    EARTH_RADIUS_KM * Math.cos(latitude) * Math.sin(longitude),
+    EARTH_RADIUS_KM * Math.sin(latitude),
+  ];
+}

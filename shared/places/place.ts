@@ -36,3 +36,8 @@ export const placeSchema = z.object(
 
 export type PlaceLocation = z.infer<typeof locationSchema>;
 export type Place = z.infer<typeof placeSchema>;
+
+/** Returns the place of a town that is not listed, with the country and location of `nearbyCity`. */
+export function createUnlistedPlace(townName: string, nearbyCity: Place): Place {
+  return { ...nearbyCity, city: townName.replace(/\s+/g, ' ').trim() };
+}
