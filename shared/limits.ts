@@ -11,6 +11,8 @@ export const DURATIONS = {
   fundedAfterHandover: 14 * DAY_MS,
   purchasedAfterHandover: 30 * DAY_MS,
   buyerDisputeAfterHandover: 14 * DAY_MS,
+  /** How far ahead a handover may be. A later one would switch off the timers that count from it. */
+  handoverHorizon: 730 * DAY_MS,
   handoverCode: 15 * MINUTE_MS,
   recentSignIn: 5 * MINUTE_MS,
   payoutMethodChangeDelay: 72 * HOUR_MS,
@@ -18,6 +20,7 @@ export const DURATIONS = {
   unattachedPhoto: DAY_MS,
   commandReceipt: 30 * DAY_MS,
   rateLimitWindow: HOUR_MS,
+  offlinePrefetchDelay: 3 * SECOND_MS,
   /** Shorter than `clientCommandTimeout`, so the server stops committing before the screen stops waiting. */
   serverCommandTimeout: 20 * SECOND_MS,
   clientCommandTimeout: 45 * SECOND_MS,
@@ -60,6 +63,7 @@ export const RATE_LIMITS = {
   listings: { maxCount: 60, label: 'listings and trips' },
   photos: { maxCount: 300, label: 'photos' },
   conversations: { maxCount: 60, label: 'new chats or deals' },
+  invitations: { maxCount: 30, label: 'invitations' },
   reports: { maxCount: 30, label: 'reports' },
 } as const;
 

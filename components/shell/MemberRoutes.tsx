@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
 import { ProfileSetup } from '@/components/account/ProfileSetup';
+import { NotificationEffects } from '@/components/inbox/NotificationEffects';
+import { OfflinePrefetch } from '@/components/offline/OfflinePrefetch';
 import { AppStack } from '@/components/shell/AppStack';
 import { DocumentSkeleton, ErrorState, Screen, showToast } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
@@ -17,7 +19,15 @@ export function MemberRoutes(): ReactElement {
   const { data: user, isLoading, error, retry } = useLiveDocument('users', useMemberId());
   const { isRestored } = useDraftPublisher(announceDraftDecision);
 
-  if (user && isRestored) return <AppStack />;
+  if (user && isRestored) {
+    return (
+      <>
+        <AppStack />
+        <NotificationEffects />
+        <OfflinePrefetch />
+      </>
+    );
+  }
   if (!user && !isLoading && !error) return <ProfileSetup />;
   return (
     <Screen header="none">

@@ -3,7 +3,6 @@ import type { z } from 'zod';
 import { accountCommands } from '../account/commands';
 import { chatCommands } from '../chat/commands';
 import { dealCommands } from '../deals/commands';
-import { inboxCommands } from '../inbox/commands';
 import { listingCommands } from '../listings/commands';
 import { moderationCommands } from '../moderation/commands';
 import { moneyCommands } from '../money/commands';
@@ -17,7 +16,6 @@ export const COMMANDS = {
   ...accountCommands,
   ...chatCommands,
   ...dealCommands,
-  ...inboxCommands,
   ...listingCommands,
   ...moderationCommands,
   ...moneyCommands,

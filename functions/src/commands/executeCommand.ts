@@ -12,6 +12,13 @@ import { DURATIONS } from '@/shared/limits';
 import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
 import { idSchema } from '@/shared/store/id';
 
+const COLLECTION_BY_ID_FIELD = {
+  dealId: 'deals',
+  requestId: 'requests',
+  offerId: 'offers',
+  tripId: 'trips',
+} as const;
+
 const envelopeSchema = z.object({ name: z.enum(COMMAND_NAMES), commandId: idSchema, input: z.unknown() });
 
 interface Envelope<Name extends CommandName> {
@@ -26,6 +33,15 @@ function parseInput<Name extends CommandName>(name: Name, input: unknown): Comma
   const issue = error?.issues[0];
   if (issue) throwFieldRefusal(String(issue.path[0] ?? ''), 'invalidInput', issue.message);
   return data as CommandInput<Name>;
+}
+
+function preloadInputDocuments(unit: UnitOfWork, input: Record<string, unknown>): Promise<unknown> {
+  return Promise.all(
+    Object.entries(COLLECTION_BY_ID_FIELD).flatMap(([field, collection]) => {
+      const id = input[field];
+      return typeof id === 'string' ? [unit.get(collection, id)] : [];
+    }),
+  );
 }
 
 async function dispatchCommand<Name extends CommandName>(
@@ -43,12 +59,13 @@ async function dispatchCommand<Name extends CommandName>(
   const now = await backend.getTime();
 
   const recordedResult = await UnitOfWork.run(backend, now, async (unit): Promise<object> => {
-    // The counter is only preloaded here, so that all three reads share a round trip.
+    // The counter and the input's documents are only preloaded here, so that all reads share a round trip.
     const [user, receipt] = await Promise.all([
       unit.get('users', memberId),
       definition.skipsReceipt ? null : unit.get('commandReceipts', receiptId),
       definition.rateLimit &&
         unit.get('rateLimitCounters', getRateLimitCounterId(memberId, definition.rateLimit)),
+      preloadInputDocuments(unit, input),
     ]);
     if (receipt) return receipt.result;
 

@@ -2,7 +2,6 @@ import type { CommandHandler } from '@/functions/src/commands/handler';
 import { accountHandlers } from '@/functions/src/services/account/handlers';
 import { chatHandlers } from '@/functions/src/services/chat/handlers';
 import { dealHandlers } from '@/functions/src/services/deals/handlers';
-import { inboxHandlers } from '@/functions/src/services/inbox/handlers';
 import { listingHandlers } from '@/functions/src/services/listings/handlers';
 import { moderationHandlers } from '@/functions/src/services/moderation/handlers';
 import { moneyHandlers } from '@/functions/src/services/money/handlers';
@@ -15,7 +14,6 @@ export const HANDLERS: { [Name in CommandName]: CommandHandler<Name> } = {
   ...accountHandlers,
   ...chatHandlers,
   ...dealHandlers,
-  ...inboxHandlers,
   ...listingHandlers,
   ...moderationHandlers,
   ...moneyHandlers,

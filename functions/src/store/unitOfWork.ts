@@ -65,9 +65,12 @@ export class UnitOfWork {
   }
 
   async get<Name extends CollectionName>(collection: Name, id: string): Promise<DocumentOf<Name> | null> {
-    const path = `${collection}/${id}`;
-    if (!this.documents.has(path)) this.rememberRead(path, await this.loader.load(path));
-    return this.documents.get(path) as DocumentOf<Name> | null;
+    return (await this.getAtPath(`${collection}/${id}`)) as DocumentOf<Name> | null;
+  }
+
+  /** Checks a document in a subcollection. */
+  async existsAtPath(path: string): Promise<boolean> {
+    return Boolean(await this.getAtPath(path));
   }
 
   /** Like `get`, but refuses with `notFound` when the document does not exist. */
@@ -119,6 +122,11 @@ export class UnitOfWork {
   /** Runs `effect` once after the commit. A failure is logged and does not fail the command. */
   afterCommit(effect: Effect): void {
     this.effects.push(effect);
+  }
+
+  private async getAtPath(path: string): Promise<DocumentData | null> {
+    if (!this.documents.has(path)) this.rememberRead(path, await this.loader.load(path));
+    return this.documents.get(path) ?? null;
   }
 
   private async readPaths(paths: readonly string[]): Promise<(DocumentData | null)[]> {

@@ -1,3 +1,0 @@
-import type { CommandTable } from '../commands/definition';
-
-export const inboxCommands = {} satisfies CommandTable;
