@@ -53,6 +53,6 @@ export const tripCommands = {
     access: 'activeMember',
     input: tripIdSchema.extend({ requestId: idSchema }),
     result: emptySchema,
-    rateLimit: 'conversations',
+    rateLimit: 'invitations',
   },
 } satisfies CommandTable;

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { InboxBell } from '@/components/inbox/InboxBell';
 import { MyTripList } from '@/components/trips/MyTripList';
 import { IconButton, Screen } from '@/components/ui';
 
@@ -11,7 +12,15 @@ export default function TripsRoute(): ReactElement {
       title="My trips"
       body="fixed"
       actions={
-        <IconButton icon="add" label="New trip" variant="filled" onPress={() => router.push('/trips/new')} />
+        <>
+          <InboxBell />
+          <IconButton
+            icon="add"
+            label="New trip"
+            variant="filled"
+            onPress={() => router.push('/trips/new')}
+          />
+        </>
       }
     >
       <MyTripList />

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
+import { ProductLinkRow } from '@/components/listings/ProductLinkRow';
 import { ItemLink } from '@/components/trips/ItemLink';
-import { Card, type StatusTone, Text } from '@/components/ui';
+import { Card, Divider, type StatusTone, Text } from '@/components/ui';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import type { Deal } from '@/shared/deals/documents';
 import { formatAmount } from '@/shared/money/amount';
@@ -27,6 +29,12 @@ export function GoodsCard({ deal, tone }: { deal: Deal; tone: StatusTone }): Rea
           For {name} · {formatWeight(deal.weightGrams, true)}
         </Text>
       </ItemLink>
+      {deal.productUrl !== null && (
+        <View className="-mx-4 -mb-4">
+          <Divider />
+          <ProductLinkRow productUrl={deal.productUrl} />
+        </View>
+      )}
     </Card>
   );
 }
