@@ -235,5 +235,50 @@ service cloud.firestore {
     match /chargebacks/{disputeId} {
       allow list: if hasBoundedLimit() && isModerator();
     }
+
+    match /disputes/{disputeId} {
+      allow get: if includesCaller(resource.data.memberIds) || isModerator();
+      allow list: if hasBoundedLimit() && isModerator();
+    }
+
+    match /disputeStatements/{statementId} {
+      function getDispute() {
+        return get(/databases/$(database)/documents/disputes/$(resource.data.disputeId)).data;
+      }
+
+      allow list: if hasBoundedLimit() && (includesCaller(getDispute().memberIds) || isModerator());
+    }
+
+    // The target of a report never learns who made it, even as a moderator.
+    function canReviewReportCase(reportCase) {
+      return isModerator() && !includesCaller(reportCase.memberIds);
+    }
+
+    match /reports/{reportId} {
+      function getReportCase() {
+        return get(/databases/$(database)/documents/reportCases/$(resource.data.caseId)).data;
+      }
+
+      allow get: if isCaller(resource.data.reporterId);
+      allow list: if hasBoundedLimit()
+        && (isCaller(resource.data.reporterId) || canReviewReportCase(getReportCase()));
+    }
+
+    match /reportCases/{caseId} {
+      allow get: if canReviewReportCase(resource.data);
+    }
+
+    match /reportQueue/{caseId} {
+      allow list: if hasBoundedLimit() && isModerator();
+    }
+
+    match /suspensions/{memberId} {
+      allow get: if isCaller(memberId);
+      allow list: if hasBoundedLimit() && isModerator();
+    }
+
+    match /auditEntries/{entryId} {
+      allow list: if hasBoundedLimit() && isModerator();
+    }
   }
 }

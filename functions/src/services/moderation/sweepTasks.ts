@@ -1,3 +1,11 @@
-import type { SweepTask } from '@/functions/src/services/sweepTask';
+import { runJob } from '@/functions/src/services/moderation/jobs';
+import { createSweepTask, type SweepTask } from '@/functions/src/services/sweepTask';
+import { buildModerationJobsQuery } from '@/shared/moderation/queries';
 
-export const moderationSweepTasks: SweepTask[] = [];
+export const moderationSweepTasks: SweepTask[] = [
+  createSweepTask({
+    name: 'resumeModerationJobs',
+    buildQuery: buildModerationJobsQuery,
+    processDocument: runJob,
+  }),
+];

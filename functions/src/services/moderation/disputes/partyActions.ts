@@ -1,0 +1,79 @@
+import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
+import { attachEvidence } from '@/functions/src/services/moderation/disputes/attachEvidence';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { EmptyResult } from '@/shared/commands/definition';
+import type { CommandInput } from '@/shared/commands/table';
+import type { DealRole } from '@/shared/deals/documents';
+import { getDealRole } from '@/shared/deals/roles';
+import { LIMITS } from '@/shared/limits';
+import type { Dispute } from '@/shared/moderation/documents';
+import { throwRefusal } from '@/shared/refusals';
+
+/** Refuses a resolved dispute, so that a command from a stale screen cannot act on the deal's next dispute. */
+async function requireOpenPartyDispute(
+  unit: UnitOfWork,
+  disputeId: string,
+  memberId: string,
+): Promise<{ dispute: Dispute; role: DealRole }> {
+  const dispute = await unit.require('disputes', disputeId);
+  const role = getDealRole(dispute, memberId) ?? throwRefusal('notFound');
+  if (dispute.status !== 'open') throwRefusal('disputeResolved');
+  return { dispute, role };
+}
+
+export async function addDisputeStatement(
+  unit: UnitOfWork,
+  memberId: string,
+  { disputeId, text, photoIds }: CommandInput<'addDisputeStatement'>,
+): Promise<EmptyResult> {
+  const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
+  const statementCount = dispute.statementCounts[role] + 1;
+  if (statementCount > LIMITS.statementsPerParty) throwRefusal('statementLimitReached');
+
+  await Promise.all([
+    applyDealAction(unit, dispute.dealId, 'addStatement', role),
+    attachEvidence(unit, dispute, memberId, photoIds),
+  ]);
+  unit.update('disputes', disputeId, {
+    statementCounts: { ...dispute.statementCounts, [role]: statementCount },
+  });
+  unit.set('disputeStatements', {
+    id: unit.createId(),
+    disputeId,
+    ownerId: memberId,
+    text,
+    photoIds,
+    createdAt: unit.now,
+  });
+  return {};
+}
+
+export async function concedeDispute(
+  unit: UnitOfWork,
+  memberId: string,
+  { disputeId }: CommandInput<'concedeDispute'>,
+): Promise<EmptyResult> {
+  const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
+  await applyDealAction(unit, dispute.dealId, 'concede', role);
+  return {};
+}
+
+export async function proposeDisputeWithdrawal(
+  unit: UnitOfWork,
+  memberId: string,
+  { disputeId }: CommandInput<'proposeDisputeWithdrawal'>,
+): Promise<EmptyResult> {
+  const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
+  await applyDealAction(unit, dispute.dealId, 'proposeDisputeWithdrawal', role);
+  return {};
+}
+
+export async function acceptDisputeWithdrawal(
+  unit: UnitOfWork,
+  memberId: string,
+  { disputeId }: CommandInput<'acceptDisputeWithdrawal'>,
+): Promise<EmptyResult> {
+  const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
+  await applyDealAction(unit, dispute.dealId, 'withdrawDispute', role);
+  return {};
+}

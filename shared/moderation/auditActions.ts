@@ -1,0 +1,18 @@
+/** Every action that the audit log records, with its heading in the log. */
+export const AUDIT_ACTION_LABELS = {
+  // Moderation
+  decideRefund: 'Refunded the buyer',
+  decideRelease: 'Released to the traveler',
+  dismissReports: 'Dismissed reports',
+  takeDownListing: 'Took a listing down',
+  suspendMember: 'Suspended a member',
+  liftSuspension: 'Lifted a suspension',
+  grantModerator: 'Granted the moderator role',
+  removeModerator: 'Removed the moderator role',
+
+  // Money
+  confirmTransfer: 'Confirmed a transfer',
+  refuseTransfer: 'Refused a transfer',
+};
+
+export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;
