@@ -36,6 +36,7 @@ export const DEAL_ACTIONS = [
   'addStatement',
   'concede',
   'proposeDisputeWithdrawal',
+  'dismissDisputeWithdrawal',
   'withdrawDispute',
   'decideRefund',
   'decideRelease',

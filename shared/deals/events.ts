@@ -34,6 +34,7 @@ const EVENT_DESCRIPTIONS: Record<DealAction, EventDescription> = {
   addStatement: { text: '{Actor} added a statement to the dispute', channels: ['inbox'] },
   concede: { text: '{Actor} agreed to a refund', channels: ALL_CHANNELS },
   proposeDisputeWithdrawal: { text: '{Actor} proposed to withdraw the dispute', channels: ['chat', 'inbox'] },
+  dismissDisputeWithdrawal: { text: '{Actor} kept the dispute open', channels: ['chat', 'inbox'] },
   withdrawDispute: { text: 'Both sides withdrew the dispute', channels: ALL_CHANNELS },
   decideRefund: { text: '{Actor} refunded the buyer', channels: ALL_CHANNELS },
   decideRelease: { text: '{Actor} released the money to the traveler', channels: ALL_CHANNELS },

@@ -97,6 +97,7 @@ test.each([
   ['acceptMeeting', 'funded'],
   ['dismissMeeting', 'funded'],
   ['withdrawDispute', 'disputed'],
+  ['dismissDisputeWithdrawal', 'disputed'],
 ] as const)('%s is refused when nothing is proposed', (action, state) => {
   expect(findActionRefusal(buildSampleDeal({ state }), action, 'buyer', OPENED_AT)?.code).toBe(
     'proposalNotPending',
@@ -145,6 +146,12 @@ describe('a proposed withdrawal of a dispute', () => {
     expect(ACTORS.filter((actor) => isActionAllowed(deal, 'withdrawDispute', actor, OPENED_AT))).toEqual([
       'traveler',
     ]);
+  });
+
+  test('can be dismissed by either party', () => {
+    expect(
+      ACTORS.filter((actor) => isActionAllowed(deal, 'dismissDisputeWithdrawal', actor, OPENED_AT)),
+    ).toEqual(['buyer', 'traveler']);
   });
 
   test('leads to the state before the dispute', () => {

@@ -10,6 +10,7 @@ import {
   checkProposedTimeInFuture,
   checkTermsProposedByOtherParty,
   checkWithdrawalNotProposed,
+  checkWithdrawalProposed,
   checkWithdrawalProposedByOtherParty,
   type DealGuard,
 } from './guards';
@@ -82,6 +83,11 @@ const DEAL_FLOW: Record<DealAction, FlowRow> = {
     from: ['disputed'],
     actors: ['buyer', 'traveler'],
     guards: [checkWithdrawalNotProposed],
+  },
+  dismissDisputeWithdrawal: {
+    from: ['disputed'],
+    actors: ['buyer', 'traveler'],
+    guards: [checkWithdrawalProposed],
   },
   withdrawDispute: {
     from: ['disputed'],

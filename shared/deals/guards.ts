@@ -39,6 +39,10 @@ export function checkMeetingProposed(deal: Deal): Refusal | null {
   return deal.pendingMeeting ? null : createRefusal('proposalNotPending');
 }
 
+export function checkWithdrawalProposed(deal: Deal): Refusal | null {
+  return deal.disputeWithdrawalBy ? null : createRefusal('proposalNotPending');
+}
+
 export function checkWithdrawalNotProposed(deal: Deal): Refusal | null {
   return deal.disputeWithdrawalBy ? createRefusal('disputeWithdrawalProposed') : null;
 }

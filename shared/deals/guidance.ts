@@ -113,9 +113,10 @@ function getDisputeGuidance(deal: Deal, role: DealRole): Guidance {
 
 function getOutcomeGuidance(deal: Deal): Guidance {
   const lastEvent = deal.timeline.at(-1);
+  const reasonHint = lastEvent?.actor === 'moderator' ? ' Their reason is under “View dispute” below.' : '';
   return {
     headline: deal.state === 'delivered' ? 'This deal is complete' : 'This deal has ended',
-    advice: lastEvent ? `${describeDealEvent(deal, lastEvent)}.` : '',
+    advice: lastEvent ? `${describeDealEvent(deal, lastEvent)}.${reasonHint}` : '',
   };
 }
 

@@ -35,6 +35,8 @@ function getActionChanges(deal: Deal, { action, actor, at }: DealEvent): Partial
       return { statementsBy: [...new Set([...deal.statementsBy, actor])] };
     case 'proposeDisputeWithdrawal':
       return { disputeWithdrawalBy: actor };
+    case 'dismissDisputeWithdrawal':
+      return { disputeWithdrawalBy: null };
     case 'withdrawDispute':
       return { ...restartedTimer, disputeWithdrawalBy: null };
     default:

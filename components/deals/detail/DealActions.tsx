@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CancelDealButton } from '@/components/deals/detail/CancelDealButton';
+import { ReportButton } from '@/components/moderation/ReportButton';
 import { Button, Divider } from '@/components/ui';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
 import { formatDateTime } from '@/shared/calendar/format';
@@ -35,6 +36,7 @@ export function DealActions({ deal }: { deal: Deal }): ReactElement {
         <Button label="View dispute" variant="quiet" onPress={openDisputeScreen} />
       )}
       {(isAllowed('cancel') || isAllowed('cancelWithRefund')) && <CancelDealButton deal={deal} role={role} />}
+      <ReportButton targetType="deal" targetId={deal.id} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { appendMessage } from '@/functions/src/services/chat/appendMessage';
 import { runStateEffects } from '@/functions/src/services/deals/stateEffects';
 import { updateDeal } from '@/functions/src/services/deals/updateDeal';
 import { notifyMember } from '@/functions/src/services/inbox/notifyMember';
+import { resolveDispute } from '@/functions/src/services/moderation/disputes/resolveDispute';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Deal, DealAction, DealActor, DealEvent, DealFields } from '@/shared/deals/documents';
 import { describeDealEvent, isAnnouncedIn } from '@/shared/deals/events';
@@ -56,5 +57,11 @@ export async function applyDealAction(
     runStateEffects(unit, deal, action),
     announceEvent(unit, { ...deal, ...changes }, event),
   ]);
-  return updateDeal(unit, dealId, { ...paymentChanges, ...changes, ...getTransitionChanges(deal, event) });
+  const updatedDeal = await updateDeal(unit, dealId, {
+    ...paymentChanges,
+    ...changes,
+    ...getTransitionChanges(deal, event),
+  });
+  if (deal.state === 'disputed' && updatedDeal.state !== 'disputed') await resolveDispute(unit, updatedDeal);
+  return updatedDeal;
 }
