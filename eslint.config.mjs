@@ -1,0 +1,98 @@
+import expoConfig from 'eslint-config-expo/flat.js';
+import prettierConfig from 'eslint-config-prettier/flat';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { configs as typescriptConfigs } from 'typescript-eslint';
+
+const TYPESCRIPT_FILES = ['**/*.{ts,tsx}'];
+const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
+const PHONE_FILES = [
+  'index.tsx',
+  '{app,components,config,constants,contexts,data,hooks,services,shared}/**/*.{ts,tsx}',
+  'dev/**/*.tsx',
+];
+
+// Chromium and Node have all of these, so no test would notice their use.
+const HERMES_MESSAGE = 'Hermes, the JavaScript engine on phones, does not support this.';
+const hermesRestrictedProperties = [
+  ...[
+    'PluralRules',
+    'RelativeTimeFormat',
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { property: 'formatToParts' },
+  { property: 'formatRange' },
+  { property: 'toSorted' },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const namedTimeZoneRestriction = {
+  selector:
+    ':matches(NewExpression, CallExpression)[callee.property.name=/^(DateTimeFormat|toLocale.*String)$/] Property[key.name="timeZone"][value.value!="UTC"]',
+  message: 'Named time zones are unreliable in Hermes. Resolve them on the server.',
+};
+
+const COLOR_PATTERN = String.raw`/^#[\da-f]{3,4}$|#[\da-f]{6}([\da-f]{2})?\b|\b(rgb|hsl)a?\(/i`;
+const colorLiteralRestriction = {
+  selector: `:matches(Literal[value=${COLOR_PATTERN}], TemplateElement[value.raw=${COLOR_PATTERN}])`,
+  message: 'Use a color from constants/theme.ts.',
+};
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '.cache', 'functions/lib', 'ios', 'android', '**/expo-env.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      // TypeScript and dependency-cruiser report these, and several times faster.
+      'import/namespace': 'off',
+      'import/no-unresolved': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      // React Native text is not HTML, and an escaped apostrophe is hard to read.
+      'react/no-unescaped-entities': 'off',
+    },
+  },
+  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  {
+    files: TYPESCRIPT_FILES,
+    extends: [typescriptConfigs.strict],
+    rules: {
+      '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+    },
+  },
+  {
+    files: TYPESCRIPT_FILES,
+    ignores: TEST_FILES,
+    extends: [typescriptConfigs.recommendedTypeCheckedOnly],
+    languageOptions: {
+      parserOptions: { project: 'tsconfig.source.json', tsconfigRootDir: import.meta.dirname },
+    },
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: TYPESCRIPT_FILES, ignores: ['data/**'], rules: { 'max-lines': ['error', 300] } },
+  {
+    files: PHONE_FILES,
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        { name: '__DEV__', message: 'Hand the difference in from dev/index.tsx.' },
+      ],
+      'no-restricted-properties': ['error', ...hermesRestrictedProperties],
+      'no-restricted-syntax': ['error', namedTimeZoneRestriction, colorLiteralRestriction],
+    },
+  },
+  { files: ['constants/theme.ts'], rules: { 'no-restricted-syntax': 'off' } },
+  // A Playwright fixture declares its dependencies by destructuring, even when it has none.
+  { files: ['test/browser/**'], rules: { 'no-empty-pattern': 'off' } },
+  prettierConfig,
+);
