@@ -1,4 +1,5 @@
-import type { Deal } from '../deals/documents';
+import type { Deal, DealEvent } from '../deals/documents';
+import { describeDealEvent } from '../deals/events';
 import type { CaseFile } from './documents';
 
 /** Copies fields by name, so that a field added to deals never reaches moderators by default. */
@@ -22,4 +23,9 @@ export function buildCaseFile(deal: Deal): CaseFile {
     proofUrl: deal.proofUrl,
     timeline: deal.timeline,
   };
+}
+
+/** A case file ends with its dispute, so none of its events is a cancellation. */
+export function describeCaseEvent(event: DealEvent): string {
+  return describeDealEvent({ cancelReason: null }, event);
 }

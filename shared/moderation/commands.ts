@@ -47,6 +47,7 @@ export const moderationCommands = {
   concedeDispute: { access: 'member', input: disputeReferenceSchema, result: emptySchema },
   proposeDisputeWithdrawal: { access: 'member', input: disputeReferenceSchema, result: emptySchema },
   acceptDisputeWithdrawal: { access: 'member', input: disputeReferenceSchema, result: emptySchema },
+  dismissDisputeWithdrawal: { access: 'member', input: disputeReferenceSchema, result: emptySchema },
   decideDispute: {
     access: 'moderator',
     input: disputeReferenceSchema.extend({ decision: z.enum(DISPUTE_DECISIONS), reason: reasonSchema }),

@@ -2,10 +2,8 @@ import type { HandlerTable } from '@/functions/src/commands/handler';
 import { decideDispute } from '@/functions/src/services/moderation/disputes/decideDispute';
 import { openDispute } from '@/functions/src/services/moderation/disputes/openDispute';
 import {
-  acceptDisputeWithdrawal,
   addDisputeStatement,
-  concedeDispute,
-  proposeDisputeWithdrawal,
+  createDisputeActionHandler,
 } from '@/functions/src/services/moderation/disputes/partyActions';
 import {
   dismissReports,
@@ -21,9 +19,10 @@ import type { moderationCommands } from '@/shared/moderation/commands';
 export const moderationHandlers: HandlerTable<typeof moderationCommands> = {
   openDispute,
   addDisputeStatement,
-  concedeDispute,
-  proposeDisputeWithdrawal,
-  acceptDisputeWithdrawal,
+  concedeDispute: createDisputeActionHandler('concede'),
+  proposeDisputeWithdrawal: createDisputeActionHandler('proposeDisputeWithdrawal'),
+  acceptDisputeWithdrawal: createDisputeActionHandler('withdrawDispute'),
+  dismissDisputeWithdrawal: createDisputeActionHandler('dismissDisputeWithdrawal'),
   decideDispute,
   submitReport,
   dismissReports,

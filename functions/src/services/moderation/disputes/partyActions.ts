@@ -3,11 +3,17 @@ import { attachEvidence } from '@/functions/src/services/moderation/disputes/att
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput } from '@/shared/commands/table';
-import type { DealRole } from '@/shared/deals/documents';
+import type { DealAction, DealRole } from '@/shared/deals/documents';
 import { getDealRole } from '@/shared/deals/roles';
-import { LIMITS } from '@/shared/limits';
+import { canAddStatement } from '@/shared/moderation/disputes';
 import type { Dispute } from '@/shared/moderation/documents';
 import { throwRefusal } from '@/shared/refusals';
+
+type DisputeActionHandler = (
+  unit: UnitOfWork,
+  memberId: string,
+  input: { disputeId: string },
+) => Promise<EmptyResult>;
 
 /** Refuses a resolved dispute, so that a command from a stale screen cannot act on the deal's next dispute. */
 async function requireOpenPartyDispute(
@@ -27,15 +33,14 @@ export async function addDisputeStatement(
   { disputeId, text, photoIds }: CommandInput<'addDisputeStatement'>,
 ): Promise<EmptyResult> {
   const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
-  const statementCount = dispute.statementCounts[role] + 1;
-  if (statementCount > LIMITS.statementsPerParty) throwRefusal('statementLimitReached');
+  if (!canAddStatement(dispute, role)) throwRefusal('statementLimitReached');
 
   await Promise.all([
     applyDealAction(unit, dispute.dealId, 'addStatement', role),
     attachEvidence(unit, dispute, memberId, photoIds),
   ]);
   unit.update('disputes', disputeId, {
-    statementCounts: { ...dispute.statementCounts, [role]: statementCount },
+    statementCounts: { ...dispute.statementCounts, [role]: dispute.statementCounts[role] + 1 },
   });
   unit.set('disputeStatements', {
     id: unit.createId(),
@@ -48,32 +53,11 @@ export async function addDisputeStatement(
   return {};
 }
 
-export async function concedeDispute(
-  unit: UnitOfWork,
-  memberId: string,
-  { disputeId }: CommandInput<'concedeDispute'>,
-): Promise<EmptyResult> {
-  const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
-  await applyDealAction(unit, dispute.dealId, 'concede', role);
-  return {};
-}
-
-export async function proposeDisputeWithdrawal(
-  unit: UnitOfWork,
-  memberId: string,
-  { disputeId }: CommandInput<'proposeDisputeWithdrawal'>,
-): Promise<EmptyResult> {
-  const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
-  await applyDealAction(unit, dispute.dealId, 'proposeDisputeWithdrawal', role);
-  return {};
-}
-
-export async function acceptDisputeWithdrawal(
-  unit: UnitOfWork,
-  memberId: string,
-  { disputeId }: CommandInput<'acceptDisputeWithdrawal'>,
-): Promise<EmptyResult> {
-  const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
-  await applyDealAction(unit, dispute.dealId, 'withdrawDispute', role);
-  return {};
+/** Creates the handler of a command that only applies one row of the deal flow, as the calling party. */
+export function createDisputeActionHandler(action: DealAction): DisputeActionHandler {
+  return async (unit, memberId, { disputeId }) => {
+    const { dispute, role } = await requireOpenPartyDispute(unit, disputeId, memberId);
+    await applyDealAction(unit, dispute.dealId, action, role);
+    return {};
+  };
 }
