@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TabButton } from '@/components/shell/TabButton';
+import { useTabBadgeCounts } from '@/hooks/inbox/useTabBadgeCounts';
 
 const TABS = [
   { routeName: 'index', href: '/', label: 'Explore', icon: 'compass' },
@@ -15,6 +16,7 @@ const TABS = [
 
 export function TabBar({ selectedRouteName }: { selectedRouteName?: string }): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const badgeCounts = useTabBadgeCounts();
   return (
     <View role="tablist" className="flex-row border-t border-line bg-page" style={{ paddingBottom: bottom }}>
       {TABS.map(({ routeName, href, label, icon }) => (
@@ -22,7 +24,7 @@ export function TabBar({ selectedRouteName }: { selectedRouteName?: string }): R
           key={routeName}
           label={label}
           icon={routeName === selectedRouteName ? icon : `${icon}-outline`}
-          badgeCount={0}
+          badgeCount={badgeCounts[routeName] ?? 0}
           isSelected={routeName === selectedRouteName}
           onPress={() => router.navigate(href)}
         />

@@ -1,1 +1,4 @@
-export const chatRefusals = {};
+export const chatRefusals = {
+  messageToSelf: 'You cannot send a message to yourself.',
+  messageNotStored: 'Your phone has no space to keep this message. Retry before you close Valisa.',
+};

@@ -47,3 +47,12 @@ export function addMessageToSummary(state: SummaryState, ownerId: string, messag
     lastMessageAt: message.createdAt,
   };
 }
+
+/** True when showing `latestMessage` reads something. It may be newer than `summary`, which a trigger writes. */
+export function isReadMarkDue(
+  summary: Pick<ChatSummary, 'ownerId' | 'lastMessageAt' | 'readAt' | 'hasUnread'>,
+  latestMessage: Message,
+): boolean {
+  if (latestMessage.createdAt < summary.lastMessageAt) return false;
+  return summary.hasUnread || isUnreadMessage(latestMessage, summary.ownerId, summary.readAt);
+}

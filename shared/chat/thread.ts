@@ -21,6 +21,10 @@ export function getThreadPath(memberId: string, address: ThreadAddress): string 
     : `threads/${getDirectThreadId(memberId, address.recipientId)}`;
 }
 
+export function getMessagePath(threadPath: string, messageId: string): string {
+  return `${threadPath}/messages/${messageId}`;
+}
+
 /** Returns `threadPath` in a form that can be part of a document id. */
 export function getThreadKey(threadPath: string): string {
   return threadPath.replace('/', '_');

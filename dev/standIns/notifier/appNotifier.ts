@@ -13,15 +13,20 @@ async function drainOutbox(userId: string): Promise<NotificationEvent[]> {
 export const appNotifier: Pick<Notifier, 'register'> = {
   async register(userId, openLink) {
     const presenter = await openPresenter(openLink);
-    if (!presenter) return () => undefined;
 
-    const showQueuedEvents = async (): Promise<void> => {
+    // The permission is read on each poll, since it can change in the device's settings at any time.
+    async function showQueuedEvents(): Promise<void> {
+      if (!(await presenter.isPermitted())) return;
       for (const event of await drainOutbox(userId)) presenter.showNotification(event);
-    };
+    }
+
     const timer = setInterval(() => void showQueuedEvents(), POLL_INTERVAL_MS);
-    return () => {
-      clearInterval(timer);
-      presenter.close();
+    return {
+      isPermitted: presenter.isPermitted,
+      unregister() {
+        clearInterval(timer);
+        presenter.close();
+      },
     };
   },
 };

@@ -4,15 +4,14 @@ import type { NotificationPresenter } from '@/dev/standIns/notifier/notification
 
 const ANDROID_CHANNEL_ID = 'activity';
 
-/** Asks for the notification permission. Resolves to null if it is denied. */
-export async function openPresenter(openLink: (link: string) => void): Promise<NotificationPresenter | null> {
+/** Asks for the notification permission, and passes the link of each tapped notification to `openLink`. */
+export async function openPresenter(openLink: (link: string) => void): Promise<NotificationPresenter> {
   // Android shows the permission prompt only after a channel exists. iOS ignores channels.
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: 'Activity',
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const { granted } = await Notifications.requestPermissionsAsync();
-  if (!granted) return null;
+  await Notifications.requestPermissionsAsync();
 
   Notifications.setNotificationHandler({
     handleNotification: () =>
@@ -29,11 +28,17 @@ export async function openPresenter(openLink: (link: string) => void): Promise<N
   });
 
   return {
+    isPermitted: async () => (await Notifications.getPermissionsAsync()).granted,
     showNotification: ({ title, body, link }) =>
       void Notifications.scheduleNotificationAsync({
+        // A later event for the same screen replaces the earlier notification.
+        identifier: link,
         content: { title, body, data: { link } },
         trigger: { channelId: ANDROID_CHANNEL_ID },
       }),
-    close: () => subscription.remove(),
+    close() {
+      subscription.remove();
+      void Notifications.dismissAllNotificationsAsync();
+    },
   };
 }

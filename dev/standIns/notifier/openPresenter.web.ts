@@ -1,18 +1,22 @@
 import type { NotificationPresenter } from '@/dev/standIns/notifier/notificationPresenter';
 
-/** Asks for the notification permission. Resolves to null if it is denied or the browser has none. */
-export async function openPresenter(openLink: (link: string) => void): Promise<NotificationPresenter | null> {
-  if (!('Notification' in window) || (await Notification.requestPermission()) !== 'granted') return null;
+/** Asks for the notification permission, and passes the link of each clicked notification to `openLink`. */
+export async function openPresenter(openLink: (link: string) => void): Promise<NotificationPresenter> {
+  const isSupported = 'Notification' in window;
+  if (isSupported) await Notification.requestPermission();
 
-  const listeners = new AbortController();
+  const notificationByLink = new Map<string, Notification>();
   return {
+    isPermitted: () => Promise.resolve(isSupported && Notification.permission === 'granted'),
     showNotification({ title, body, link }) {
-      const handleClick = (): void => {
+      notificationByLink.get(link)?.close();
+      const notification = new Notification(title, { body });
+      notification.addEventListener('click', () => {
         window.focus();
         openLink(link);
-      };
-      new Notification(title, { body }).addEventListener('click', handleClick, { signal: listeners.signal });
+      });
+      notificationByLink.set(link, notification);
     },
-    close: () => listeners.abort(),
+    close: () => notificationByLink.forEach((notification) => notification.close()),
   };
 }

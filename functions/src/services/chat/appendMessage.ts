@@ -2,17 +2,24 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { MessageContent } from '@/shared/chat/documents';
+import { getMessagePath } from '@/shared/chat/thread';
 
-/**
- * Writes a server-made message under `threadPath`, such as "deals/abc". Its time is the commit time,
- * like that of the text messages that members write, so that the two kinds sort together.
- */
+/** The time is the commit time, like that of the texts that members write, so that the two sort together. */
+export function writeMessage(
+  unit: UnitOfWork,
+  messagePath: string,
+  senderId: string | null,
+  content: MessageContent,
+): void {
+  unit.setAtPath(messagePath, { ...content, senderId, createdAt: FieldValue.serverTimestamp() });
+}
+
+/** Writes a term card or an event under `threadPath`, such as "deals/abc". */
 export function appendMessage(
   unit: UnitOfWork,
   threadPath: string,
   senderId: string | null,
   content: MessageContent,
 ): void {
-  const path = `${threadPath}/messages/${unit.createId()}`;
-  unit.setAtPath(path, { ...content, senderId, createdAt: FieldValue.serverTimestamp() });
+  writeMessage(unit, getMessagePath(threadPath, unit.createId()), senderId, content);
 }

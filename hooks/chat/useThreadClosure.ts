@@ -1,0 +1,27 @@
+import { useMemberId } from '@/contexts/MemberIdContext';
+import { useLiveDocument } from '@/hooks/data/useLiveDocument';
+import { getDirectThreadId } from '@/shared/chat/thread';
+import type { Deal } from '@/shared/deals/documents';
+
+export type ThreadClosure = 'memberDeleted' | 'memberBlocked' | 'suspended';
+
+/**
+ * Returns why the member cannot write in a thread, or null. A block by the other member is private to them,
+ * so it shows only as the refusal of a message.
+ */
+export function useThreadClosure(otherMemberId: string, deal: Deal | null): ThreadClosure | null {
+  const memberId = useMemberId();
+  const { data: user } = useLiveDocument('users', memberId);
+  const otherUser = useLiveDocument('users', otherMemberId);
+  const isBlocked = false as boolean;
+  const needsExistingThread = deal === null && user?.suspended === true;
+  const directThread = useLiveDocument(
+    'threads',
+    needsExistingThread ? getDirectThreadId(memberId, otherMemberId) : null,
+  );
+
+  if (deal?.isActive) return null;
+  if (otherUser.isSynced && !otherUser.data) return 'memberDeleted';
+  if (isBlocked) return 'memberBlocked';
+  return directThread.isSynced && !directThread.data ? 'suspended' : null;
+}
