@@ -10,24 +10,13 @@ import { formatOrigin } from '@/shared/listings/format';
 import { getListingPath, getUnitPrice, type ListingSummary } from '@/shared/listings/listing';
 import { formatAmount } from '@/shared/money/amount';
 
-interface ListingCardProps {
-  listing: ListingSummary;
-  /** Called before the listing's screen opens. */
-  onOpen?: () => void;
-}
-
 /** A grid card that fills its parent's width. It reads no document of its own. */
-export const ListingCard = memo(function ListingCard({ listing, onOpen }: ListingCardProps): ReactElement {
+export const ListingCard = memo(function ListingCard({ listing }: { listing: ListingSummary }): ReactElement {
   const { title, photos, category, currency, reward } = listing;
-
-  function openListing(): void {
-    onOpen?.();
-    router.push(`/${getListingPath(listing)}`);
-  }
 
   return (
     <View>
-      <Touchable role="link" onPress={openListing} className="gap-0.5">
+      <Touchable role="link" onPress={() => router.push(`/${getListingPath(listing)}`)} className="gap-0.5">
         <ListingPicture
           photoId={photos[0]}
           category={category}

@@ -35,3 +35,5 @@ export const listingCommands = {
   },
   deleteOffer: { access: 'member', input: z.object({ offerId: idSchema }), result: emptySchema },
 } satisfies CommandTable;
+
+export const PUBLISH_COMMAND_NAMES = { request: 'publishRequest', offer: 'publishOffer' } as const;

@@ -1,4 +1,4 @@
-import { type ListingFilters, NO_FILTERS } from './filters';
+import { hasFilters, type ListingFilters, NO_FILTERS } from './filters';
 
 export const LISTING_SORTS = ['bestMatch', 'newest', 'lowestPrice', 'highestReward'] as const;
 export type ListingSort = (typeof LISTING_SORTS)[number];
@@ -17,6 +17,11 @@ const MAX_SEARCH_TEXT_LENGTH = 200;
 
 export function getSearchText({ query }: ExploreCriteria): string {
   return query.trim().slice(0, MAX_SEARCH_TEXT_LENGTH);
+}
+
+/** True when there is a search or any filter. */
+export function isNarrowed(criteria: ExploreCriteria): boolean {
+  return getSearchText(criteria) !== '' || hasFilters(criteria.filters);
 }
 
 /** Amounts are comparable only within one currency, so these sorts need the price filter's. */

@@ -9,12 +9,12 @@ import {
   LISTING_COLLECTIONS,
   LISTING_KINDS,
   type ListingCollection,
+  PRICE_FIELDS,
 } from './listing';
 
-/** Shared by the kinds that are shown. */
+/** Each page size is divided among the kinds of listing that are shown. */
 const BROWSE_PAGE_SIZE = 24;
-const KEYWORD_PAGE_SIZE = 30;
-const PRICE_FIELDS = { request: 'itemPrice', offer: 'price' } as const;
+export const KEYWORD_PAGE_SIZE = 30;
 
 type ListingQuerySpec = QuerySpec<ListingCollection>;
 

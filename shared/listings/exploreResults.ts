@@ -7,6 +7,9 @@ import type { SeenListings } from './seenListings';
 
 /** In a search, each check rebuilds the keywords of a title, so only the best matches are checked. */
 const MAX_KEYWORD_CHECK_COUNT = 60;
+/** The documents that may be read without the member asking for more: a base, and a share for each result. */
+const BASE_READ_BUDGET = 120;
+const READ_BUDGET_PER_RESULT = 3;
 
 /** The pages read so far of one of Explore's queries. */
 export interface ListingStream extends Pick<ExploreQuery, 'kind' | 'keyword'> {
@@ -31,6 +34,8 @@ interface ExploreResults<Stream extends ListingStream> {
   staleListings: ListingSummary[];
   /** The streams whose next page continues `listings`. Empty when no unread page could match. */
   nextStreams: Stream[];
+  /** True when so few of the read documents matched that loading on unasked could read the whole database. */
+  isReadBudgetSpent: boolean;
 }
 
 function getSortKey(listing: ListingSummary, sort: ListingSort): number {
@@ -78,15 +83,29 @@ function listCandidates({ criteria, streams, seenListings }: ExploreInputs<Listi
   return [...new Map(listings.map((listing) => [listing.id, listing])).values()];
 }
 
-/**
- * Merges the seen listings with the pages read so far. A sorted list ends where the first stream runs out of
- * read pages, so that a later page only ever appends to it.
- */
+/** A sorted list ends where the first stream runs out of read pages, so that a later page only appends to it. */
+function orderListings<Stream extends ListingStream>(
+  listings: ListingSummary[],
+  unfinishedStreams: Stream[],
+  sort: ListingSort,
+): Pick<ExploreResults<Stream>, 'listings' | 'nextStreams'> {
+  if (sort === 'bestMatch') return { listings, nextStreams: unfinishedStreams };
+
+  function hasFinalPosition(listing: ListingSummary): boolean {
+    return unfinishedStreams.every((stream) => isWithinReadRange(listing, stream, sort));
+  }
+
+  return {
+    listings: listings.filter(hasFinalPosition).sort((left, right) => compareListings(left, right, sort)),
+    nextStreams: unfinishedStreams.filter(({ items }) => items.slice(-1).every(hasFinalPosition)),
+  };
+}
+
+/** Merges the seen listings with the pages read so far into the list that Explore shows. */
 export function selectExploreResults<Stream extends ListingStream>(
   inputs: ExploreInputs<Stream>,
 ): ExploreResults<Stream> {
   const { criteria, streams, blockedMemberIds, now } = inputs;
-  const sort = resolveSort(criteria);
   const matches = listCandidates(inputs).filter(
     (listing) =>
       matchesFilters(listing, criteria.filters) &&
@@ -94,17 +113,12 @@ export function selectExploreResults<Stream extends ListingStream>(
       !blockedMemberIds.has(getListingOwnerId(listing)),
   );
   const staleListings = findStaleListings(matches, streams, criteria);
-  const listings = matches.filter((listing) => !staleListings.includes(listing));
-  const unfinishedStreams = streams.filter(({ hasMore }) => hasMore);
-  if (sort === 'bestMatch') return { listings, staleListings, nextStreams: unfinishedStreams };
-
-  function hasFinalPosition(listing: ListingSummary): boolean {
-    return streams.every((stream) => isWithinReadRange(listing, stream, sort));
-  }
-
-  return {
-    listings: listings.filter(hasFinalPosition).sort((left, right) => compareListings(left, right, sort)),
-    staleListings,
-    nextStreams: unfinishedStreams.filter(({ items }) => items.slice(-1).every(hasFinalPosition)),
-  };
+  const { listings, nextStreams } = orderListings(
+    matches.filter((listing) => !staleListings.includes(listing)),
+    streams.filter(({ hasMore }) => hasMore),
+    resolveSort(criteria),
+  );
+  const readCount = streams.reduce((sum, { items }) => sum + items.length, 0);
+  const isReadBudgetSpent = readCount >= BASE_READ_BUDGET + READ_BUDGET_PER_RESULT * listings.length;
+  return { listings, staleListings, nextStreams, isReadBudgetSpent };
 }

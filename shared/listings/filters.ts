@@ -32,7 +32,9 @@ export type ListingFilters = z.output<typeof listingFiltersSchema>;
 
 export const NO_FILTERS: ListingFilters = listingFiltersSchema.parse({});
 
-export const KIND_FILTER_LABELS = { request: 'Requests', offer: 'For sale' } as const;
+const KIND_FILTER_LABELS = { request: 'Requests', offer: 'For sale' };
+
+export const KIND_OPTIONS = LISTING_KINDS.map((kind) => ({ value: kind, label: KIND_FILTER_LABELS[kind] }));
 
 export function hasFilters(filters: ListingFilters): boolean {
   return Object.values(filters).some((value) => value !== null);

@@ -4,6 +4,7 @@ export const LISTING_KINDS = ['request', 'offer'] as const;
 export const LISTING_COLLECTIONS = { request: 'requests', offer: 'offers' } as const;
 /** The state in which a listing accepts new deals. */
 export const AVAILABLE_STATES = { request: 'open', offer: 'active' } as const;
+export const PRICE_FIELDS = { request: 'itemPrice', offer: 'price' } as const;
 export const ANYWHERE_ORIGIN_KEY = 'anywhere';
 
 export type ListingCollection = (typeof LISTING_COLLECTIONS)[ListingKind];

@@ -1,5 +1,6 @@
 import { LIMITS } from '../limits';
 import type { QuerySpec } from '../store/query';
+import type { ListingCollection } from './listing';
 
 /** Every request of a member, deleted ones included. */
 export function buildRequestsByOwnerQuery(memberId: string): QuerySpec<'requests'> {
@@ -11,7 +12,7 @@ export function buildOffersByOwnerQuery(memberId: string): QuerySpec<'offers'> {
   return { collection: 'offers', where: [['travelerId', '==', memberId]], limit: LIMITS.queryLimit };
 }
 
-export function buildMyRequestsQuery(memberId: string): QuerySpec<'requests'> {
+export function buildMyRequestsQuery(memberId: string): QuerySpec<ListingCollection> {
   return {
     collection: 'requests',
     where: [
@@ -23,7 +24,7 @@ export function buildMyRequestsQuery(memberId: string): QuerySpec<'requests'> {
   };
 }
 
-export function buildMyOffersQuery(memberId: string): QuerySpec<'offers'> {
+export function buildMyOffersQuery(memberId: string): QuerySpec<ListingCollection> {
   return {
     collection: 'offers',
     where: [
@@ -38,24 +39,28 @@ export function buildMyOffersQuery(memberId: string): QuerySpec<'offers'> {
 /** The open requests of a member, as other members may list them. */
 export function buildPublishedRequestsQuery(memberId: string): QuerySpec<'requests'> {
   return {
-    ...buildMyRequestsQuery(memberId),
+    collection: 'requests',
     where: [
       ['buyerId', '==', memberId],
       ['state', '==', 'open'],
       ['isHidden', '==', false],
     ],
+    orderBy: ['createdAt', 'desc'],
+    limit: LIMITS.pageSize,
   };
 }
 
 /** The active offers of a member, as other members may list them. */
 export function buildPublishedOffersQuery(memberId: string): QuerySpec<'offers'> {
   return {
-    ...buildMyOffersQuery(memberId),
+    collection: 'offers',
     where: [
       ['travelerId', '==', memberId],
       ['state', '==', 'active'],
       ['isHidden', '==', false],
     ],
+    orderBy: ['createdAt', 'desc'],
+    limit: LIMITS.pageSize,
   };
 }
 
@@ -66,4 +71,9 @@ export function buildDueRequestsQuery(now: number): QuerySpec<'requests'> {
     orderBy: ['timerAt', 'asc'],
     limit: LIMITS.queryLimit,
   };
+}
+
+/** Tells Explore whether the member has ever had a deal. */
+export function buildFirstDealQuery(memberId: string): QuerySpec<'deals'> {
+  return { collection: 'deals', where: [['memberIds', 'array-contains', memberId]], limit: 1 };
 }

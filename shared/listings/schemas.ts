@@ -82,3 +82,4 @@ export const offerInputSchema = listingInputSchema
 
 export type RequestInput = z.output<typeof requestInputSchema>;
 export type OfferInput = z.output<typeof offerInputSchema>;
+export type ListingInput = RequestInput | OfferInput;

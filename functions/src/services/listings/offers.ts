@@ -6,12 +6,12 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { getUtcDay } from '@/shared/calendar/day';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
-import { LIMITS } from '@/shared/limits';
 import type { ItemOffer } from '@/shared/listings/documents';
 import { buildListingFields } from '@/shared/listings/listingFields';
 import type { OfferInput } from '@/shared/listings/schemas';
-import { computeDistanceKm } from '@/shared/places/distance';
 import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
+import { isNearDestination } from '@/shared/trips/matching';
+import { isTripOpen } from '@/shared/trips/states';
 
 async function assertValidRoute(unit: UnitOfWork, memberId: string, input: OfferInput): Promise<void> {
   const { location } = input.destination;
@@ -21,8 +21,8 @@ async function assertValidRoute(unit: UnitOfWork, memberId: string, input: Offer
 
   const trip = await unit.get('trips', input.tripId);
   if (trip?.travelerId !== memberId) throwFieldRefusal('tripId', 'notFound');
-  if (trip.state !== 'planned' && trip.state !== 'active') throwFieldRefusal('tripId', 'offerTripEnded');
-  if (computeDistanceKm(trip.toLocation, location) > LIMITS.nearbyDistanceKm) {
+  if (!isTripOpen(trip)) throwFieldRefusal('tripId', 'offerTripEnded');
+  if (!isNearDestination(trip, location)) {
     throwFieldRefusal('destination', 'offerTripMismatch', trip.toCity);
   }
 }

@@ -17,7 +17,7 @@ async function expireRequest(unit: UnitOfWork, requestId: string): Promise<void>
 
   unit.update('requests', requestId, { state: 'closed' });
   await cancelUnfundedDeals(unit, { requestId }, 'requestExpired');
-  notifyMember(unit, request.buyerId, {
+  await notifyMember(unit, request.buyerId, {
     topic: 'deals',
     title: 'Your request reached its deadline',
     body: `“${request.title}” no longer takes offers. You can post it again.`,
