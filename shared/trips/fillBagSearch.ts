@@ -7,7 +7,7 @@ import {
   roundDownToStep,
   sumTotals,
 } from './fillBagBounds';
-import { collectItemIndexes, mergeStates, type SearchState, toggleItem } from './fillBagStates';
+import { collectItemIndexes, mergeStates, type KnapsackState, toggleItem } from './fillBagStates';
 import { computeBound, computeSlack, planSteps, type SearchStep, selectGreedily } from './fillBagSteps';
 
 export interface SearchResult {
@@ -26,11 +26,11 @@ const DISTANCE_PENALTY = 0.0003;
 
 /** Sorts `states` by their bound, discounted by their distance from a full, feasible bag. */
 function sortByPriority(
-  states: SearchState[],
+  states: KnapsackState[],
   step: SearchStep,
   relaxation: Relaxation,
   constraints: BagConstraints,
-): SearchState[] {
+): KnapsackState[] {
   return states
     .map((state) => {
       const overload = Math.max(
@@ -48,7 +48,7 @@ function sortByPriority(
 interface SearchProblem {
   relaxation: Relaxation;
   constraints: BagConstraints;
-  greedyState: SearchState;
+  greedyState: KnapsackState;
   steps: SearchStep[];
   rewardStep: number;
   upperBound: number;
@@ -57,9 +57,9 @@ interface SearchProblem {
 /** Searches for a state that beats `incumbent`, and returns the best with the bound that it proved. */
 function runPass(
   problem: SearchProblem,
-  incumbent: SearchState,
+  incumbent: KnapsackState,
   budget: number,
-): { bestState: SearchState; upperBound: number } {
+): { bestState: KnapsackState; upperBound: number } {
   const { relaxation, constraints, rewardStep, upperBound } = problem;
   let bestState = incumbent;
   let states = [problem.greedyState];
@@ -76,7 +76,8 @@ function runPass(
       if (child.reward > bestState.reward && isFeasible(child, constraints)) bestState = child;
     }
     const targetReward = bestState.reward + rewardStep;
-    const canImprove = (state: SearchState): boolean => computeBound(state, step, relaxation) >= targetReward;
+    const canImprove = (state: KnapsackState): boolean =>
+      computeBound(state, step, relaxation) >= targetReward;
     states = mergeStates(states.filter(canImprove), children.filter(canImprove));
 
     const stateLimit = Math.max(BEAM_WIDTH, Math.floor(remainingBudget * BUDGET_SHARE_PER_ITEM));
@@ -103,8 +104,8 @@ export function searchBestSet(
 ): SearchResult {
   const greedyItems = selectGreedily(relaxation.rankedItems, constraints);
   const { weightGrams, cost, reward } = sumTotals(greedyItems);
-  const greedyState: SearchState = { weightGrams, cost, reward, toggledItem: null, parent: null };
-  const steps = planSteps(relaxation, greedyItems);
+  const greedyState: KnapsackState = { weightGrams, cost, reward, toggledItem: null, parent: null };
+  const steps = planSteps(relaxation, greedyItems, 1);
   const rewardStep = computeGranularity(relaxation.rankedItems, 'reward');
   const upperBound = Math.min(
     knownUpperBound,
@@ -113,7 +114,14 @@ export function searchBestSet(
   const problem = { relaxation, constraints, greedyState, steps, rewardStep, upperBound };
 
   // A beam-only pass finds a good set cheaply, which lets the full pass prune from its first step.
-  const beamPass = runPass(problem, greedyState, 0);
+  // Its removals are spread over all the additions, so that it can also make room for the last ones.
+  const additionCount = relaxation.rankedItems.length - greedyItems.length;
+  const beamSteps = planSteps(
+    relaxation,
+    greedyItems,
+    Math.ceil(additionCount / Math.max(1, greedyItems.length)),
+  );
+  const beamPass = runPass({ ...problem, steps: beamSteps }, greedyState, 0);
   const fullPass = runPass(
     { ...problem, upperBound: beamPass.upperBound },
     beamPass.bestState,

@@ -1,14 +1,14 @@
 import type { BagTotals, RankedItem } from './fillBagBounds';
 
 /** A set of items, stored as a chain of additions to and removals from the greedy solution. */
-export interface SearchState extends BagTotals {
+export interface KnapsackState extends BagTotals {
   /** `null` for the greedy solution itself. */
   toggledItem: RankedItem | null;
-  parent: SearchState | null;
+  parent: KnapsackState | null;
 }
 
 /** Returns `state` with `item` added (`sign` 1) or removed (`sign` -1). */
-export function toggleItem(state: SearchState, item: RankedItem, sign: 1 | -1): SearchState {
+export function toggleItem(state: KnapsackState, item: RankedItem, sign: 1 | -1): KnapsackState {
   return {
     weightGrams: state.weightGrams + sign * item.weightGrams,
     cost: state.cost + sign * item.cost,
@@ -18,9 +18,9 @@ export function toggleItem(state: SearchState, item: RankedItem, sign: 1 | -1): 
   };
 }
 
-export function collectItemIndexes(finalState: SearchState, greedyItems: RankedItem[]): Set<number> {
+export function collectItemIndexes(finalState: KnapsackState, greedyItems: RankedItem[]): Set<number> {
   const indexes = new Set(greedyItems.map((item) => item.index));
-  for (let state: SearchState | null = finalState; state?.toggledItem; state = state.parent) {
+  for (let state: KnapsackState | null = finalState; state?.toggledItem; state = state.parent) {
     const { index } = state.toggledItem;
     if (indexes.has(index)) indexes.delete(index);
     else indexes.add(index);
@@ -29,7 +29,7 @@ export function collectItemIndexes(finalState: SearchState, greedyItems: RankedI
 }
 
 /** Binary search: counts the states of `frontier` that weigh at most `weightGrams`. */
-function countUpToWeight(frontier: SearchState[], weightGrams: number): number {
+function countUpToWeight(frontier: KnapsackState[], weightGrams: number): number {
   let low = 0;
   let high = frontier.length;
   while (low < high) {
@@ -40,14 +40,14 @@ function countUpToWeight(frontier: SearchState[], weightGrams: number): number {
   return low;
 }
 
-function compareStates(left: SearchState, right: SearchState): number {
+function compareStates(left: KnapsackState, right: KnapsackState): number {
   return right.reward - left.reward || left.weightGrams - right.weightGrams || left.cost - right.cost;
 }
 
 /** Returns the union of both lists without dominated states: those no better in any of the three totals. */
-export function mergeStates(left: SearchState[], right: SearchState[]): SearchState[] {
+export function mergeStates(left: KnapsackState[], right: KnapsackState[]): KnapsackState[] {
   // The Pareto frontier of the states visited so far, by ascending weight and descending cost.
-  const frontier: SearchState[] = [];
+  const frontier: KnapsackState[] = [];
   return left
     .concat(right)
     .sort(compareStates)

@@ -34,8 +34,12 @@ export function computeSlack(totals: BagTotals, relaxation: Relaxation): number 
   return MAX_SIZE - totals.weightGrams * relaxation.sizePerGram - totals.cost * relaxation.sizePerCost;
 }
 
-/** Orders the items outward from the greedy solution's boundary, alternating additions and removals. */
-export function planSteps(relaxation: Relaxation, greedyItems: RankedItem[]): SearchStep[] {
+/** Orders the items outward from the greedy solution's boundary, interleaving additions and removals. */
+export function planSteps(
+  relaxation: Relaxation,
+  greedyItems: RankedItem[],
+  additionsPerRemoval: number,
+): SearchStep[] {
   const greedyTotals = sumTotals(greedyItems);
   const removals = [...greedyItems];
   const additions = relaxation.rankedItems.slice(greedyItems.length).reverse();
@@ -53,7 +57,7 @@ export function planSteps(relaxation: Relaxation, greedyItems: RankedItem[]): Se
     });
   };
   while (steps.length < relaxation.rankedItems.length) {
-    appendStep(additions.pop(), 1);
+    for (let count = 0; count < additionsPerRemoval; count++) appendStep(additions.pop(), 1);
     appendStep(removals.pop(), -1);
   }
   return steps;
