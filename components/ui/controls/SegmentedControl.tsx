@@ -8,7 +8,7 @@ import { Touchable } from '@/components/ui/primitives/Touchable';
 interface SegmentedControlProps<Value extends string> {
   /** Accessible name of the tab list. */
   label: string;
-  segments: readonly { value: Value; label: string; count?: number }[];
+  segments: readonly { value: Value; label: string; count?: number; hasMore?: boolean }[];
   value: Value;
   onChange: (value: Value) => void;
   className?: string;
@@ -37,7 +37,7 @@ export function SegmentedControl<Value extends string>({
                 key={segment.value}
                 role="tab"
                 aria-selected={isSelected}
-                aria-label={formatBadgeLabel(segment.label, count)}
+                aria-label={formatBadgeLabel(segment.label, count, segment.hasMore)}
                 onPress={() => onChange(segment.value)}
                 className="min-h-touch grow p-1"
               >
@@ -50,7 +50,7 @@ export function SegmentedControl<Value extends string>({
                   <Text variant="label" tone={isSelected ? 'accent' : 'secondary'}>
                     {segment.label}
                   </Text>
-                  <CountBadge count={count} />
+                  <CountBadge count={count} hasMore={segment.hasMore} />
                 </View>
               </Touchable>
             );

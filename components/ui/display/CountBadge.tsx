@@ -5,22 +5,24 @@ import { Text } from '@/components/ui/primitives/Text';
 
 const MAX_DISPLAYED_COUNT = 99;
 
-function formatBadgeCount(count: number): string {
-  return count > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(count);
+function formatBadgeCount(count: number, hasMore = false): string {
+  return hasMore || count > MAX_DISPLAYED_COUNT ? `${Math.min(count, MAX_DISPLAYED_COUNT)}+` : String(count);
 }
 
 /** Returns the accessible name of a control that displays a CountBadge. */
-export function formatBadgeLabel(label: string, count: number): string {
-  return count === 0 ? label : `${label}, ${formatBadgeCount(count)}`;
+export function formatBadgeLabel(label: string, count: number, hasMore?: boolean): string {
+  return count === 0 ? label : `${label}, ${formatBadgeCount(count, hasMore)}`;
 }
 
 interface CountBadgeProps {
   count: number;
+  /** Marks `count` as a lower bound. */
+  hasMore?: boolean;
   className?: string;
 }
 
 /** Renders nothing for 0. Hidden from screen readers: name the parent with `formatBadgeLabel`. */
-export function CountBadge({ count, className }: CountBadgeProps): ReactElement | null {
+export function CountBadge({ count, hasMore, className }: CountBadgeProps): ReactElement | null {
   if (count === 0) return null;
   return (
     <View
@@ -31,7 +33,7 @@ export function CountBadge({ count, className }: CountBadgeProps): ReactElement 
       )}
     >
       <Text variant="captionStrong" tone="page" maxFontSizeMultiplier={1.3}>
-        {formatBadgeCount(count)}
+        {formatBadgeCount(count, hasMore)}
       </Text>
     </View>
   );
