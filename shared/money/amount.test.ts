@@ -77,7 +77,7 @@ describe('one mark before three digits', () => {
   });
 });
 
-test('a prefilled amount reads back unchanged in every currency and locale', () => {
+test('a prefilled amount reads back unchanged in every currency and locale', async () => {
   const property = fc.property(
     fc.nat(100_000_000),
     fc.constantFrom(...CURRENCY_CODES),
@@ -89,16 +89,16 @@ test('a prefilled amount reads back unchanged in every currency and locale', () 
       });
     },
   );
-  fc.assert(property, { seed: 1, numRuns: 1000 });
+  await fc.assert(property, { seed: 1, numRuns: 1000 });
 });
 
-test('arbitrary text gives a non-negative safe integer or a message', () => {
+test('arbitrary text gives a non-negative safe integer or a message', async () => {
   const numberLikeText = fc.string({ unit: fc.constantFrom(...'0123456789.,  -e$€١٢５') });
   const property = fc.property(fc.oneof(numberLikeText, fc.string({ unit: 'binary' })), (text) => {
     const result = readAmount(text, 'USD', 'en-US');
     return result.ok ? Number.isSafeInteger(result.value) && result.value >= 0 : result.message.length > 0;
   });
-  fc.assert(property, { seed: 2, numRuns: 3000 });
+  await fc.assert(property, { seed: 2, numRuns: 3000 });
 });
 
 test.each([
