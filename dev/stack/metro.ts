@@ -11,6 +11,8 @@ export function startMetro(resources: AsyncDisposableStack): Promise<Service> {
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Metro cannot serve a lazy chunk from outside dev/, which is its server root.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_DEV_HOST: host,
       REACT_NATIVE_PACKAGER_HOSTNAME: host,
       // With --localhost, Metro binds the first address of "localhost", which can be ::1.
