@@ -5,8 +5,9 @@ import { LIMITS } from '../limits';
 import { countrySchema } from '../places/place';
 import { idSchema } from '../store/id';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../text/schemas';
+import { interestsSchema } from './interests';
 
-export const visibilitySchema = z.enum(['public', 'followers']);
+const visibilitySchema = z.enum(['public', 'followers']);
 export type Visibility = z.infer<typeof visibilitySchema>;
 
 export const accountCommands = {
@@ -17,11 +18,13 @@ export const accountCommands = {
       country: countrySchema,
       avatarUrl: idSchema.nullable().default(null),
       bio: createOptionalTextSchema('Bio', LIMITS.bioLength).default(''),
-      interests: z
-        .array(createRequiredTextSchema('An interest', LIMITS.interestLength))
-        .max(LIMITS.interestCount, `Choose at most ${LIMITS.interestCount} interests`)
-        .default([]),
+      interests: interestsSchema.default([]),
     }),
+    result: emptySchema,
+  },
+  setVisibility: {
+    access: 'member',
+    input: z.object({ visibility: visibilitySchema }),
     result: emptySchema,
   },
 } satisfies CommandTable;

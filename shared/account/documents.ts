@@ -4,6 +4,8 @@ import type { Visibility } from './commands';
 export interface User {
   id: string;
   displayName: string;
+  /** For the search by name. See nameKeywords.ts. */
+  nameKeywords: string[];
   /** A photo id, which is a URL relative to the `photo` function. */
   avatarUrl: string | null;
   country: string;
@@ -21,9 +23,23 @@ export interface Profile {
   id: string;
   bio: string;
   interests: string[];
+  /** `foldText` of each entry of `interests`, in the same order. */
+  interestKeys: string[];
+  /** Always equal to the user's, so that rules and queries need no second document. */
+  visibility: Visibility;
+}
+
+/** Drives the erasure of a deleted account, and outlives its ID tokens. The id is the member's. */
+export interface AccountDeletion {
+  id: string;
+  /** When the sweep resumes the erasure. Null once it is complete. */
+  resumeAt: number | null;
+  createdAt: number;
+  deleteAt: number | null;
 }
 
 export interface AccountCollections {
+  accountDeletions: AccountDeletion;
   users: User;
   profiles: Profile;
 }

@@ -1,5 +1,5 @@
 import type { HandlerTable } from '@/functions/src/commands/handler';
-import { saveProfile } from '@/functions/src/services/account/saveProfile';
+import { saveProfile, setVisibility } from '@/functions/src/services/account/profile';
 import type { accountCommands } from '@/shared/account/commands';
 
-export const accountHandlers: HandlerTable<typeof accountCommands> = { saveProfile };
+export const accountHandlers: HandlerTable<typeof accountCommands> = { saveProfile, setVisibility };

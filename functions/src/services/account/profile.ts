@@ -1,7 +1,9 @@
 import { attachPhotos, detachPhotos } from '@/functions/src/services/photos/attachments';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import { buildNameKeywords } from '@/shared/account/nameKeywords';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput } from '@/shared/commands/table';
+import { foldText } from '@/shared/text/foldText';
 
 export async function saveProfile(
   unit: UnitOfWork,
@@ -15,9 +17,10 @@ export async function saveProfile(
   if (avatarUrl)
     await attachPhotos(unit, [avatarUrl], { ownerId: memberId, documentPath, audience: 'public' });
 
+  const visibility = user?.visibility ?? 'public';
   unit.set('users', {
     id: memberId,
-    visibility: 'public',
+    visibility,
     ratingAvg: 0,
     ratingCount: 0,
     completedDealCount: 0,
@@ -26,9 +29,20 @@ export async function saveProfile(
     createdAt: unit.now,
     ...user,
     displayName,
+    nameKeywords: buildNameKeywords(displayName),
     country,
     avatarUrl,
   });
-  unit.set('profiles', { id: memberId, bio, interests });
+  unit.set('profiles', { id: memberId, bio, interests, interestKeys: interests.map(foldText), visibility });
+  return {};
+}
+
+export function setVisibility(
+  unit: UnitOfWork,
+  memberId: string,
+  { visibility }: CommandInput<'setVisibility'>,
+): EmptyResult {
+  unit.update('users', memberId, { visibility });
+  unit.patch('profiles', memberId, { visibility });
   return {};
 }

@@ -1,0 +1,34 @@
+import { extractIndexTerms, tokenizeText } from '../text/tokenizeText';
+
+const MAX_PREFIX_LENGTH = 12;
+
+function truncateTerm(term: string): string {
+  return [...term].slice(0, MAX_PREFIX_LENGTH).join('');
+}
+
+function listPrefixes(term: string): string[] {
+  const characters = [...truncateTerm(term)];
+  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
+}
+
+/**
+ * Returns the `nameKeywords` of a user: the prefixes of each folded word, and each word followed by the
+ * prefixes of another ("ana sil"). Firestore allows one `array-contains` filter, so a pair matches two words.
+ */
+export function buildNameKeywords(displayName: string): string[] {
+  const terms = extractIndexTerms(displayName);
+  const pairs = terms.flatMap((term) =>
+    terms
+      .filter((otherTerm) => otherTerm !== term)
+      .flatMap(listPrefixes)
+      .map((prefix) => `${term} ${prefix}`),
+  );
+  return [...new Set([...terms.flatMap(listPrefixes), ...pairs])];
+}
+
+/** Returns the entry of `nameKeywords` that the first two words of `query` select, or null without a word. */
+export function selectNameKeyword(query: string): string | null {
+  const [firstTerm, secondTerm] = new Set(tokenizeText(query).map((token) => token.term));
+  if (firstTerm === undefined) return null;
+  return secondTerm === undefined ? truncateTerm(firstTerm) : `${firstTerm} ${truncateTerm(secondTerm)}`;
+}
