@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { ViewCaseButton } from '@/components/moderation/admin/ViewCaseButton';
 import { DecisionButton } from '@/components/moderation/DecisionButton';
 import { MemberLine } from '@/components/moderation/MemberLine';
+import { SuspendedMemberBalance } from '@/components/money/admin/SuspendedMemberBalance';
 import { Card, EmptyState, PagedList, Text } from '@/components/ui';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import type { Suspension } from '@/shared/moderation/documents';
@@ -15,6 +16,7 @@ function SuspensionCard({ suspension }: { suspension: Suspension }): ReactElemen
     <Card>
       <MemberLine memberId={memberId} caption="Suspended" createdAt={createdAt} />
       <Text selectable>{reason}</Text>
+      <SuspendedMemberBalance memberId={memberId} />
       <View className="flex-row flex-wrap gap-2">
         <DecisionButton
           label="Lift suspension"
