@@ -68,8 +68,13 @@ service cloud.firestore {
     }
 
     match /trips/{tripId} {
-      allow get: if isSignedIn();
-      allow list: if isSignedIn() && hasBoundedLimit();
+      // A query for other members' trips must filter on `isHidden` to satisfy this.
+      function isVisibleTrip() {
+        return isSignedIn() && (resource.data.isHidden == false || isCaller(resource.data.travelerId));
+      }
+
+      allow get: if isVisibleTrip();
+      allow list: if isVisibleTrip() && hasBoundedLimit();
     }
 
     match /tripInvitations/{invitationId} {
@@ -203,7 +208,7 @@ service cloud.firestore {
 
     match /refunds/{refundId} {
       allow list: if hasBoundedLimit()
-        && (isCaller(resource.data.ownerId) || (resource.data.status == 'awaiting_moderator' && isModerator()));
+        && (isCaller(resource.data.ownerId) || (resource.data.needsModerator == true && isModerator()));
     }
 
     // A moderator pays out the balance of a suspended member.
@@ -220,8 +225,10 @@ service cloud.firestore {
     }
 
     match /payouts/{payoutId} {
+      allow list: if hasBoundedLimit() && isCaller(resource.data.ownerId);
       allow list: if hasBoundedLimit()
-        && (isCaller(resource.data.ownerId) || (resource.data.isManual == true && isModerator()));
+        && (resource.data.needsModerator == true || resource.data.isManual == true)
+        && isModerator();
     }
 
     match /books/{currency} {

@@ -28,7 +28,7 @@ export function DealMoneyStatus({ deal }: { deal: Deal }): ReactElement | null {
   return (
     <View className="gap-3">
       {deal.hasOpenChargeback ? (
-        <Notice tone="warning" title="This deal is on hold" message={REFUSALS.chargebackOpen} />
+        <Notice tone="warning" title="This deal is on hold" message={REFUSALS.dealLockedByChargeback} />
       ) : (
         <PaymentNotice
           payment={payment}

@@ -2,7 +2,7 @@ import { useLiveList } from '@/hooks/data/useLiveList';
 import {
   buildChargebacksQuery,
   buildDifferencesQuery,
-  buildOrphanedRefundsQuery,
+  buildQueuedRefundsQuery,
   buildQueuedPayoutsQuery,
   buildReportedTransfersQuery,
 } from '@/shared/money/queries';
@@ -11,7 +11,7 @@ import {
 export function useMoneyQueueCounts(): { moneyIn: number; moneyOut: number; books: number } {
   const transfers = useLiveList(buildReportedTransfersQuery());
   const payouts = useLiveList(buildQueuedPayoutsQuery());
-  const refunds = useLiveList(buildOrphanedRefundsQuery());
+  const refunds = useLiveList(buildQueuedRefundsQuery());
   const differences = useLiveList(buildDifferencesQuery());
   const chargebacks = useLiveList(buildChargebacksQuery(['open']));
   return {

@@ -12,7 +12,13 @@ export const AUDIT_ACTION_LABELS = {
 
   // Money
   confirmTransfer: 'Confirmed a transfer',
-  refuseTransfer: 'Refused a transfer',
+  rejectTransfer: 'Refused a transfer',
+  claimPayout: 'Claimed a payout and saw its details',
+  markPayoutSent: 'Marked a payout sent',
+  markPayoutFailed: 'Marked a payout failed',
+  payOutBalance: 'Paid out a suspended member',
+  markRefundReturned: 'Returned money to its sender',
+  recordOperatorTransfer: 'Recorded a transfer between accounts',
 };
 
 export type AuditAction = keyof typeof AUDIT_ACTION_LABELS;

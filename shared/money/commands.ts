@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { daySchema } from '../calendar/day';
 import { type CommandTable, emptySchema } from '../commands/definition';
 import { LIMITS } from '../limits';
+import { reasonSchema } from '../moderation/commands';
 import { idSchema } from '../store/id';
 import { createRequiredTextSchema } from '../text/schemas';
 import { currencySchema } from './currency';
@@ -10,9 +11,6 @@ import { PAYMENT_METHODS } from './documents';
 import { readPayoutRef } from './payoutRef';
 import { createPriceSchema } from './price';
 import { unwrapParseResult } from './unwrapParseResult';
-
-/** Stands for the operator's own money outside the listed accounts, as a transfer's source or destination. */
-export const EXTERNAL_ACCOUNT_ID = 'external';
 
 /** Far above any deal's total, and low enough that sums and fees stay exact integers. */
 const MAX_MINOR_UNITS = 100_000_000_000;
@@ -22,8 +20,8 @@ const amountSchema = createPriceSchema('Amount').max(MAX_MINOR_UNITS, 'Amount is
 const feeSchema = z.int('Fee is required').min(0).max(MAX_MINOR_UNITS, 'Fee is too large');
 /** The fee that the screen showed. The command is refused if the server computes another. */
 const shownFeeSchema = feeSchema.nullable().default(null);
+const accountIdSchema = z.string('Choose an account').min(1, 'Choose an account').pipe(idSchema);
 const methodSchema = z.enum(PAYMENT_METHODS, 'Choose a method');
-const reasonSchema = createRequiredTextSchema('Reason', LIMITS.reasonLength);
 const referenceSchema = createRequiredTextSchema('The reference', MAX_REFERENCE_LENGTH);
 const payoutResultSchema = z.object({ payoutId: z.string() });
 
@@ -71,6 +69,21 @@ export const moneyCommands = {
     result: emptySchema,
     skipsReceipt: true,
   },
+  reportTransfer: {
+    access: 'activeMember',
+    input: z.object({ paymentId: idSchema, transferRef: referenceSchema }),
+    result: emptySchema,
+  },
+  confirmTransfer: {
+    access: 'moderator',
+    input: z.object({ paymentId: idSchema, amount: amountSchema, transferRef: referenceSchema }),
+    result: emptySchema,
+  },
+  rejectTransfer: {
+    access: 'moderator',
+    input: z.object({ paymentId: idSchema, reason: reasonSchema }),
+    result: emptySchema,
+  },
 
   // Profile setup saves the payout method before the profile exists.
   setPayoutMethod: {
@@ -89,8 +102,53 @@ export const moneyCommands = {
     }),
     result: payoutResultSchema,
   },
+  payOutBalance: {
+    access: 'moderator',
+    input: z.object({ memberId: idSchema, currency: currencySchema, reason: reasonSchema }),
+    result: payoutResultSchema,
+  },
+  claimPayout: {
+    access: 'moderator',
+    input: z.object({ payoutId: idSchema }),
+    /** Null for a PayPal payout, whose destination no moderator reads. */
+    result: z.object({ payoutRef: z.string().nullable() }),
+    skipsReceipt: true,
+  },
+  markPayoutSent: {
+    access: 'moderator',
+    input: z.object({ payoutId: idSchema, transferRef: referenceSchema }),
+    result: emptySchema,
+  },
+  markPayoutFailed: {
+    access: 'moderator',
+    input: z.object({ payoutId: idSchema, reason: reasonSchema }),
+    result: emptySchema,
+  },
+  markRefundReturned: {
+    access: 'moderator',
+    input: z.object({ refundId: idSchema, transferRef: referenceSchema }),
+    result: emptySchema,
+  },
 
   refreshBooks: { access: 'moderator', input: emptySchema, result: emptySchema, skipsReceipt: true },
+  recordOperatorTransfer: {
+    access: 'moderator',
+    input: z
+      .object({
+        currency: currencySchema,
+        fromAccountId: accountIdSchema,
+        toAccountId: accountIdSchema,
+        /** What arrived. The source also paid `fee`. */
+        amount: amountSchema,
+        fee: feeSchema.default(0),
+        reason: reasonSchema,
+      })
+      .refine(({ fromAccountId, toAccountId }) => fromAccountId !== toAccountId, {
+        path: ['toAccountId'],
+        message: 'Choose two different accounts',
+      }),
+    result: emptySchema,
+  },
   createLedgerExport: {
     access: 'moderator',
     input: z

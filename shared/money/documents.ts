@@ -78,26 +78,34 @@ export interface Transfer {
 
 export type RefundCause = 'deal' | 'late' | 'duplicate' | 'excess' | 'short' | 'mismatch' | 'failed_payout';
 
-/** Money owed back to a member. */
-export interface Refund extends PolledDocument {
+/** What refunds and payouts have in common. */
+interface OutgoingMoney extends PolledDocument {
   ownerId: string;
+  method: PaymentMethod;
+  /** The operator's account that sends the money. */
+  accountId: string;
+  /** What the member receives. */
+  amount: number;
+  currency: string;
+  /** The error code with which PayPal last refused it for now. */
+  providerIssue: string | null;
+  /** True while it is in the moderators' "Money out" queue. */
+  needsModerator: boolean;
+}
+
+/** Money owed back to a member. */
+export interface Refund extends OutgoingMoney {
   cause: RefundCause;
   /** Null when the cause is `failed_payout`. */
   paymentId: string | null;
   dealId: string | null;
-  /** The operator's account that holds the money. */
-  accountId: string;
-  /** Identifies the money's arrival on that account's statement. */
+  /** Identifies the money's arrival on the operator's statement. */
   reference: string | null;
-  amount: number;
-  currency: string;
   /**
    * `pending` is owed through PayPal, `returned` went back the way it came, `credited` became releasable,
    * and `awaiting_moderator` belongs to a deleted account.
    */
   status: 'pending' | 'returned' | 'credited' | 'awaiting_moderator';
-  /** PayPal's reason for refusing it for now. */
-  message: string | null;
 }
 
 export interface Balance {
@@ -108,6 +116,8 @@ export interface Balance {
   /** Payouts in flight, with their fees. */
   withdrawing: number;
 }
+
+export const EMPTY_BALANCE: Balance = { held: 0, releasable: 0, owedBack: 0, withdrawing: 0 };
 
 /** The id is the member's. */
 export interface Wallet {
@@ -135,8 +145,8 @@ export interface PayoutMethod {
   /** For crypto, the operator's account whose asset and network the member chose. */
   accountId: string | null;
   maskedRef: string;
-  /** When withdrawals to it may start. */
-  usableAt: number;
+  /** When withdrawals to it may start. Null for the member's first method, which has no delay. */
+  usableAt: number | null;
 }
 
 /** An encrypted payout reference. The id is the member's, or that of an unfinished payout. */
@@ -150,17 +160,11 @@ export interface PayoutSecret {
   authTag: string;
 }
 
-export interface Payout extends PolledDocument {
-  ownerId: string;
-  method: PaymentMethod;
-  /** The operator's account that sends the money. */
-  accountId: string;
+export interface Payout extends OutgoingMoney {
   accountName: string;
   maskedRef: string;
-  /** What the member receives. Their balance also pays `fee`. */
-  amount: number;
+  /** Taken from the member's balance on top of `amount`. */
   fee: number;
-  currency: string;
   /** `unclaimed` means that PayPal waits for the receiver to accept it. */
   status: 'pending' | 'unclaimed' | 'sent' | 'failed';
   /** True when a moderator decides the outcome: bank, crypto, or a PayPal payout that PayPal never confirmed. */
@@ -168,7 +172,7 @@ export interface Payout extends PolledDocument {
   claimedBy: string | null;
   /** PayPal's batch id, or the reference that the moderator entered. */
   providerRef: string | null;
-  /** Why it failed or, while it is pending, the error code with which PayPal refuses it for now. */
+  /** Why it failed. */
   message: string | null;
 }
 

@@ -18,3 +18,8 @@ export const REFUND_CAUSE_LABELS: Record<RefundCause, string> = {
   mismatch: 'PayPal charged the wrong amount',
   failed_payout: 'A payout came back',
 };
+
+/** Formats one of PayPal's codes as a phrase: "INSUFFICIENT_FUNDS" becomes "Insufficient funds". */
+export function formatProviderCode(code: string): string {
+  return code.charAt(0) + code.slice(1).toLowerCase().replace(/_/g, ' ');
+}

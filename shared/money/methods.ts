@@ -17,7 +17,7 @@ export interface OperatorAccount {
   currencies: string[];
 }
 
-export function getAccountName(account: ReceivingAccount): string {
+function getAccountName(account: ReceivingAccount): string {
   return account.method === 'bank' ? account.bankName : `${account.asset} on ${account.network}`;
 }
 
@@ -35,6 +35,11 @@ export function listAccounts({ paypalCurrencies, accounts }: OperatorSettings): 
     currencies: [account.currency],
   }));
   return paypalCurrencies.length > 0 ? [paypalAccount, ...otherAccounts] : otherAccounts;
+}
+
+/** Returns undefined for an account that the operator has removed. */
+export function findAccountName(settings: OperatorSettings, accountId: string | null): string | undefined {
+  return listAccounts(settings).find(({ id }) => id === accountId)?.name;
 }
 
 export function listCurrencyAccounts(settings: OperatorSettings, currency: string): OperatorAccount[] {

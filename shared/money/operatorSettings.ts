@@ -10,8 +10,16 @@ import { unwrapParseResult } from './unwrapParseResult';
 /** The id of the operator's PayPal account, wherever an account id is expected. */
 export const PAYPAL_ACCOUNT_ID = 'paypal';
 
+/** Stands for the operator's own money outside the listed accounts, as a transfer's source or destination. */
+export const EXTERNAL_ACCOUNT_ID = 'external';
+
+const RESERVED_ACCOUNT_IDS = [PAYPAL_ACCOUNT_ID, EXTERNAL_ACCOUNT_ID];
 const MAX_FEE_BASIS_POINTS = 2000;
 
+const accountIdSchema = idSchema.refine(
+  (id) => !RESERVED_ACCOUNT_IDS.includes(id),
+  'This account id is reserved',
+);
 const nameSchema = z.string().trim().min(1).max(70);
 
 const feeSchema = z
@@ -25,7 +33,7 @@ const feeSchema = z
 const methodFeesSchema = z.strictObject({ payment: feeSchema, payout: feeSchema }).prefault({});
 
 const bankAccountSchema = z.strictObject({
-  id: idSchema,
+  id: accountIdSchema,
   method: z.literal('bank'),
   currency: currencySchema,
   bankName: nameSchema,
@@ -37,7 +45,7 @@ const bankAccountSchema = z.strictObject({
 });
 
 const cryptoAccountSchema = z.strictObject({
-  id: idSchema,
+  id: accountIdSchema,
   method: z.literal('crypto'),
   /** The currency that `asset` is pegged to. */
   currency: currencySchema,
@@ -54,8 +62,8 @@ export const operatorSettingsSchema = z.strictObject({
   accounts: z
     .array(z.discriminatedUnion('method', [bankAccountSchema, cryptoAccountSchema]))
     .refine(
-      (accounts) => new Set([PAYPAL_ACCOUNT_ID, ...accounts.map(({ id }) => id)]).size > accounts.length,
-      `Account ids must be unique and differ from "${PAYPAL_ACCOUNT_ID}"`,
+      (accounts) => new Set(accounts.map(({ id }) => id)).size === accounts.length,
+      'Account ids must be unique',
     )
     .default([]),
   fees: z

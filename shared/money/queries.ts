@@ -109,8 +109,8 @@ export function buildPaymentRefundsQuery(paymentId: string): QuerySpec<'refunds'
   return { collection: 'refunds', where: [['paymentId', '==', paymentId]], limit: LIMITS.queryLimit };
 }
 
-export function buildOrphanedRefundsQuery(): QuerySpec<'refunds'> {
-  return { collection: 'refunds', where: [['status', '==', 'awaiting_moderator']], limit: LIMITS.pageSize };
+export function buildQueuedRefundsQuery(): QuerySpec<'refunds'> {
+  return { collection: 'refunds', where: [['needsModerator', '==', true]], limit: LIMITS.pageSize };
 }
 
 export function buildStatementQuery(memberId: string): QuerySpec<'statementLines'> {
@@ -134,10 +134,7 @@ export function buildPayoutsQuery(memberId: string): QuerySpec<'payouts'> {
 export function buildQueuedPayoutsQuery(): QuerySpec<'payouts'> {
   return {
     collection: 'payouts',
-    where: [
-      ['isManual', '==', true],
-      ['status', '==', 'pending'],
-    ],
+    where: [['needsModerator', '==', true]],
     orderBy: ['createdAt', 'asc'],
     limit: LIMITS.pageSize,
   };

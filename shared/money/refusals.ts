@@ -12,7 +12,6 @@ export const moneyRefusals = {
   transferClosed: 'This payment is closed. If you already sent the money, we will book it when it arrives.',
   transferNotReported: 'This transfer is no longer waiting for a decision.',
   transferAlreadyBooked: 'This transfer has already been counted. One transfer pays for one deal.',
-  chargebackOpen: 'The payment is being disputed at PayPal. The money stays in escrow until PayPal decides.',
   wrongNetwork: (network: string): string =>
     `This is not an address on ${network}. Check the network in your wallet`,
   payoutMethodMissing: 'Add a payout method first.',
@@ -24,6 +23,7 @@ export const moneyRefusals = {
   payoutBelowFee: 'This amount is too small to cover the payout fee.',
   payoutClaimedByOther: 'Another moderator is already sending this payout.',
   payoutNotClaimed: 'Claim this payout first.',
+  payoutRefQuoted: 'Leave out the member’s account or address. What you write here is stored unencrypted.',
   payoutFinished: 'This has already been settled.',
   payoutNeedsSuspension: 'This member is not suspended, so they withdraw their own money.',
 };

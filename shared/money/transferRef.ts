@@ -10,7 +10,8 @@ const TRANSACTION_HASH = /(?:^|\/)(?:0x)?([\da-f]{64})(?:$|[/?#])/;
 /** "VAL" and three groups of four characters of Crockford base 32. */
 const PAYMENT_REFERENCE = /VAL([\dA-HJKMNP-TV-Z]{4})([\dA-HJKMNP-TV-Z]{4})([\dA-HJKMNP-TV-Z]{4})/;
 
-function normalizeReference(text: string): string {
+/** Keeps only letters and digits, in upper case. */
+export function normalizeReference(text: string): string {
   return normalizeDigits(text.normalize('NFKC'))
     .replace(/[^\p{L}\d]/gu, '')
     .toUpperCase();
@@ -40,4 +41,8 @@ export function readTransferRef(method: PaymentMethod, text: string): ParseResul
 export function findPaymentReference(text: string): string | null {
   const groups = PAYMENT_REFERENCE.exec(normalizeReference(text));
   return groups && ['VAL', ...groups.slice(1)].join('-');
+}
+
+export function getTransferRefLabel(method: PaymentMethod): string {
+  return method === 'crypto' ? 'Transaction hash' : 'Transaction number';
 }

@@ -28,7 +28,7 @@ export function planWithdrawal(settings: OperatorSettings, request: WithdrawalRe
   const { method, maskedRef, usableAt } = payoutMethod;
   const account = findAccount(settings, payoutMethod, currency);
   if (!account) return { ok: false, refusal: createRefusal('payoutCurrencyUnavailable', currency) };
-  if (now < usableAt) {
+  if (usableAt !== null && now < usableAt) {
     return {
       ok: false,
       refusal: createRefusal('payoutMethodDelayed', Math.ceil((usableAt - now) / HOUR_MS)),

@@ -46,6 +46,29 @@ export async function payByPayPal(buyer: CommandClient, dealId: string, decision
   return paymentId;
 }
 
+/** Leaves a transfer waiting for a moderator. Add `amount` to the result to get the input of `confirmTransfer`. */
+export async function reportTransfer(
+  buyer: CommandClient,
+  dealId: string,
+  method: 'bank' | 'crypto' = 'bank',
+) {
+  const { paymentId } = await buyer.runCommand('startPayment', { dealId, method });
+  const transfer = { paymentId, transferRef: createTransferRef() };
+  await buyer.runCommand('reportTransfer', transfer);
+  return transfer;
+}
+
+/** Pays an `agreed` deal with a transfer of `amount` that `moderator` confirms. Resolves to the Payment's id. */
+export async function payByTransfer(
+  buyer: CommandClient,
+  moderator: CommandClient,
+  { dealId, method, amount }: { dealId: string; method?: 'bank' | 'crypto'; amount: number },
+) {
+  const transfer = await reportTransfer(buyer, dealId, method);
+  await moderator.runCommand('confirmTransfer', { ...transfer, amount });
+  return transfer.paymentId;
+}
+
 /** Sets the member's first payout method and withdraws all of `currency`. Resolves to the payout's id. */
 export async function withdrawBalance(member: CommandClient, method: PaymentMethod, currency = 'EUR') {
   await member.runCommand('setPayoutMethod', SAMPLE_PAYOUT_METHODS[method]);

@@ -23,7 +23,7 @@ async function requireHeldPayment(unit: UnitOfWork, deal: Deal): Promise<Payment
     ...deal.memberIds.map((memberId) => unit.get('wallets', memberId)),
   ]);
   if (payment.status !== 'held') throw new Error(`Payment ${payment.id} is ${payment.status}, expected held`);
-  if (payment.openDisputeIds.length > 0) throwRefusal('chargebackOpen');
+  if (payment.openDisputeIds.length > 0) throwRefusal('dealLockedByChargeback');
   return payment;
 }
 

@@ -1,8 +1,6 @@
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
-import type { Balance } from '@/shared/money/documents';
+import { type Balance, EMPTY_BALANCE } from '@/shared/money/documents';
 import { type LedgerEntry, sumCredits } from '@/shared/money/ledger';
-
-const EMPTY_BALANCE: Balance = { held: 0, releasable: 0, owedBack: 0, withdrawing: 0 };
 
 function computeChanges({ lines }: LedgerEntry, memberId: string): Balance {
   const memberLines = lines.filter(({ holderId }) => holderId === memberId);

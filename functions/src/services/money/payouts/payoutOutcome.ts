@@ -23,7 +23,7 @@ export async function completePayout(unit: UnitOfWork, payout: Payout): Promise<
     creditAccount('dispatched', null, payout.amount),
     creditAccount('fees', null, payout.fee),
   ]);
-  unit.update('payouts', payout.id, { status: 'sent', message: null, nextCheckAt: null });
+  unit.update('payouts', payout.id, { status: 'sent', needsModerator: false, nextCheckAt: null });
   unit.delete('payoutSecrets', payout.id);
   await notifyMember(unit, payout.ownerId, {
     topic: 'money',
@@ -42,7 +42,7 @@ async function reverseEntry(unit: UnitOfWork, payout: Payout, kind: EntryKind): 
 
 /** Undoes a payout whose failure or return is confirmed. The member gets back its amount and its fee. */
 export async function failPayout(unit: UnitOfWork, payout: Payout, message: string): Promise<void> {
-  const { id, ownerId, accountId, currency } = payout;
+  const { id, ownerId, method, accountId, currency } = payout;
   const amount = payout.amount + payout.fee;
   const hasAccount = await canHoldBalance(unit, ownerId);
   await reverseEntry(unit, payout, 'payout_completed');
@@ -51,7 +51,7 @@ export async function failPayout(unit: UnitOfWork, payout: Payout, message: stri
     debitAccount('withdrawing', ownerId, amount),
     creditAccount(hasAccount ? 'releasable' : 'owedBack', ownerId, amount),
   ]);
-  unit.update('payouts', id, { status: 'failed', message, nextCheckAt: null });
+  unit.update('payouts', id, { status: 'failed', message, needsModerator: false, nextCheckAt: null });
   unit.delete('payoutSecrets', id);
 
   if (hasAccount) {
@@ -65,12 +65,14 @@ export async function failPayout(unit: UnitOfWork, payout: Payout, message: stri
     cause: 'failed_payout',
     paymentId: null,
     dealId: null,
+    method,
     accountId,
     reference: payout.providerRef,
     amount,
     currency,
     status: 'awaiting_moderator',
-    message: null,
+    providerIssue: null,
+    needsModerator: true,
     nextCheckAt: null,
     createdAt: unit.now,
   });

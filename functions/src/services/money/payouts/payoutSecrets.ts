@@ -2,6 +2,8 @@ import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
 
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { PayoutSecret } from '@/shared/money/documents';
+import { normalizeReference } from '@/shared/money/transferRef';
+import { throwRefusal } from '@/shared/refusals';
 
 const ALGORITHM = 'aes-256-gcm';
 const IV_BYTE_LENGTH = 12;
@@ -50,4 +52,12 @@ export function decryptPayoutRef(unit: UnitOfWork, secret: PayoutSecret): string
 export async function reencryptPayoutRef(unit: UnitOfWork, secretId: string): Promise<void> {
   const secret = await unit.get('payoutSecrets', secretId);
   if (secret) savePayoutRef(unit, secret, decryptPayoutRef(unit, secret));
+}
+
+/** Refuses a moderator's `text` that quotes the secret's account or address, since `text` is stored in clear. */
+export async function assertNoPayoutRef(unit: UnitOfWork, secretId: string, text: string): Promise<void> {
+  const secret = await unit.get('payoutSecrets', secretId);
+  const accountNumber = secret && decryptPayoutRef(unit, secret).split(' ').at(-1);
+  if (accountNumber && normalizeReference(text).includes(normalizeReference(accountNumber)))
+    throwRefusal('payoutRefQuoted');
 }

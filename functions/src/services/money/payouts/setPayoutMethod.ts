@@ -39,7 +39,7 @@ export async function setPayoutMethod(
   if (isUnchanged) return {};
 
   savePayoutRef(unit, { id: memberId, ownerId: memberId }, reference);
-  const usableAt = previous ? unit.now + DURATIONS.payoutMethodChangeDelay : unit.now;
+  const usableAt = previous ? unit.now + DURATIONS.payoutMethodChangeDelay : null;
   unit.set('payoutMethods', {
     id: memberId,
     method,

@@ -29,7 +29,7 @@ async function prepareRequest(unit: UnitOfWork, payoutId: string): Promise<Payou
   const { status, isManual, amount, currency, createdAt } = await unit.require('payouts', payoutId);
   if (status !== 'pending' || isManual) return null;
   if (unit.now >= createdAt + RETRY_PERIOD_MS) {
-    unit.update('payouts', payoutId, { isManual: true, nextCheckAt: null });
+    unit.update('payouts', payoutId, { isManual: true, needsModerator: true, nextCheckAt: null });
     return null;
   }
   const receiverEmail = decryptPayoutRef(unit, await unit.require('payoutSecrets', payoutId));
@@ -44,12 +44,12 @@ async function applyResponse(
   const payout = await unit.require('payouts', payoutId);
   if (payout.status !== 'pending' || payout.providerRef) return;
   if (response.status === 'accepted') {
-    unit.update('payouts', payoutId, { providerRef: response.batchId, message: null });
+    unit.update('payouts', payoutId, { providerRef: response.batchId, needsModerator: false });
   } else if (response.kind === 'permanent') {
     await failPayout(unit, payout, FAILURE_MESSAGES.failed);
   } else {
     // PayPal's sentence can quote the receiver, so only its error code is stored.
-    unit.update('payouts', payoutId, { message: response.issue });
+    unit.update('payouts', payoutId, { providerIssue: response.issue, needsModerator: true });
   }
 }
 

@@ -32,20 +32,24 @@ export async function returnRefund(
     debitAccount('owedBack', refund.ownerId, refund.amount),
     creditAccount('cash', refund.accountId, refund.amount),
   ]);
-  unit.update('refunds', refund.id, { status: 'returned', message: null, nextCheckAt: null });
+  unit.update('refunds', refund.id, { status: 'returned', needsModerator: false, nextCheckAt: null });
 }
 
 /** Makes a refund that PayPal will never send the buyer's releasable money. */
 export async function creditRefund(unit: UnitOfWork, refund: Refund): Promise<void> {
   if (!(await canHoldBalance(unit, refund.ownerId))) {
-    unit.update('refunds', refund.id, { status: 'awaiting_moderator', message: null, nextCheckAt: null });
+    unit.update('refunds', refund.id, {
+      status: 'awaiting_moderator',
+      needsModerator: true,
+      nextCheckAt: null,
+    });
     return;
   }
   await postEntry(unit, 'refund_credited', await describeRefund(unit, refund, null), [
     debitAccount('owedBack', refund.ownerId, refund.amount),
     creditAccount('releasable', refund.ownerId, refund.amount),
   ]);
-  unit.update('refunds', refund.id, { status: 'credited', message: null, nextCheckAt: null });
+  unit.update('refunds', refund.id, { status: 'credited', needsModerator: false, nextCheckAt: null });
   await notifyMember(unit, refund.ownerId, {
     topic: 'money',
     title: 'Your refund is in your wallet',

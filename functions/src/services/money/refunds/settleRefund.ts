@@ -14,7 +14,7 @@ import type { Payment, Refund } from '@/shared/money/documents';
 /** Closes the part of `refund` that a reversal has covered, and opens a new refund for any remainder. */
 async function offsetRefund(unit: UnitOfWork, payment: Payment, refund: Refund): Promise<void> {
   const amount = getCoveredAmount(payment, refund.amount);
-  unit.update('refunds', refund.id, { amount, status: 'returned', message: null, nextCheckAt: null });
+  unit.update('refunds', refund.id, { amount, status: 'returned', needsModerator: false, nextCheckAt: null });
   await openRefund(unit, payment, {
     id: `${payment.id}_remainder${payment.reversedAmount}`,
     cause: refund.cause,
@@ -34,7 +34,7 @@ async function applyUnsentRefund(
   if (refusal?.kind !== 'temporary' && getCoveredAmount(payment, refund.amount) > 0) {
     await offsetRefund(unit, payment, refund);
   } else if (refusal && refusal.kind !== 'permanent') {
-    unit.update('refunds', refund.id, { message: refusal.message });
+    unit.update('refunds', refund.id, { providerIssue: refusal.issue, needsModerator: true });
   } else if (payment.openDisputeIds.length === 0) {
     // With a chargeback open, a credit could pay the buyer twice, so the refund stays owed until it closes.
     await creditRefund(unit, refund);

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { CommandButton } from '@/components/commands/CommandButton';
+import { PayoutMethodFields } from '@/components/money/PayoutMethodFields';
+import { PayoutMethodRow } from '@/components/money/wallet/PayoutMethodRow';
+import { RowGroup, Screen, showToast, Text } from '@/components/ui';
+import { useMemberId } from '@/contexts/MemberIdContext';
+import { useLiveDocument } from '@/hooks/data/useLiveDocument';
+import { usePayoutMethodEditor } from '@/hooks/money/usePayoutMethodEditor';
+import { DURATIONS, HOUR_MS } from '@/shared/limits';
+
+const DELAY_NOTE = `For your safety, a change pauses withdrawals for ${DURATIONS.payoutMethodChangeDelay / HOUR_MS} hours.`;
+
+export default function PayoutMethodRoute(): ReactElement {
+  const { data: currentMethod } = useLiveDocument('payoutMethods', useMemberId());
+  const editor = usePayoutMethodEditor();
+
+  async function saveMethod(): Promise<void> {
+    if (!(await editor.save())) return;
+    showToast('Payout method saved', 'success');
+    router.dismissTo('/wallet');
+  }
+
+  return (
+    <Screen
+      title="Payout method"
+      footer={
+        <CommandButton
+          command={editor.command}
+          label="Save payout method"
+          onPress={() => void saveMethod()}
+        />
+      }
+    >
+      <Text tone="secondary">
+        Where your withdrawals go. We store it encrypted and show you only a part of it afterwards.
+      </Text>
+      {currentMethod && (
+        <RowGroup title="Now" footnote={DELAY_NOTE}>
+          <PayoutMethodRow payoutMethod={currentMethod} />
+        </RowGroup>
+      )}
+      <PayoutMethodFields editor={editor} />
+    </Screen>
+  );
+}

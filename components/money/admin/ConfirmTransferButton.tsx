@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { CommandButton } from '@/components/commands/CommandButton';
+import { FormTextField } from '@/components/commands/FormTextField';
+import { Notice, Sheet, showToast, Text } from '@/components/ui';
+import { useCommand } from '@/hooks/commands/useCommand';
+import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
+import { useDeviceRegion } from '@/hooks/useDeviceRegion';
+import { formatAmount, readAmount } from '@/shared/money/amount';
+import { moneyCommands } from '@/shared/money/commands';
+import type { Payment } from '@/shared/money/documents';
+import { getAmountDue } from '@/shared/money/paymentProgress';
+import { getTransferRefLabel, readTransferRef } from '@/shared/money/transferRef';
+
+function findAmountWarning(payment: Payment, amount: number): string | null {
+  if (payment.status !== 'pending')
+    return 'This attempt is closed. Unless it pays a deal that is still waiting, the money is owed back.';
+  const surplus = amount - getAmountDue(payment);
+  const difference = formatAmount(Math.abs(surplus), payment.currency);
+  if (surplus < 0) return `That is ${difference} short. The buyer will be asked to top it up.`;
+  return surplus > 0 ? `That is ${difference} too much. The buyer will be able to withdraw it.` : null;
+}
+
+/** Both fields start empty, so that they are copied from the operator's statement and not from the buyer's claim. */
+export function ConfirmTransferButton({ payment }: { payment: Payment }): ReactElement {
+  const { id: paymentId, method, currency } = payment;
+  const { locale } = useDeviceRegion();
+  const [isOpen, setIsOpen] = useState(false);
+  const command = useCommand('confirmTransfer');
+  const form = useSchemaForm({
+    schema: moneyCommands.confirmTransfer.input,
+    defaultValues: { paymentId, amount: '', transferRef: '' },
+    parseFields: ({ amount, transferRef }) => ({
+      amount: readAmount(amount, currency, locale),
+      transferRef: readTransferRef(method, transferRef),
+    }),
+  });
+  const typedAmount = readAmount(useWatch({ control: form.control, name: 'amount' }), currency, locale);
+  const warning = typedAmount.ok ? findAmountWarning(payment, typedAmount.value) : null;
+
+  const submitForm = form.handleSubmit(async (input) => {
+    if (!(await command.run(input))) return;
+    setIsOpen(false);
+    form.reset();
+    showToast('Transfer booked', 'success');
+  });
+
+  return (
+    <>
+      <CommandButton
+        label="Money arrived"
+        variant={payment.stage === 'awaiting_moderator' ? 'primary' : 'secondary'}
+        onPress={() => setIsOpen(true)}
+      />
+      <Sheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        title="What arrived?"
+        footer={<CommandButton command={command} label="Book transfer" onPress={() => void submitForm()} />}
+      >
+        <Text tone="secondary">{`Copy both from the account’s own statement, for ${payment.providerRef}. This cannot be undone.`}</Text>
+        <FormTextField
+          control={form.control}
+          name="amount"
+          label="Amount that arrived"
+          inputMode="decimal"
+          suffix={currency}
+        />
+        <FormTextField
+          control={form.control}
+          name="transferRef"
+          label={getTransferRefLabel(method)}
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        {warning ? <Notice tone="warning" message={warning} /> : null}
+      </Sheet>
+    </>
+  );
+}

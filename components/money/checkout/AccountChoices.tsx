@@ -1,0 +1,81 @@
+import type { ReactElement } from 'react';
+
+import { METHOD_ICONS } from '@/components/money/methodIcons';
+import { ChoiceRow, RowGroup } from '@/components/ui';
+import type { Deal } from '@/shared/deals/documents';
+import { formatAmount } from '@/shared/money/amount';
+import type { PaymentMethod } from '@/shared/money/documents';
+import { computePaymentFee } from '@/shared/money/fees';
+import {
+  findMethodObstacle,
+  listCurrencyAccounts,
+  listOfferedMethods,
+  METHOD_LABELS,
+  type OperatorAccount,
+} from '@/shared/money/methods';
+import type { OperatorSettings } from '@/shared/money/operatorSettings';
+
+interface AccountChoicesProps {
+  deal: Deal;
+  settings: OperatorSettings;
+  selectedAccount: OperatorAccount | undefined;
+  onSelect: (accountId: string) => void;
+}
+
+const SPEED_LABELS: Record<PaymentMethod, string> = {
+  paypal: 'Usually instant',
+  bank: 'Takes a few days',
+  crypto: 'In stablecoins',
+};
+
+export function AccountChoices({
+  deal,
+  settings,
+  selectedAccount,
+  onSelect,
+}: AccountChoicesProps): ReactElement {
+  const { currency, total } = deal;
+  const accounts = listCurrencyAccounts(settings, currency);
+  const sameMethodAccounts = accounts.filter(({ method }) => method === selectedAccount?.method);
+
+  function renderMethodRow(method: PaymentMethod): ReactElement {
+    const account = accounts.find((candidate) => candidate.method === method);
+    const obstacle = findMethodObstacle(settings, method, currency, total);
+    const fee = computePaymentFee(settings, method, { amount: total, currency });
+    const feeLabel = fee > 0 ? `${formatAmount(fee, currency)} fee` : 'No fee';
+    return (
+      <ChoiceRow
+        key={method}
+        icon={METHOD_ICONS[method]}
+        title={METHOD_LABELS[method]}
+        subtitle={obstacle ?? `${SPEED_LABELS[method]} · ${feeLabel}`}
+        isDisabled={obstacle !== null}
+        isSelected={selectedAccount?.method === method}
+        onPress={() => account && onSelect(account.id)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <RowGroup title="Pay with" role="radiogroup">
+        {listOfferedMethods(settings).map(renderMethodRow)}
+      </RowGroup>
+      {sameMethodAccounts.length > 1 && (
+        <RowGroup
+          title={selectedAccount?.method === 'crypto' ? 'Coin and network' : 'Send it to'}
+          role="radiogroup"
+        >
+          {sameMethodAccounts.map(({ id, name }) => (
+            <ChoiceRow
+              key={id}
+              title={name}
+              isSelected={selectedAccount?.id === id}
+              onPress={() => onSelect(id)}
+            />
+          ))}
+        </RowGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { expect, test } from 'vitest';
+
+import { buildPayToQrContent } from './payToDetails';
+
+const request = { amount: 119_900, reference: 'VAL-7K3M-9QX2-PD4T' };
+const bankAccount = {
+  id: 'main',
+  method: 'bank',
+  bankName: 'Bank',
+  holder: 'Valisa',
+  accountNumber: 'DE89370400440532013000',
+  bic: null,
+} as const;
+
+test('a euro IBAN gets an EPC credit transfer', () => {
+  expect(buildPayToQrContent({ ...request, account: { ...bankAccount, currency: 'EUR' } })).toBe(
+    'BCD\n002\n1\nSCT\n\nValisa\nDE89370400440532013000\nEUR1199.00\n\n\nVAL-7K3M-9QX2-PD4T',
+  );
+});
+
+test('another bank account gets its details as text', () => {
+  expect(buildPayToQrContent({ ...request, account: { ...bankAccount, currency: 'GBP' } })).toContain(
+    'Exact amount: 1199.00 GBP\nReference: VAL-7K3M-9QX2-PD4T',
+  );
+});

@@ -1,0 +1,51 @@
+import { friendlyFormatIBAN, isValidIBAN } from 'ibantools';
+
+import { formatDecimal } from './currency';
+import type { ReceivingAccount } from './operatorSettings';
+
+interface PayToRequest {
+  account: ReceivingAccount;
+  amount: number;
+  reference: string;
+}
+
+interface PayToDetail {
+  label: string;
+  value: string;
+}
+
+export function listPayToDetails({ account, amount, reference }: PayToRequest): PayToDetail[] {
+  const decimal = formatDecimal(amount, account.currency);
+  if (account.method === 'crypto') {
+    return [
+      { label: 'Exact amount', value: `${decimal} ${account.asset}` },
+      { label: 'Network', value: account.network },
+      { label: 'Address', value: account.address },
+      { label: 'Reference', value: reference },
+    ];
+  }
+  const iban = isValidIBAN(account.accountNumber) ? friendlyFormatIBAN(account.accountNumber) : null;
+  return [
+    { label: 'Exact amount', value: `${decimal} ${account.currency}` },
+    { label: 'Reference', value: reference },
+    { label: 'Account holder', value: account.holder },
+    iban ? { label: 'IBAN', value: iban } : { label: 'Account', value: account.accountNumber },
+    ...(account.bic ? [{ label: 'BIC', value: account.bic }] : []),
+    { label: 'Bank', value: account.bankName },
+  ];
+}
+
+/** Returns the address for a wallet, an EPC069-12 credit transfer for a euro IBAN, and otherwise the details as text. */
+export function buildPayToQrContent(request: PayToRequest): string {
+  const { account, amount, reference } = request;
+  if (account.method === 'crypto') return account.address;
+  if (account.currency !== 'EUR' || !isValidIBAN(account.accountNumber)) {
+    return listPayToDetails(request)
+      .map(({ label, value }) => `${label}: ${value}`)
+      .join('\n');
+  }
+  const header = ['BCD', '002', '1', 'SCT'];
+  const beneficiary = [account.bic ?? '', account.holder, account.accountNumber];
+  // The two empty lines are the purpose code and the structured reference.
+  return [...header, ...beneficiary, `EUR${formatDecimal(amount, 'EUR')}`, '', '', reference].join('\n');
+}
