@@ -13,7 +13,7 @@ const ALL_CHANNELS: EventChannel[] = ['timeline', 'chat', 'inbox'];
 
 const EVENT_DESCRIPTIONS: Record<DealAction, EventDescription> = {
   // The chat shows a proposal as a term card.
-  propose: { text: '{Actor} proposed terms', channels: ['inbox'] },
+  propose: { text: '{Actor} proposed terms', channels: ['timeline', 'inbox'] },
   accept: { text: '{Actor} accepted the terms', channels: ALL_CHANNELS },
   reject: { text: '{Actor} declined the terms', channels: ['chat', 'inbox'] },
   cancel: { text: '{Actor} cancelled the deal', channels: ALL_CHANNELS },

@@ -31,7 +31,7 @@ export function buildNewDeal(fields: { id: string } & DealOrigin & DealItem & De
       ...fields,
       memberIds: [fields.buyerId, fields.travelerId],
       state: 'negotiating',
-      timeline: [{ action: 'propose', actor: fields.lastProposedBy, at: now }],
+      timeline: [],
       lastProposalId: null,
       pendingProposal: null,
       paymentId: null,

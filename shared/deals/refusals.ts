@@ -12,6 +12,7 @@ export const dealRefusals = {
   termsNotPayable: (reason: string): string => reason,
   handoverTimePassed: (city: string): string =>
     `That time has already passed in ${city}. Propose a later one.`,
+  handoverTimeTooFar: `That is too far ahead. Propose a time within ${DURATIONS.handoverHorizon / DAY_MS} days.`,
   proposalNotPending: 'This proposal is no longer open. Look at the latest one.',
   ownProposal: 'This is your own proposal. The other side has to answer it.',
   dealFundedMeanwhile:

@@ -28,7 +28,6 @@ export function DealActions({ deal }: { deal: Deal }): ReactElement {
         <Button
           label={`Open dispute from ${formatDateTime(getBuyerDisputeTime(deal))}`}
           variant="quiet"
-          isDisabled
           onPress={openDisputeScreen}
         />
       )}

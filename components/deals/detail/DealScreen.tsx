@@ -15,12 +15,13 @@ import { DealSum } from '@/components/deals/terms/DealSum';
 import { DealMoneyStatus } from '@/components/money/DealMoneyStatus';
 import { MemberRow } from '@/components/people/MemberRow';
 import { PrivatePhotoThumbnail } from '@/components/photos/PrivatePhotoThumbnail';
-import { Card, IconButton, RowGroup, Screen, Section } from '@/components/ui';
+import { Card, IconButton, KeyValue, RowGroup, Screen, Section } from '@/components/ui';
 import { useUnreadMessageCount } from '@/hooks/chat/useUnreadMessageCount';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
 import { useRatingOnDelivery } from '@/hooks/deals/useRatingOnDelivery';
 import type { Deal } from '@/shared/deals/documents';
 import { getMainAction } from '@/shared/deals/guidance';
+import { METHOD_LABELS } from '@/shared/money/methods';
 
 export function DealScreen({ deal }: { deal: Deal }): ReactElement {
   const { role, now, isAllowed } = useDealFlow(deal);
@@ -59,6 +60,9 @@ export function DealScreen({ deal }: { deal: Deal }): ReactElement {
         <>
           <Card>
             <DealSum prices={deal} quantity={deal.quantity} currency={deal.currency} />
+            {deal.paymentMethod !== null && (
+              <KeyValue label="Payment method" value={METHOD_LABELS[deal.paymentMethod]} />
+            )}
           </Card>
           <HandoverSection deal={deal} />
         </>

@@ -33,7 +33,7 @@ export function QrCamera({ onScan, onError }: QrCameraProps): ReactElement {
           onMountError={onError}
         />
       )}
-      <View className="h-[260px] w-[260px] rounded-lg border-2 border-page" />
+      <View className="h-[260px] w-[260px] rounded-lg border-4 border-accent" />
     </View>
   );
 }

@@ -38,7 +38,7 @@ export function ScannerScreen({
         <>
           <QrCamera onScan={handleScan} onError={onCameraError} />
           <Text tone="secondary" aria-live="polite" className="text-center">
-            {isPending ? 'Checking the code…' : 'Point the camera at the QR on the buyer’s phone.'}
+            {isPending ? 'Checking the code…' : 'Point the camera at the buyer’s QR.'}
           </Text>
         </>
       )}

@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/commands/FormTextField';
 import { LocalTimeField } from '@/components/deals/LocalTimeField';
 import { TravelerEarnings } from '@/components/deals/terms/TravelerEarnings';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
-import { ConfirmSheet, KeyValue, Sheet } from '@/components/ui';
+import { ConfirmSheet, FieldMessage, KeyValue, Sheet } from '@/components/ui';
 import type { CommandStatus } from '@/hooks/commands/useCommand';
 import type { TermsForm } from '@/hooks/deals/useTermsForm';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
@@ -44,7 +44,7 @@ export function TermsSheet({
   const { currency, destCity } = item;
   const { control } = form;
   const { locale } = useDeviceRegion();
-  const { isDirty } = useFormState({ control });
+  const { isDirty, errors } = useFormState({ control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const [itemPriceText, rewardText, quantity] = useWatch({
@@ -58,6 +58,7 @@ export function TermsSheet({
       ? computeTotal({ itemPrice: itemPrice.value, reward: reward.value }, quantity)
       : undefined;
 
+  const hasFieldErrors = Object.keys(errors).length > 0 && !command.refusal;
   const footer = (
     <>
       <KeyValue
@@ -65,6 +66,7 @@ export function TermsSheet({
         value={total === undefined ? '–' : formatAmount(total, currency)}
         isTotal
       />
+      {hasFieldErrors && <FieldMessage error="Check the marked fields above" />}
       <CommandButton
         label={submitLabel}
         command={command}

@@ -12,9 +12,11 @@ export async function rateDeal(
   { dealId, stars, text }: CommandInput<'rateDeal'>,
 ): Promise<EmptyResult> {
   const { deal, role } = await requirePartyDeal(unit, dealId, memberId);
-  await applyDealAction(unit, dealId, 'rate', role);
-  const ratedUser =
-    (await unit.get('users', getOtherPartyId(deal, memberId))) ?? throwRefusal('memberUnavailable');
+  const [ratedUser] = await Promise.all([
+    unit.get('users', getOtherPartyId(deal, memberId)),
+    applyDealAction(unit, dealId, 'rate', role),
+  ]);
+  if (!ratedUser) throwRefusal('memberUnavailable');
 
   // The sum of stars is an integer, so rounding it keeps floating-point error from accumulating.
   const starSum = Math.round(ratedUser.ratingAvg * ratedUser.ratingCount) + stars;

@@ -3,10 +3,11 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { createTermsSchema, type TermsInput } from '@/shared/deals/commands';
 import type { DealItem, DealTerms } from '@/shared/deals/documents';
 import { computeTotal } from '@/shared/deals/terms';
+import { DURATIONS } from '@/shared/limits';
 import { findUnpayableTermsMessage } from '@/shared/money/methods';
 import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
 
-/** Returns the instant of `localTime` in the destination city. A past time is refused beside `field`. */
+/** Returns the instant of `localTime` in the destination city. A past or distant time is refused beside `field`. */
 export function resolveFutureTime(
   unit: UnitOfWork,
   item: DealItem,
@@ -15,6 +16,7 @@ export function resolveFutureTime(
 ): number {
   const instant = resolveLocalTime(localTime, item.destTimeZone);
   if (instant <= unit.now) throwFieldRefusal(field, 'handoverTimePassed', item.destCity);
+  if (instant > unit.now + DURATIONS.handoverHorizon) throwFieldRefusal(field, 'handoverTimeTooFar');
   return instant;
 }
 

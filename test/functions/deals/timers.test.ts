@@ -1,0 +1,127 @@
+import { expect } from 'vitest';
+
+import { recordDealActivity, updateDeal } from '@/functions/src/services/deals/updateDeal';
+import { DAY_MS, HOUR_MS } from '@/shared/limits';
+import { test } from '@/test/functions/deals/fixtures';
+import { buildSampleDeal } from '@/test/samples/deal';
+import { playDeal } from '@/test/scenarios/deals';
+import { payByPayPal, reportTransfer } from '@/test/scenarios/money';
+
+test.for([
+  {
+    state: 'negotiating',
+    start: 'createdAt',
+    timeout: 30 * DAY_MS,
+    expected: { state: 'cancelled', cancelReason: 'inactive' },
+  },
+  {
+    state: 'agreed',
+    start: 'createdAt',
+    timeout: 72 * HOUR_MS,
+    expected: { state: 'cancelled', cancelReason: 'unpaid' },
+  },
+  {
+    state: 'funded',
+    start: 'handoverAt',
+    timeout: 14 * DAY_MS,
+    expected: { state: 'cancelled', paymentStatus: 'refunded' },
+  },
+  {
+    state: 'purchased',
+    start: 'handoverAt',
+    timeout: 30 * DAY_MS,
+    expected: { state: 'disputed', paymentStatus: 'held' },
+  },
+  {
+    state: 'in_transit',
+    start: 'handoverAt',
+    timeout: 30 * DAY_MS,
+    expected: { state: 'disputed', paymentStatus: 'held' },
+  },
+] as const)(
+  'a deal abandoned in state $state becomes $expected.state at its timeout',
+  async ({ state, start, timeout, expected }, { server, buyer, traveler, readDeal }) => {
+    const deal = await readDeal(await playDeal(buyer, traveler, state));
+
+    server.advanceTime(deal[start] + timeout - 1 - server.getTime());
+    await server.runSweep();
+    expect((await readDeal(deal.id)).state).toBe(state);
+
+    server.advanceTime(1);
+    await server.runSweep();
+    expect(await readDeal(deal.id)).toMatchObject(expected);
+  },
+);
+
+test('a dispute that a timer opened waits for a moderator indefinitely', async ({
+  server,
+  buyer,
+  traveler,
+}) => {
+  const dealId = await playDeal(buyer, traveler, 'in_transit');
+  for (const days of [45, 365]) {
+    server.advanceTime(days * DAY_MS);
+    await server.runSweep();
+  }
+  expect(await server.readCollection('disputes')).toMatchObject([{ dealId, status: 'open' }]);
+});
+
+test('activity restarts the timer of a negotiation', async ({ server, buyer, traveler, readDeal }) => {
+  const dealId = await playDeal(buyer, traveler, 'negotiating');
+  server.advanceTime(20 * DAY_MS);
+  await server.runUnit((unit) => recordDealActivity(unit, dealId));
+  expect((await readDeal(dealId)).timerAt).toBe(server.getTime() + 30 * DAY_MS);
+});
+
+test('activity does not extend the time to pay', async ({ server, buyer, traveler, readDeal }) => {
+  const { id, timerAt } = await readDeal(await playDeal(buyer, traveler, 'agreed'));
+  server.advanceTime(DAY_MS);
+  await server.runUnit((unit) => recordDealActivity(unit, id));
+  expect((await readDeal(id)).timerAt).toBe(timerAt);
+});
+
+test('a pending capture extends the time to pay to 10 days', async ({
+  server,
+  buyer,
+  traveler,
+  readDeal,
+}) => {
+  const dealId = await playDeal(buyer, traveler, 'agreed');
+  await payByPayPal(buyer, dealId, 'pending');
+  expect((await readDeal(dealId)).timerAt).toBe(server.getTime() + 10 * DAY_MS);
+});
+
+test('a deal whose transfer awaits a moderator is not cancelled', async ({
+  server,
+  buyer,
+  traveler,
+  readDeal,
+}) => {
+  const dealId = await playDeal(buyer, traveler, 'agreed');
+  await reportTransfer(buyer, dealId);
+  server.advanceTime(120 * DAY_MS);
+  await server.runSweep();
+  expect((await readDeal(dealId)).state).toBe('agreed');
+});
+
+test('a funded deal with an open chargeback is not refunded', async ({
+  server,
+  buyer,
+  traveler,
+  readDeal,
+}) => {
+  const dealId = await playDeal(buyer, traveler, 'funded');
+  await server.runUnit((unit) => updateDeal(unit, dealId, { hasOpenChargeback: true }));
+  server.advanceTime(60 * DAY_MS);
+  expect(await server.runSweep()).toEqual({ failureCount: 0 });
+  expect((await readDeal(dealId)).state).toBe('funded');
+});
+
+test('a corrupt deal does not stop the sweep', async ({ server, buyer, traveler, readDeal }) => {
+  const corruptDeal = buildSampleDeal({ state: 'funded', paymentId: null, handoverAt: 0, timerStartedAt: 0 });
+  await server.runUnit((unit) => unit.set('deals', corruptDeal));
+  const dealId = await playDeal(buyer, traveler, 'agreed');
+  server.advanceTime(72 * HOUR_MS);
+  expect(await server.runSweep()).toEqual({ failureCount: 1 });
+  expect((await readDeal(dealId)).state).toBe('cancelled');
+});
