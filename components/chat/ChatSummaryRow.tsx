@@ -7,7 +7,7 @@ import { CountBadge, Icon, Text, Touchable } from '@/components/ui';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import { formatAge } from '@/shared/calendar/format';
 import type { ChatSummary } from '@/shared/chat/documents';
-import { getChatLink } from '@/shared/chat/thread';
+import { getChatLink, getThreadAddress } from '@/shared/chat/thread';
 
 export function ChatSummaryRow({ summary, now }: { summary: ChatSummary; now: number }): ReactElement {
   const { ownerId, otherMemberId, deal, preview, lastSenderId, lastMessageAt, hasUnread } = summary;
@@ -15,7 +15,7 @@ export function ChatSummaryRow({ summary, now }: { summary: ChatSummary; now: nu
   const unreadCount = summary.unreadMessageIds.length;
   return (
     <Touchable
-      onPress={() => router.push(getChatLink(summary))}
+      onPress={() => router.push(getChatLink(getThreadAddress(summary)))}
       className="flex-row items-center gap-3 px-4 py-3"
     >
       <MemberAvatar memberId={otherMemberId} />

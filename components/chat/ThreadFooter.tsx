@@ -1,4 +1,6 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { MessageComposer } from '@/components/chat/MessageComposer';
 import { ProposeTermsButton } from '@/components/deals/ProposeTermsButton';
@@ -21,11 +23,18 @@ interface ThreadFooterProps {
 
 export function ThreadFooter({ thread, otherMemberId, deal }: ThreadFooterProps): ReactElement {
   const closure = useThreadClosure(otherMemberId, deal);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
   if (closure)
     return <Notice tone="neutral" icon="lock-closed-outline" message={CLOSURE_MESSAGES[closure]} />;
   return (
     <>
-      {deal && <ProposeTermsButton deal={deal} isCompact />}
+      {deal?.state === 'negotiating' && (
+        // Hidden rather than unmounted: it holds the terms sheet, whose fields open the keyboard too.
+        <View className={isKeyboardVisible ? 'hidden' : 'flex'}>
+          <ProposeTermsButton deal={deal} isCompact />
+        </View>
+      )}
       <MessageComposer thread={thread} />
     </>
   );

@@ -1,12 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PinnedDeal } from '@/components/chat/PinnedDeal';
 import { ThreadFooter } from '@/components/chat/ThreadFooter';
+import { ThreadHeader } from '@/components/chat/ThreadHeader';
 import { ThreadMessages } from '@/components/chat/ThreadMessages';
-import { MemberAvatar } from '@/components/people/MemberAvatar';
-import { Divider, Screen, Touchable } from '@/components/ui';
-import { useMemberCard } from '@/hooks/people/useMemberCard';
+import { Divider, Screen } from '@/components/ui';
+import { getThreadAddress } from '@/shared/chat/thread';
 import type { Deal } from '@/shared/deals/documents';
 
 interface ThreadScreenProps {
@@ -16,25 +15,14 @@ interface ThreadScreenProps {
 }
 
 export function ThreadScreen({ otherMemberId, deal }: ThreadScreenProps): ReactElement {
-  const { user, name } = useMemberCard(otherMemberId);
-  const thread = deal ? { dealId: deal.id } : { recipientId: otherMemberId };
+  const thread = getThreadAddress({ deal, otherMemberId });
   return (
     <Screen
-      title={name}
+      header="none"
       body="fixed"
-      actions={
-        user && (
-          <Touchable
-            aria-label={`Open the profile of ${name}`}
-            onPress={() => router.push(`/people/${otherMemberId}`)}
-            className="mr-1 h-touch w-touch items-center justify-center"
-          >
-            <MemberAvatar memberId={otherMemberId} size="small" />
-          </Touchable>
-        )
-      }
       footer={<ThreadFooter thread={thread} otherMemberId={otherMemberId} deal={deal} />}
     >
+      <ThreadHeader memberId={otherMemberId} />
       {deal && <PinnedDeal deal={deal} />}
       <Divider />
       <ThreadMessages thread={thread} deal={deal} />

@@ -17,7 +17,7 @@ export function useInbox(): Inbox {
   const memberId = useMemberId();
   return {
     list: useLiveList(buildInboxQuery(memberId)),
-    markLinkRead: (link) => markInboxItemsRead(buildUnreadLinkQuery(memberId, link)),
+    markLinkRead: (link) => markInboxItemsRead(buildUnreadLinkQuery(memberId, NOTIFICATION_TOPICS, link)),
     markAllRead: () => markInboxItemsRead(buildUnreadTopicsQuery(memberId, NOTIFICATION_TOPICS)),
   };
 }

@@ -6,9 +6,13 @@ import { useUnreadInboxCount } from '@/hooks/inbox/useBadgeCounts';
 import { useIsAppActive } from '@/hooks/inbox/useIsAppActive';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { markInboxItemsRead } from '@/services/inbox/markInboxItemsRead';
+import { OPTIONAL_TOPICS } from '@/shared/inbox/notifier';
 import { buildUnreadLinkQuery } from '@/shared/inbox/queries';
 
-/** Marks the inbox items of the visible screen as read, so that the bell counts only unseen events. */
+/**
+ * Marks the inbox items of the visible screen as read, so that the bell counts only unseen events.
+ * An `account` item stays unread until it is opened from the inbox, since its own text is the notice.
+ */
 export function useRouteReadMarks(): void {
   const memberId = useMemberId();
   const pathname = usePathname();
@@ -18,6 +22,6 @@ export function useRouteReadMarks(): void {
 
   useEffect(() => {
     if (unreadCount === 0 || !isAppActive || isOffline) return;
-    void markInboxItemsRead(buildUnreadLinkQuery(memberId, pathname));
+    void markInboxItemsRead(buildUnreadLinkQuery(memberId, OPTIONAL_TOPICS, pathname));
   }, [memberId, pathname, unreadCount, isAppActive, isOffline]);
 }

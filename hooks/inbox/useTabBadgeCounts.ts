@@ -1,3 +1,4 @@
+import { useUnsentThreads } from '@/hooks/chat/useUnsentThreads';
 import { useMyTurnCount } from '@/hooks/deals/useMyTurnCount';
 import { useBadgeTopics, useUnreadChatCount, useUnreadInboxCount } from '@/hooks/inbox/useBadgeCounts';
 
@@ -9,7 +10,7 @@ export function useTabBadgeCounts(): Record<string, number> {
   const myTurnCount = useMyTurnCount();
   return {
     deals: useBadgeTopics().includes('deals') ? myTurnCount : 0,
-    chats: useUnreadChatCount(),
+    chats: useUnreadChatCount() + useUnsentThreads().length,
     profile: useUnreadInboxCount(PROFILE_TOPICS),
   };
 }

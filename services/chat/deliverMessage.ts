@@ -1,21 +1,11 @@
-import { doc, type FirestoreError, runTransaction, serverTimestamp } from 'firebase/firestore';
+import type { FirestoreError } from 'firebase/firestore';
 
+import { writeMessageDocument } from '@/services/chat/writeMessageDocument';
 import { sendCommand } from '@/services/commands';
 import { connectionStore, recheckConnection } from '@/services/connection';
 import { getFirebase } from '@/services/firebase';
 import type { OutboxEntry } from '@/shared/chat/outboxEntry';
-import { getMessagePath, getThreadPath } from '@/shared/chat/thread';
 import { createRefusal, type Refusal } from '@/shared/refusals';
-
-/** Unlike `setDoc`, a transaction fails without a connection, and leaves no queued write that cannot be cancelled. */
-function writeMessageDocument({ id, senderId, thread, content }: OutboxEntry): Promise<unknown> {
-  const { firestore } = getFirebase();
-  const reference = doc(firestore, getMessagePath(getThreadPath(senderId, thread), id));
-  const fields = { ...content, senderId, createdAt: serverTimestamp() };
-  return runTransaction(firestore, (transaction) => Promise.resolve(transaction.set(reference, fields)), {
-    maxAttempts: 1,
-  });
-}
 
 async function sendMessageCommand({ id, thread, content }: OutboxEntry): Promise<Refusal | null> {
   const envelope = { thread, messageId: id };
@@ -30,7 +20,7 @@ export async function deliverMessage(entry: OutboxEntry): Promise<Refusal | null
   if (connectionStore.getState().isOffline) return createRefusal('offline');
   if (entry.content.kind === 'photo') return sendMessageCommand(entry);
   try {
-    await writeMessageDocument(entry);
+    await writeMessageDocument(getFirebase().firestore, entry);
     return null;
   } catch (error) {
     // The rules deny a new thread, a repeated id and a closed thread alike. The command tells them apart.

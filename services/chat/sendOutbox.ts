@@ -10,12 +10,16 @@ import { isRetryable, REFUSALS } from '@/shared/refusals';
 const lastAttemptByThread = new Map<string, Promise<void>>();
 const queuedEntryIds = new Set<string>();
 
-async function attemptDelivery(entry: OutboxEntry): Promise<void> {
-  // The entry stays stored for the sender's next sign-in.
-  if (sessionStore.getState().memberId !== entry.senderId) return;
+function isSenderSignedIn({ senderId }: OutboxEntry): boolean {
+  return sessionStore.getState().memberId === senderId;
+}
 
+/** After a sign-out, an undelivered entry stays stored as it is, for its sender's next sign-in. */
+async function attemptDelivery(entry: OutboxEntry): Promise<void> {
+  if (!isSenderSignedIn(entry)) return;
   const refusal = await deliverMessage(entry);
   if (!refusal) return markOutboxEntrySent(entry);
+  if (!isSenderSignedIn(entry)) return;
   if (isRetryable(refusal)) return storeOutboxEntry({ ...entry, delivery: { status: 'unanswered' } });
   return storeOutboxEntry({ ...entry, delivery: { status: 'failed', reason: refusal.message } });
 }

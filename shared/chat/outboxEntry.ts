@@ -20,3 +20,7 @@ export const outboxEntrySchema = z.object({
 });
 
 export type OutboxEntry = z.infer<typeof outboxEntrySchema>;
+
+export function hasDeliveryFailed({ delivery }: OutboxEntry): boolean {
+  return delivery.status === 'failed' || delivery.status === 'unanswered';
+}

@@ -34,6 +34,14 @@ export function getChatSummaryId(ownerId: string, threadPath: string): string {
   return `${ownerId}_${getThreadKey(threadPath)}`;
 }
 
-export function getChatLink({ deal, otherMemberId }: Pick<ChatSummary, 'deal' | 'otherMemberId'>): string {
-  return deal ? `/deals/${deal.id}/chat` : `/chats/${otherMemberId}`;
+export function getThreadAddress({
+  deal,
+  otherMemberId,
+}: Pick<ChatSummary, 'deal' | 'otherMemberId'>): ThreadAddress {
+  return deal ? { dealId: deal.id } : { recipientId: otherMemberId };
+}
+
+/** Returns the app route of a thread. */
+export function getChatLink(address: ThreadAddress): string {
+  return 'dealId' in address ? `/deals/${address.dealId}/chat` : `/chats/${address.recipientId}`;
 }

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import type { QueryFilter, QuerySpec } from '../store/query';
+import type { QuerySpec } from '../store/query';
 
 type InboxQuery = QuerySpec<'inboxItems'>;
 
@@ -16,19 +16,20 @@ export function buildLatestInboxChangeQuery(ownerId: string): InboxQuery {
   return { ...buildInboxQuery(ownerId), orderBy: ['changedAt', 'desc'], limit: 1 };
 }
 
-function buildUnreadItemsQuery(ownerId: string, filter: QueryFilter<'inboxItems'>): InboxQuery {
+export function buildUnreadTopicsQuery(ownerId: string, topics: readonly string[]): InboxQuery {
   return {
     collection: 'inboxItems',
-    where: [['ownerId', '==', ownerId], ['isRead', '==', false], filter],
+    where: [
+      ['ownerId', '==', ownerId],
+      ['isRead', '==', false],
+      ['topic', 'in', topics],
+    ],
     limit: LIMITS.queryLimit,
   };
 }
 
-export function buildUnreadTopicsQuery(ownerId: string, topics: readonly string[]): InboxQuery {
-  return buildUnreadItemsQuery(ownerId, ['topic', 'in', topics]);
-}
-
-/** The unread items that open the route `link`. */
-export function buildUnreadLinkQuery(ownerId: string, link: string): InboxQuery {
-  return buildUnreadItemsQuery(ownerId, ['link', '==', link]);
+/** The unread items of `topics` that open the route `link`. */
+export function buildUnreadLinkQuery(ownerId: string, topics: readonly string[], link: string): InboxQuery {
+  const query = buildUnreadTopicsQuery(ownerId, topics);
+  return { ...query, where: [...query.where, ['link', '==', link]] };
 }

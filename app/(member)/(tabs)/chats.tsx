@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ChatSummaryRow } from '@/components/chat/ChatSummaryRow';
+import { UnsentNotices } from '@/components/chat/UnsentNotices';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { EmptyState, IconButton, PagedList, Screen } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
@@ -31,6 +32,7 @@ export default function ChatsRoute(): ReactElement {
       <PagedList
         list={chats}
         layout="rows"
+        header={<UnsentNotices />}
         getKey={(summary) => summary.id}
         renderItem={(summary) => <ChatSummaryRow summary={summary} now={now} />}
         empty={

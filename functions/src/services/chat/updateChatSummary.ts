@@ -6,7 +6,7 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { ChatSummary, Message } from '@/shared/chat/documents';
 import { isMemberMessage, REMOVED_MESSAGE_FIELDS } from '@/shared/chat/message';
 import { addMessageToSummary, EMPTY_SUMMARY_STATE, isUnreadMessage } from '@/shared/chat/summary';
-import { getChatLink, getChatSummaryId, getThreadKey } from '@/shared/chat/thread';
+import { getChatLink, getChatSummaryId, getThreadAddress, getThreadKey } from '@/shared/chat/thread';
 import type { NotificationEvent } from '@/shared/inbox/notifier';
 
 /** A thread as one of its two members sees it. */
@@ -19,8 +19,8 @@ function buildMessageEvent(chat: MemberChat, messageCount: number): Notification
   return {
     topic: 'messages',
     title: messageCount === 1 ? '{name} sent you a message' : `{name} sent you ${messageCount} messages`,
-    body: chat.deal?.title ?? 'Open the chat to read and reply.',
-    link: getChatLink(chat),
+    body: chat.deal?.title ?? 'Open the chat to reply.',
+    link: getChatLink(getThreadAddress(chat)),
     actorId: chat.otherMemberId,
   };
 }
