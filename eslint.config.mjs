@@ -40,6 +40,11 @@ const colorLiteralRestriction = {
   message: 'Use a color from constants/theme.ts.',
 };
 
+const unawaitedPropertyRestriction = {
+  selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
+  message: 'Await fc.assert. Otherwise the test passes before the property is checked.',
+};
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'functions/lib', 'ios', 'android', '**/expo-env.d.ts']),
   expoConfig,
@@ -92,6 +97,7 @@ export default defineConfig(
     },
   },
   { files: ['constants/theme.ts'], rules: { 'no-restricted-syntax': 'off' } },
+  { files: TEST_FILES, rules: { 'no-restricted-syntax': ['error', unawaitedPropertyRestriction] } },
   // A Playwright fixture declares its dependencies by destructuring, even when it has none.
   { files: ['test/browser/**'], rules: { 'no-empty-pattern': 'off' } },
   prettierConfig,

@@ -7,6 +7,9 @@ const EMULATOR_SUITES = ['functions', 'rules'];
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    silent: 'passed-only',
+    // The default leaves one worker on two cores, although the tests mostly wait for the emulator.
+    maxWorkers: 3,
     projects: [
       {
         extends: true,

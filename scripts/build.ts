@@ -6,6 +6,7 @@ import { functionsBuildOptions } from '@/scripts/functionsBuildOptions';
 import { findDevelopmentSources } from '@/scripts/releaseSources';
 import { runProgram } from '@/scripts/runProgram';
 import { runScript, ScriptError } from '@/scripts/runScript';
+import { selectNames } from '@/scripts/selectNames';
 
 function checkReleaseSources(bundleName: string, sources: string[]): void {
   const developmentSources = findDevelopmentSources(sources);
@@ -39,6 +40,7 @@ async function buildApp(): Promise<void> {
 
 // `npm run build -- functions` skips the app. A deploy of the functions runs it.
 void runScript(async () => {
-  await buildFunctions();
-  if (process.argv[2] !== 'functions') await buildApp();
+  const targetNames = selectNames(['functions', 'app']);
+  if (targetNames.includes('functions')) await buildFunctions();
+  if (targetNames.includes('app')) await buildApp();
 });

@@ -1,33 +1,46 @@
+import { host, ports, PROJECT_ID } from '@/dev/stack/addresses';
 import { startBackend } from '@/dev/stack/backend';
 import { checkPrerequisites } from '@/dev/stack/prerequisites';
 import { runProgram } from '@/scripts/runProgram';
 import { runScript, ScriptError } from '@/scripts/runScript';
+import { selectNames } from '@/scripts/selectNames';
 import { findChromium } from '@/test/browser/support/chromium';
 import { serveWebExport } from '@/test/support/webExport';
 
-const suites: Record<string, () => Promise<void>> = {
-  'unit, functions and rules': () => runProgram('vitest', ['run']),
+async function clearDatabase(): Promise<void> {
+  const url = `http://${host}:${ports.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`Clearing the Firestore emulator failed with status ${response.status}`);
+}
+
+const SUITES: Record<string, () => Promise<void>> = {
+  unit: () => runProgram('vitest', ['run', '--project', 'unit']),
+  functions: () => runProgram('vitest', ['run', '--project', 'functions']),
+  rules: () => runProgram('vitest', ['run', '--project', 'rules']),
   native: () => runProgram('jest', []),
   browser: async () => {
+    await clearDatabase();
     await serveWebExport();
     await runProgram('playwright', ['test']);
   },
 };
 
+// `npm test -- rules browser` runs only the named suites.
 void runScript(async (resources) => {
-  findChromium();
+  const suiteNames = selectNames(Object.keys(SUITES));
+  if (suiteNames.includes('browser')) findChromium();
   await checkPrerequisites();
   console.log('Starting the emulators…');
   await startBackend(resources);
 
   const failedSuiteNames: string[] = [];
-  for (const [suiteName, runSuite] of Object.entries(suites)) {
+  for (const suiteName of suiteNames) {
     console.log(`\nRunning the ${suiteName} tests…`);
-    await runSuite().catch((error: unknown) => {
+    await SUITES[suiteName]?.().catch((error: unknown) => {
       console.error(String(error));
       failedSuiteNames.push(suiteName);
     });
   }
-  if (failedSuiteNames.length > 0) throw new ScriptError(`Failed suites: ${failedSuiteNames.join('; ')}.`);
+  if (failedSuiteNames.length > 0) throw new ScriptError(`Failed suites: ${failedSuiteNames.join(', ')}.`);
   console.log('\nAll suites passed.');
 });
