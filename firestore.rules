@@ -36,6 +36,11 @@ service cloud.firestore {
       allow list: if isSignedIn() && hasBoundedLimit();
     }
 
+    // Tells the member's devices to discard their drafts and sign out.
+    match /accountDeletions/{memberId} {
+      allow get: if isCaller(memberId);
+    }
+
     // A query for other members' listings must filter on `isHidden` and `state` to satisfy this.
     function isPublishedListing(removedState) {
       return isSignedIn() && resource.data.isHidden == false && resource.data.state != removedState;

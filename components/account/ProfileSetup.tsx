@@ -1,11 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/ui';
+import { NewProfileScreen } from '@/components/account/profile/NewProfileScreen';
+import { DocumentSkeleton, Screen, showToast } from '@/components/ui';
+import { useSignOutOnDeletion } from '@/hooks/account/useSignOut';
 
+function announceDeletion(): void {
+  showToast('Your account is deleted', 'success');
+}
+
+/** Shown for a sign-in without a profile, which belongs to a new account or to one that was just deleted. */
 export function ProfileSetup(): ReactElement {
+  const { isPending } = useSignOutOnDeletion(announceDeletion);
+  if (!isPending) return <NewProfileScreen />;
   return (
-    <Screen header="tab" title="Set up your profile">
-      {null}
+    <Screen header="none">
+      <DocumentSkeleton />
     </Screen>
   );
 }

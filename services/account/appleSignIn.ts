@@ -1,6 +1,15 @@
 import * as AppleAuthentication from 'expo-apple-authentication';
+import Constants from 'expo-constants';
+import type { ComponentType } from 'react';
 
-export interface AppleCredential {
+import { getFirebase } from '@/services/firebase';
+import { throwRefusal } from '@/shared/refusals';
+
+export const APPLE_PROVIDER_ID = 'apple.com';
+
+const REVOKE_TOKEN_URL = 'https://identitytoolkit.googleapis.com/v2/accounts:revokeToken';
+
+interface AppleCredential {
   identityToken: string;
   /** Needed to revoke Apple's token when the account is deleted. */
   authorizationCode: string;
@@ -8,14 +17,18 @@ export interface AppleCredential {
   fullName: string | null;
 }
 
-/** Apple's sign-in dialog. An entry point hands one in. */
+/** Apple's side of the sign-in. An entry point hands one in. */
 export interface AppleSignIn {
+  Button: ComponentType<AppleAuthentication.AppleAuthenticationButtonProps>;
   isAvailable(): Promise<boolean>;
   /** Resolves to null when the member cancels. */
   requestCredential(hashedNonce: string): Promise<AppleCredential | null>;
+  /** `idToken` is the Firebase ID token of the account, which must still exist. */
+  revokeAuthorization(authorizationCode: string, idToken: string): Promise<void>;
 }
 
 export const nativeAppleSignIn: AppleSignIn = {
+  Button: AppleAuthentication.AppleAuthenticationButton,
   isAvailable: () => AppleAuthentication.isAvailableAsync(),
 
   async requestCredential(hashedNonce) {
@@ -33,5 +46,23 @@ export const nativeAppleSignIn: AppleSignIn = {
       if (error instanceof Error && 'code' in error && error.code === 'ERR_REQUEST_CANCELED') return null;
       throw error;
     }
+  },
+
+  // The SDK's `revokeAccessToken` accepts only an access token, which Apple's native dialog does not return.
+  async revokeAuthorization(authorizationCode, idToken) {
+    const response = await fetch(`${REVOKE_TOKEN_URL}?key=${getFirebase().settings.firebase.apiKey}`, {
+      method: 'POST',
+      headers: {
+        'Content-Type': 'application/json',
+        'X-Ios-Bundle-Identifier': Constants.expoConfig?.ios?.bundleIdentifier ?? '',
+      },
+      body: JSON.stringify({
+        providerId: APPLE_PROVIDER_ID,
+        tokenType: 'CODE',
+        token: authorizationCode,
+        idToken,
+      }),
+    });
+    if (!response.ok) throwRefusal('appleRevocationFailed');
   },
 };

@@ -30,8 +30,12 @@ export interface Profile {
 }
 
 /** Drives the erasure of a deleted account, and outlives its ID tokens. The id is the member's. */
-export interface AccountDeletion {
+interface AccountDeletion {
   id: string;
+  /** Step names such as "deals.memberIds". */
+  completedSteps: string[];
+  /** The last document that an unfinished step has processed. */
+  cursor: { step: string; documentPath: string } | null;
   /** When the sweep resumes the erasure. Null once it is complete. */
   resumeAt: number | null;
   createdAt: number;

@@ -12,6 +12,10 @@ export function includesInterest(interests: string[], interest: string): boolean
   return interests.map(foldText).includes(foldText(interest));
 }
 
+export function removeInterest(interests: string[], interest: string): string[] {
+  return interests.filter((candidate) => foldText(candidate) !== foldText(interest));
+}
+
 function removeDuplicates(interests: string[]): string[] {
   return [...new Map(interests.map((interest) => [foldText(interest), interest])).values()];
 }

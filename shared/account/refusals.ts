@@ -1,1 +1,19 @@
-export const accountRefusals = {};
+export const accountRefusals = {
+  wrongCredentials: 'That e-mail and password do not match. Try again, or reset your password.',
+  wrongPassword: 'That is not your current password',
+  invalidEmail: 'Enter an e-mail address, like name@example.com',
+  emailInUse: 'This e-mail already has a Valisa account',
+  emailUnchanged: 'This is already your e-mail',
+  weakPassword: 'This password is too easy to guess. Make it longer, with capitals, digits and symbols',
+  tooManyAttempts: 'There were too many tries. Wait a few minutes and try again.',
+  signInDisabled: 'This account has been switched off. Contact us from Help.',
+  signInExpired: 'You were signed out for your safety. Sign in again.',
+  signInUnreachable: 'We could not reach Valisa. Check your connection and try again.',
+  signInMethodUnavailable: 'This way of signing in is not available right now.',
+  passwordSignInRequired: 'This e-mail already has a Valisa account. Sign in with its password.',
+  signInFailed: 'That did not work, and nothing was changed. Try again in a moment.',
+  appleIdMismatch: 'That is another Apple ID. Use the one you joined Valisa with.',
+  appleRevocationFailed: 'We could not disconnect your Apple ID, so nothing was deleted. Try again.',
+  deletionBlocked: (reason: string): string => reason,
+  accountDeleted: 'This account has been deleted.',
+};
