@@ -25,6 +25,12 @@ export function buildOpenTripsQuery(travelerId: string): QuerySpec<'trips'> {
   };
 }
 
+/** A traveler's planned and active trips, as other members may list them. */
+export function buildPublishedTripsQuery(travelerId: string): QuerySpec<'trips'> {
+  const query = buildOpenTripsQuery(travelerId);
+  return { ...query, where: [...query.where, ['isHidden', '==', false]] };
+}
+
 /** A traveler's completed or cancelled trips, latest first. */
 export function buildEndedTripsQuery(travelerId: string, state: TripState): QuerySpec<'trips'> {
   return {

@@ -18,13 +18,13 @@ function createDegreesArbitrary(maxDegrees: number): fc.Arbitrary<number> {
 
 const LISBON = createLocation(38.72, -9.13);
 
-test('the keys of a trip include the key of every nearby destination', () => {
+test('the keys of a trip include the key of every nearby destination', async () => {
   const [latitudes, longitudes, offsets] = [
     createDegreesArbitrary(89),
     createDegreesArbitrary(180),
     createDegreesArbitrary(1),
   ];
-  fc.assert(
+  await fc.assert(
     fc.property(
       latitudes,
       longitudes,

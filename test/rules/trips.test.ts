@@ -13,16 +13,31 @@ function findListReaders(collectionName: string, ...constraints: QueryConstraint
 }
 
 test('members read a trip, and not even its traveler writes it directly', async () => {
-  const access = await findDocumentAccess('trips/trip1', { travelerId: 'owner', state: 'planned' });
+  const access = await findDocumentAccess('trips/trip1', { travelerId: 'owner', isHidden: false });
   expect(access).toEqual(buildReadOnlyAccess(MEMBERS));
 });
 
-test('members list trips up to the query limit', async () => {
-  expect(await findListReaders('trips', limit(LIMITS.queryLimit))).toEqual(MEMBERS);
+test('only its traveler reads a hidden trip', async () => {
+  const access = await findDocumentAccess('trips/trip2', { travelerId: 'owner', isHidden: true });
+  expect(access).toEqual(buildReadOnlyAccess(['owner']));
+});
+
+test('members list the trips that are not hidden', async () => {
+  expect(await findListReaders('trips', where('isHidden', '==', false), limit(LIMITS.queryLimit))).toEqual(
+    MEMBERS,
+  );
+});
+
+test('only the traveler lists their trips without filtering on isHidden', async () => {
+  expect(
+    await findListReaders('trips', where('travelerId', '==', 'owner'), limit(LIMITS.queryLimit)),
+  ).toEqual(['owner']);
 });
 
 test('nobody lists trips above the query limit', async () => {
-  expect(await findListReaders('trips', limit(LIMITS.queryLimit + 1))).toEqual([]);
+  expect(
+    await findListReaders('trips', where('isHidden', '==', false), limit(LIMITS.queryLimit + 1)),
+  ).toEqual([]);
 });
 
 test('no client gets or writes an invitation', async () => {
