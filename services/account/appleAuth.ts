@@ -60,8 +60,3 @@ export async function reauthenticateWithApple(appleSignIn: AppleSignIn): Promise
   );
   return authorization.authorizationCode;
 }
-
-export async function revokeAppleToken(appleSignIn: AppleSignIn, authorizationCode: string): Promise<void> {
-  const user = await requireCurrentUser();
-  await appleSignIn.revokeAuthorization(authorizationCode, await user.getIdToken());
-}

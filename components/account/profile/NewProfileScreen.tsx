@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
+import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { IdentityFields } from '@/components/account/profile/IdentityFields';
 import { InterestsField } from '@/components/account/profile/InterestsField';
 import { ReauthenticateSheet } from '@/components/account/ReauthenticateSheet';
@@ -61,6 +62,7 @@ export function NewProfileScreen(): ReactElement {
       >
         <PayoutMethodFields editor={payout} />
       </Section>
+      <DeleteAccountButton label="Delete my account instead" variant="quietDanger" isCompact />
       <ReauthenticateSheet
         isOpen={payout.command.refusal?.code === 'recentSignInRequired'}
         onClose={payout.command.clearRefusal}
