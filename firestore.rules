@@ -69,7 +69,7 @@ service cloud.firestore {
       }
 
       allow get: if isCaller(memberId);
-      allow create, update: if isCaller(memberId) && isValidSavedListings(request.resource.data);
+      allow create, update: if isCaller(memberId) && hasAccount(memberId) && isValidSavedListings(request.resource.data);
     }
 
     match /trips/{tripId} {

@@ -23,7 +23,7 @@ export const ListingCard = memo(function ListingCard({ listing }: { listing: Lis
           className="mb-1.5 aspect-[4/5] w-full rounded-md"
         />
         <View className="absolute left-2 right-14 top-2">
-          <ListingTag state={listing.state} />
+          <ListingTag state={listing.state} isOverPicture />
         </View>
         <Text variant="price">{formatAmount(getUnitPrice(listing), currency)}</Text>
         <Text variant="small" numberOfLines={2}>

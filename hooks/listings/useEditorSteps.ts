@@ -1,5 +1,7 @@
-import { useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
 import type { FieldErrors } from 'react-hook-form';
+import { BackHandler, Platform } from 'react-native';
 
 import type { ListingForm } from '@/hooks/listings/useListingForm';
 import type { ListingFormField } from '@/shared/listings/formValues';
@@ -31,6 +33,7 @@ export function useEditorSteps(form: ListingForm, refusal: Refusal | null): Edit
   const [position, setPosition] = useState<EditorPosition>({ stepIndex: 0 });
   const [handledRefusal, setHandledRefusal] = useState<Refusal | null>(null);
   const { stepIndex } = position;
+  const isFocused = useIsFocused();
 
   function openFirstStepWith(isInvalid: (field: ListingFormField) => boolean): void {
     const invalidStepIndex = INPUT_STEPS.findIndex(({ fields }) => fields.some(isInvalid));
@@ -41,6 +44,16 @@ export function useEditorSteps(form: ListingForm, refusal: Refusal | null): Edit
     setHandledRefusal(refusal);
     openFirstStepWith((field) => field === refusal?.field);
   }
+
+  // Android's back button returns one step, as the header's does.
+  useEffect(() => {
+    if (Platform.OS !== 'android' || !isFocused || stepIndex === 0) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setPosition({ stepIndex: stepIndex - 1 });
+      return true;
+    });
+    return () => subscription.remove();
+  }, [stepIndex, isFocused]);
 
   const openPreview = form.handleSubmit(
     (previewInput) => setPosition({ stepIndex: INPUT_STEPS.length, previewInput }),

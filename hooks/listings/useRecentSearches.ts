@@ -7,7 +7,7 @@ import { foldText } from '@/shared/text/foldText';
 const CACHE_KEY = 'recentSearches';
 const MAX_RECENT_SEARCH_COUNT = 8;
 
-export interface RecentSearches {
+interface RecentSearches {
   /** Newest first. */
   searchTexts: string[];
   addSearch: (searchText: string) => void;

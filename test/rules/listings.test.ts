@@ -75,6 +75,12 @@ describe('savedListings', () => {
     expect(access).toEqual({ get: ['owner'], create: ['owner'], update: ['owner'], delete: [] });
   });
 
+  test('the token of a deleted account cannot write them', async ({ onTestFinished }) => {
+    await rules.seedDocument('users/owner', null);
+    onTestFinished(() => rules.seedDocument('users/owner', { role: 'member' }));
+    expect(await canOwnerWrite({})).toBe(false);
+  });
+
   test('nobody lists them', async () => {
     expect(await findListAccess('savedListings', limit(20))).toEqual([]);
   });

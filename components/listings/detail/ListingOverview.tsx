@@ -5,7 +5,7 @@ import { DealSum } from '@/components/deals/terms/DealSum';
 import { CategoryIllustration } from '@/components/listings/CategoryIllustration';
 import { ListingFacts } from '@/components/listings/detail/ListingFacts';
 import { PhotoPager } from '@/components/listings/detail/PhotoPager';
-import { Card, RouteLine, Tag, Text } from '@/components/ui';
+import { Card, RouteLine, Section, Tag, Text } from '@/components/ui';
 import { formatOrigin } from '@/shared/listings/format';
 import type { ListingContent } from '@/shared/listings/listingFields';
 import { formatAmount } from '@/shared/money/amount';
@@ -50,10 +50,12 @@ export function ListingOverview({ listing, children }: ListingOverviewProps): Re
       />
       {description !== '' && <Text selectable>{description}</Text>}
       {children}
-      <ListingFacts listing={listing} />
-      <Card>
-        <DealSum prices={{ itemPrice, reward }} quantity={quantity} currency={currency} />
-      </Card>
+      <Section title="Details">
+        <ListingFacts listing={listing} />
+        <Card>
+          <DealSum prices={{ itemPrice, reward }} quantity={quantity} currency={currency} />
+        </Card>
+      </Section>
     </>
   );
 }

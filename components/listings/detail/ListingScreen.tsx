@@ -53,9 +53,11 @@ function ListingDetail({ listing }: { listing: Listing }): ReactElement {
         {isOwner && listing.kind === 'request' && listing.state !== 'closed' && (
           <RequestOffers request={listing} />
         )}
-        <RowGroup footnote={`Posted on ${formatDate(listing.createdAt)}`}>
-          <MemberRow memberId={ownerId} caption={listing.kind === 'request' ? 'Buyer' : 'Traveler'} />
-        </RowGroup>
+        {!isOwner && (
+          <RowGroup footnote={`Posted on ${formatDate(listing.createdAt)}`}>
+            <MemberRow memberId={ownerId} caption={listing.kind === 'request' ? 'Buyer' : 'Traveler'} />
+          </RowGroup>
+        )}
       </ListingOverview>
       {isAvailable && !isOwner && (
         <Notice icon="shield-checkmark-outline" message={ESCROW_MESSAGES[listing.kind]} />

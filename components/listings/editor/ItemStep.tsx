@@ -34,6 +34,8 @@ export function ItemStep({ kind, form }: EditorStepProps): ReactElement {
         name="title"
         label="Title"
         placeholder="Brand, model, size"
+        multiline
+        submitBehavior="blurAndSubmit"
         characterLimit={LIMITS.titleLength}
         characterCount={title.trim().length}
       />

@@ -52,7 +52,7 @@ export function PriceStep({ kind, form }: EditorStepProps): ReactElement {
         inputMode="numeric"
         selectTextOnFocus
       />
-      <View>
+      <View className="gap-1">
         <FormTextField
           control={control}
           name="reward"

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { CategoryRail } from '@/components/listings/explore/CategoryRail';
+import { FilterBar } from '@/components/listings/explore/FilterBar';
+import { Button, SegmentedControl } from '@/components/ui';
+import type { ExploreControls } from '@/hooks/listings/useExploreCriteria';
+import { useDeviceRegion } from '@/hooks/useDeviceRegion';
+import { getSearchText, isNarrowed } from '@/shared/listings/exploreCriteria';
+import { KIND_OPTIONS } from '@/shared/listings/filters';
+import type { ListingSummary } from '@/shared/listings/listing';
+import { selectCurrency } from '@/shared/listings/selectCurrency';
+
+const KIND_SEGMENTS = [{ value: 'all', label: 'All' } as const, ...KIND_OPTIONS];
+
+interface ExploreFiltersProps {
+  controls: ExploreControls;
+  /** The current results. */
+  listings: ListingSummary[];
+}
+
+export function ExploreFilters({ controls, listings }: ExploreFiltersProps): ReactElement {
+  const { criteria, updateFilters, resetCriteria } = controls;
+  const { filters } = criteria;
+  const { currency } = useDeviceRegion();
+  // Without the rail, the first search results fit above the keyboard.
+  const showsCategories = getSearchText(criteria) === '';
+
+  return (
+    <View>
+      {showsCategories && <CategoryRail selectedCategory={filters.category} onChange={updateFilters} />}
+      <SegmentedControl
+        label="Kind of listing"
+        segments={KIND_SEGMENTS}
+        value={filters.kind ?? 'all'}
+        onChange={(kind) => updateFilters({ kind: kind === 'all' ? null : kind })}
+        className="mx-4 mb-1"
+      />
+      <FilterBar controls={controls} defaultCurrency={selectCurrency(listings, currency)} />
+      {isNarrowed(criteria) && (
+        <View className="flex-row flex-wrap items-start justify-between px-1">
+          <Button label="Reset" icon="close" variant="quiet" isCompact onPress={resetCriteria} />
+        </View>
+      )}
+    </View>
+  );
+}
