@@ -69,6 +69,7 @@ async function dispatchCommand<Name extends CommandName>(
     ]);
     if (receipt) return receipt.result;
 
+    if (!user && (await unit.get('accountDeletions', memberId))) throwRefusal('accountDeleted');
     assertAccess(definition, caller, user);
     if (definition.rateLimit) await consumeRateLimit(unit, memberId, definition.rateLimit);
     const result = await record(unit, memberId, input);

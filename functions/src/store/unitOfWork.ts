@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { type DocumentData, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import { type DocumentData, GrpcStatus, Timestamp, type Transaction } from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import type { Backend } from '@/functions/src/backend';
@@ -16,6 +16,12 @@ function encodeFields(fields: DocumentData): DocumentData {
   return typeof fields.deleteAt === 'number'
     ? { ...fields, deleteAt: Timestamp.fromMillis(fields.deleteAt) }
     : fields;
+}
+
+/** A query that is resumed inside an aborted transaction fails as INVALID_ARGUMENT, which the SDK would not retry. */
+function rethrowForRetry(error: unknown): never {
+  const isClosedTransaction = error instanceof Error && /INVALID_ARGUMENT.*transaction/i.test(error.message);
+  throw isClosedTransaction ? Object.assign(error, { code: GrpcStatus.ABORTED }) : error;
 }
 
 /**
@@ -48,7 +54,7 @@ export class UnitOfWork {
   ): Promise<Result> {
     const { result, effects } = await backend.firestore.runTransaction(async (transaction) => {
       const unit = new UnitOfWork(backend, now, transaction);
-      const workResult = await work(unit);
+      const workResult = await Promise.resolve(work(unit)).catch(rethrowForRetry);
       unit.flushWrites();
       return { result: workResult, effects: unit.effects };
     });
