@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 
 import { createId } from '@/services/commands';
 import { pendingPhotos } from '@/services/photos/pendingPhotos';
@@ -9,6 +10,7 @@ import { createRefusal, type Refusal, RefusalError, throwRefusal } from '@/share
 
 /** Half of Android's 2 MB row limit, since a draft stores each photo as one value. */
 const MAX_BASE64_LENGTH = 1_000_000;
+const TYPES_WITH_TRANSPARENCY = ['image/png', 'image/webp', 'image/gif'];
 
 export type PhotoOrigin = 'camera' | 'library';
 
@@ -19,7 +21,7 @@ export interface PickResult {
   refusal: Refusal | null;
 }
 
-/** Returns the asset as base64, scaled down. A PNG keeps its transparency; HEIC and all else becomes JPEG. */
+/** Returns the asset as base64, scaled down. It is a PNG if it may be transparent; HEIC becomes JPEG. */
 async function shrinkPhoto(asset: ImagePicker.ImagePickerAsset, maxEdge = FULL_PHOTO_EDGE): Promise<string> {
   const { uri, width, height, fileSize, mimeType } = asset;
   if (fileSize && fileSize > LIMITS.photoBytes) throwRefusal('photoTooLarge');
@@ -28,10 +30,12 @@ async function shrinkPhoto(asset: ImagePicker.ImagePickerAsset, maxEdge = FULL_P
   // The picker's own dimensions may be zero or ignore the EXIF orientation.
   const original = await ImageManipulator.manipulate(uri).renderAsync();
   const scale = Math.min(1, maxEdge / Math.max(original.width, original.height));
-  const image = await ImageManipulator.manipulate(original)
-    .resize({ width: Math.ceil(original.width * scale) })
-    .renderAsync();
-  const format = mimeType === 'image/png' ? SaveFormat.PNG : SaveFormat.JPEG;
+  const size = { width: Math.ceil(original.width * scale), height: Math.ceil(original.height * scale) };
+  const context = ImageManipulator.manipulate(original).resize(size);
+  // A browser takes the type from the file name, and its JPEG encoder turns transparent pixels black.
+  if (Platform.OS === 'web') context.extent({ ...size, backgroundColor: 'white' });
+  const image = await context.renderAsync();
+  const format = TYPES_WITH_TRANSPARENCY.includes(mimeType ?? '') ? SaveFormat.PNG : SaveFormat.JPEG;
   const { base64 } = await image.saveAsync({ base64: true, compress: 0.75, format });
   if (!base64) throwRefusal('photoUnreadable');
   if (base64.length <= MAX_BASE64_LENGTH) return base64;
