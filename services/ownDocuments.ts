@@ -8,7 +8,7 @@ import type { CollectionName, DocumentOf } from '@/shared/store/collections';
 // Direct writes of the few documents that only their owner uses, such as settings and saved listings.
 // Each resolves to null on success and never rejects.
 
-async function runWrite(write: () => Promise<void>): Promise<Refusal | null> {
+export async function runWrite(write: () => Promise<void>): Promise<Refusal | null> {
   // Firestore would queue an offline write in memory only, and lose it when the app closes.
   if (connectionStore.getState().isOffline) return createRefusal('offline');
   try {

@@ -15,6 +15,8 @@ export interface TextFieldProps
   /** The counter's value. Defaults to the number of code points in `value`. */
   characterCount?: number;
   isPassword?: boolean;
+  /** Makes a multiline field two lines high. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   prefix?: string;
   suffix?: string;
@@ -29,6 +31,7 @@ export function TextField({
   characterLimit,
   characterCount = Array.from(value).length,
   isPassword = false,
+  isCompact = false,
   isDisabled = false,
   prefix,
   suffix,
@@ -64,7 +67,7 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
-          className={joinClasses('flex-1 px-3', inputProps.multiline && 'h-28')}
+          className={joinClasses('flex-1 px-3', inputProps.multiline && (isCompact ? 'h-[72px]' : 'h-28'))}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -1,5 +1,5 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { ErrorState } from '@/components/ui/feedback/ErrorState';
@@ -27,6 +27,8 @@ interface PagedListProps<Item> {
   layout?: ListLayout;
   /** Scrolls with the items, spans the full width and stays visible in every state. */
   header?: ReactElement;
+  /** The list scrolls to its top whenever this value changes. */
+  scrollResetKey?: string;
 }
 
 function getCellClasses(layout: ListLayout, index: number): string | undefined {
@@ -42,10 +44,16 @@ export function PagedList<Item>({
   empty,
   layout = 'cards',
   header,
+  scrollResetKey,
 }: PagedListProps<Item>): ReactElement {
   const { items, isLoading, error, hasMore, isAutoLoadPaused = false, loadMore, retry } = list;
   const isEmpty = items.length === 0;
   const canAutoLoad = hasMore && !isAutoLoadPaused && !isLoading && error === null;
+  const listRef = useRef<FlashListRef<Item>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
 
   function renderCell({ item, index }: ListRenderItemInfo<Item>): ReactElement {
     return <View className={getCellClasses(layout, index)}>{renderItem(item, index)}</View>;
@@ -64,6 +72,7 @@ export function PagedList<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       tabIndex={0}
       data={items}
       renderItem={renderCell}
