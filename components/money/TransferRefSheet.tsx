@@ -35,7 +35,11 @@ export function TransferRefSheet({
   const form = useSchemaForm({
     schema: formSchema,
     defaultValues: { transferRef: '' },
-    parseFields: ({ transferRef }) => ({ transferRef: readTransferRef(method, transferRef) }),
+    parseFields({ transferRef }) {
+      // A valid id is sent as typed, because a member may have to quote it to their bank.
+      const parsed = readTransferRef(method, transferRef);
+      return parsed.ok ? {} : { transferRef: parsed };
+    },
   });
   const submitForm = form.handleSubmit(async ({ transferRef }) => {
     if (!(await onSubmit(transferRef))) return;

@@ -24,13 +24,13 @@ describe('computePaymentFee', () => {
     expect(computePaymentFee(settings, 'paypal', { amount: 99_000, currency: 'TWD' })).toBe(5200);
   });
 
-  test('is the smallest fee that leaves the total after the processor takes its share', () => {
+  test('is the smallest fee that leaves the total after the processor takes its share', async () => {
     const property = fc.property(fc.integer({ min: 1, max: 100_000_000 }), (amount) => {
       const leavesTotal = (fee: number) => BigInt(amount + fee) * 9501n >= BigInt(amount + 49) * 10_000n;
       const fee = computePaymentFee(settings, 'paypal', { amount, currency: 'USD' });
       return leavesTotal(fee) && !leavesTotal(fee - 1);
     });
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });
 

@@ -104,14 +104,14 @@ describe('readPayoutRef', () => {
     expect(getRefusalMessage(method, '1'.repeat(5_000_000))).toMatch('at most 200 characters');
   });
 
-  test('refuses any edited reference with a message, or normalizes it idempotently', () => {
+  test('refuses any edited reference with a message, or normalizes it idempotently', async () => {
     const edits = fc.record({
       reference: fc.constantFrom(...VALID_REFERENCES),
       index: fc.nat(45),
       deleteCount: fc.oneof(fc.nat(2), fc.nat(60)),
       insertion: fc.oneof(fc.stringMatching(/^[\dA-Za-z ,.-]{0,3}$/), fc.string({ unit: 'binary' })),
     });
-    fc.assert(
+    await fc.assert(
       fc.property(edits, ({ reference: [method, text], index, deleteCount, insertion }) => {
         const result = readPayoutRef(
           method,

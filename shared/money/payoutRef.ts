@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeEmail } from '../account/normalizeEmail';
 import { normalizeDigits } from '../text/digits';
 import type { ParseResult } from '../text/parseResult';
 import type { PaymentMethod } from './documents';
@@ -14,11 +15,7 @@ const MASK = '••••';
 const emailSchema = z.email();
 
 function readPayPalEmail(text: string): ParseResult<string> {
-  // Mail apps copy an address as "Ana Silva <ana@example.com>" or as a mailto link.
-  const email = text
-    .replace(/^[^<@]*<(.*)>$/, '$1')
-    .replace(/^mailto:/i, '')
-    .toLowerCase();
+  const email = normalizeEmail(text);
   if (email.length > MAX_EMAIL_LENGTH) {
     return { ok: false, message: `PayPal takes e-mail addresses of up to ${MAX_EMAIL_LENGTH} characters` };
   }

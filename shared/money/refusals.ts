@@ -21,6 +21,7 @@ export const moneyRefusals = {
     `This payout method cannot receive ${currency}. Choose one that can.`,
   balanceTooLow: 'There is not that much to withdraw.',
   payoutBelowFee: 'This amount is too small to cover the payout fee.',
+  remainderBelowFee: 'What would be left is too small to withdraw later. Withdraw all of it, or leave more.',
   payoutClaimedByOther: 'Another moderator is already sending this payout.',
   payoutNotClaimed: 'Claim this payout first.',
   payoutRefQuoted: 'Leave out the member’s account or address. What you write here is stored unencrypted.',

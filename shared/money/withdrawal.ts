@@ -37,6 +37,10 @@ export function planWithdrawal(settings: OperatorSettings, request: WithdrawalRe
   if (releasable === 0 || amount > releasable) return { ok: false, refusal: createRefusal('balanceTooLow') };
   const quote = quotePayout(settings, method, { amount, currency });
   if (!quote) return { ok: false, refusal: createRefusal('payoutBelowFee') };
+  const remainder = releasable - amount;
+  if (remainder > 0 && !quotePayout(settings, method, { amount: remainder, currency })) {
+    return { ok: false, refusal: createRefusal('remainderBelowFee') };
+  }
   return {
     ok: true,
     payout: { ...quote, method, maskedRef, accountId: account.id, accountName: account.name },

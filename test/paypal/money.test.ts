@@ -14,9 +14,9 @@ test.each([
   expect(serializeMoney({ amount, currency })).toEqual({ currency_code: currency, value });
 });
 
-test('parsing inverts serializing in every PayPal currency', () => {
+test('parsing inverts serializing in every PayPal currency', async () => {
   const amounts = fc.record({ amount: fc.nat(), currency: fc.constantFrom(...PAYPAL_CURRENCIES) });
-  fc.assert(
+  await fc.assert(
     fc.property(amounts, (money) => {
       expect(moneyObjectSchema.parse(serializeMoney(money))).toEqual(money);
     }),

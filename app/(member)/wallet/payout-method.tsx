@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { ReauthenticateSheet } from '@/components/account/ReauthenticateSheet';
 import { CommandButton } from '@/components/commands/CommandButton';
+import { DiscardChangesGuard } from '@/components/commands/DiscardChangesGuard';
 import { PayoutMethodFields } from '@/components/money/PayoutMethodFields';
 import { PayoutMethodRow } from '@/components/money/wallet/PayoutMethodRow';
 import { RowGroup, Screen, showToast, Text } from '@/components/ui';
@@ -18,6 +20,7 @@ export default function PayoutMethodRoute(): ReactElement {
 
   async function saveMethod(): Promise<void> {
     if (!(await editor.save())) return;
+    editor.form.reset();
     showToast('Payout method saved', 'success');
     router.dismissTo('/wallet');
   }
@@ -42,6 +45,12 @@ export default function PayoutMethodRoute(): ReactElement {
         </RowGroup>
       )}
       <PayoutMethodFields editor={editor} />
+      <ReauthenticateSheet
+        isOpen={editor.command.refusal?.code === 'recentSignInRequired'}
+        onClose={editor.command.clearRefusal}
+        onConfirmed={() => void saveMethod()}
+      />
+      <DiscardChangesGuard hasChanges={editor.form.formState.dirtyFields.reference === true} />
     </Screen>
   );
 }

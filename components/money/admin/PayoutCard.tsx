@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { CaseHeader, type CaseTag } from '@/components/money/admin/CaseHeader';
 import { PayoutActions } from '@/components/money/admin/PayoutActions';
@@ -21,27 +22,29 @@ export function PayoutCard({ payout }: { payout: Payout }): ReactElement {
   const isClaimedByMe = payout.claimedBy === moderatorId;
   const isPending = payout.status === 'pending';
   return (
-    <Card>
-      <CaseHeader amount={payout.amount} currency={payout.currency} tag={getTag(payout)} />
-      <KeyValue label="Member" value={member.name} />
-      <KeyValue label="From" value={payout.accountName} />
-      <KeyValue label="To" value={payout.maskedRef} />
-      <KeyValue label="Requested" value={formatDateTime(payout.createdAt)} />
-      {payout.claimedBy ? (
-        <KeyValue label="Claimed by" value={isClaimedByMe ? 'You' : claimant.name} />
-      ) : null}
-      {isPending && member.user?.suspended && <Notice tone="warning" message="This member is suspended." />}
-      {isPending && payout.method === 'paypal' && (
-        <Notice
-          tone="warning"
-          message={`PayPal never confirmed this payout. Do not send it again: look for batch ${payout.id} on PayPal and record what happened.`}
-        />
-      )}
-      {payout.ownerId === moderatorId ? (
-        <Notice message={REFUSALS.conflictOfInterest} />
-      ) : (
-        <PayoutActions payout={payout} isClaimedByMe={isClaimedByMe} />
-      )}
-    </Card>
+    <View role="group" aria-label={`Payout to ${member.name}`}>
+      <Card>
+        <CaseHeader amount={payout.amount} currency={payout.currency} tag={getTag(payout)} />
+        <KeyValue label="Member" value={member.name} />
+        <KeyValue label="From" value={payout.accountName} />
+        <KeyValue label="To" value={payout.maskedRef} />
+        <KeyValue label="Requested" value={formatDateTime(payout.createdAt)} />
+        {payout.claimedBy ? (
+          <KeyValue label="Claimed by" value={isClaimedByMe ? 'You' : claimant.name} />
+        ) : null}
+        {isPending && member.user?.suspended && <Notice tone="warning" message="This member is suspended." />}
+        {isPending && payout.method === 'paypal' && (
+          <Notice
+            tone="warning"
+            message={`PayPal never confirmed this payout. Do not send it again: look for batch ${payout.id} on PayPal and record what happened.`}
+          />
+        )}
+        {payout.ownerId === moderatorId ? (
+          <Notice message={REFUSALS.conflictOfInterest} />
+        ) : (
+          <PayoutActions payout={payout} isClaimedByMe={isClaimedByMe} />
+        )}
+      </Card>
+    </View>
   );
 }

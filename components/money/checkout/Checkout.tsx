@@ -28,7 +28,12 @@ function CheckoutStep({ deal, payment, selection }: CheckoutStepProps): ReactEle
     return (
       <DocumentView document={transfer} screenTitle="Checkout" notFound={NOT_FOUND}>
         {(data) => (
-          <TransferInstructions payment={payment} transfer={data} onChangeMethod={selection.reopen} />
+          <TransferInstructions
+            payment={payment}
+            transfer={data}
+            dueAt={deal.timerAt}
+            onChangeMethod={selection.reopen}
+          />
         )}
       </DocumentView>
     );

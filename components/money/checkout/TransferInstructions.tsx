@@ -8,6 +8,7 @@ import { SelectableValue } from '@/components/money/SelectableValue';
 import { TransferRefSheet } from '@/components/money/TransferRefSheet';
 import { Button, Card, QrCode, Screen, Text } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
+import { formatDate } from '@/shared/calendar/format';
 import type { Payment, Transfer } from '@/shared/money/documents';
 import type { ReceivingAccount } from '@/shared/money/operatorSettings';
 import { getAmountDue, isUnderWay } from '@/shared/money/paymentProgress';
@@ -16,6 +17,8 @@ import { buildPayToQrContent, listPayToDetails } from '@/shared/money/payToDetai
 interface TransferInstructionsProps {
   payment: Payment;
   transfer: Transfer;
+  /** When the unpaid deal is cancelled. Null while its timer is paused. */
+  dueAt: number | null;
   onChangeMethod: () => void;
 }
 
@@ -28,6 +31,7 @@ function getInstruction(account: ReceivingAccount): string {
 export function TransferInstructions({
   payment,
   transfer,
+  dueAt,
   onChangeMethod,
 }: TransferInstructionsProps): ReactElement {
   const report = useCommand('reportTransfer');
@@ -58,7 +62,10 @@ export function TransferInstructions({
           />
         </Card>
       ) : (
-        <Text tone="secondary">{getInstruction(transfer.account)}</Text>
+        <Text tone="secondary">
+          {getInstruction(transfer.account)}
+          {dueAt ? ` It must arrive by ${formatDate(dueAt)}.` : ''}
+        </Text>
       )}
       <Card>
         {listPayToDetails(request).map((detail) => (

@@ -28,6 +28,15 @@ describe('withdrawing', () => {
     });
   });
 
+  test('cannot leave a remainder that is too small to withdraw', async ({ server }) => {
+    const { traveler } = await setUpDeal(server, 'delivered');
+    await traveler.runCommand('setPayoutMethod', SAMPLE_PAYOUT_METHODS.crypto);
+    await expectRefusal(
+      traveler.runCommand('withdrawBalance', { currency: 'EUR', amount: TOTAL - 50 }),
+      'remainderBelowFee',
+    );
+  });
+
   test('twice at once pays once', async ({ server }) => {
     const { traveler } = await setUpDeal(server, 'delivered');
     await traveler.runCommand('setPayoutMethod', SAMPLE_PAYOUT_METHODS.paypal);

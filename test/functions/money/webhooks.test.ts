@@ -41,10 +41,13 @@ test.for([1, 2, 3, 4])(
     await payByPayPal(buyer, dealId);
     server.paypal.resolveChargeback(openChargeback(server), 'lost');
     const webhooks = server.paypal.takeWebhooks().flatMap((webhook) => [webhook, webhook]);
-    const [shuffledWebhooks = []] = fc.sample(fc.shuffledSubarray(webhooks, { minLength: webhooks.length }), {
-      seed,
-      numRuns: 1,
-    });
+    const [shuffledWebhooks = []] = await fc.sample(
+      fc.shuffledSubarray(webhooks, { minLength: webhooks.length }),
+      {
+        seed,
+        numRuns: 1,
+      },
+    );
 
     for (const webhook of shuffledWebhooks) await handleWebhook(server.backend, webhook);
     expect(await readDealMoney(server, dealId)).toMatchObject({ state: 'refunded', status: 'refunded' });

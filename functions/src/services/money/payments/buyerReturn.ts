@@ -1,3 +1,5 @@
+import { logger } from 'firebase-functions/logger';
+
 import type { Backend } from '@/functions/src/backend';
 import type { TwoPhaseHandler } from '@/functions/src/commands/handler';
 import { findPaymentByOrder } from '@/functions/src/services/money/payments/findPayment';
@@ -21,7 +23,10 @@ export async function handleBuyerReturn(
   const payment = await findPaymentByOrder(backend, orderId);
   if (!payment) return null;
   const now = await backend.getTime();
-  await settleOrder(backend, now, payment.id).catch(ignoreOutage);
+  // The buyer gets back to the app whatever fails here, since the webhook and the sweep settle the order too.
+  await settleOrder(backend, now, payment.id).catch((error: unknown) =>
+    logger.error('Settling on return failed', error),
+  );
   if (isCancelled) {
     await UnitOfWork.run(backend, now, async (unit) => {
       const { stage } = await unit.require('payments', payment.id);

@@ -69,13 +69,17 @@ async function applyBatch(
 ): Promise<void> {
   const stored = await unit.get('payouts', payoutId);
   if (stored?.method !== 'paypal' || stored.status === 'failed') return;
-  const payout = unit.update('payouts', payoutId, { providerRef: batchId });
+  const payout = unit.update('payouts', payoutId, {
+    providerRef: batchId,
+    isManual: false,
+    needsModerator: false,
+  });
   if (status === 'failed' || status === 'returned') return failPayout(unit, payout, FAILURE_MESSAGES[status]);
   if (payout.status === 'sent' || !item) return;
 
   await dispatchPayout(unit, payout, item.fee);
   if (status === 'completed') await completePayout(unit, payout);
-  else unit.update('payouts', payoutId, { status });
+  else unit.update('payouts', payoutId, { status, nextCheckAt: payout.nextCheckAt ?? unit.now });
 }
 
 /** Brings a payout in line with PayPal's current record of its batch. Idempotent. */
