@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@/shared/limits';
-import { captureQr, fillField, findText, pressButton, readDeal, test } from '@/test/browser/deals/fixtures';
+import { captureQr, readDeal, test } from '@/test/browser/deals/fixtures';
 import { expect } from '@/test/browser/support/fixtures';
+import { fillField, findText, pressButton } from '@/test/browser/support/locators';
 import { playDeal } from '@/test/scenarios/deals';
 
 test('Acceptance check 6: scanning the buyer’s QR delivers the deal and opens Rating for both', async ({

@@ -1,5 +1,6 @@
-import { fillField, findText, pressButton, readDeal, test } from '@/test/browser/deals/fixtures';
+import { readDeal, test } from '@/test/browser/deals/fixtures';
 import { expect } from '@/test/browser/support/fixtures';
+import { fillField, findText, pressButton } from '@/test/browser/support/locators';
 import { playDeal } from '@/test/scenarios/deals';
 import { publishOffer, publishRequest } from '@/test/scenarios/listings';
 import { publishTrip } from '@/test/scenarios/trips';

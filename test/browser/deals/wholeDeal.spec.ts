@@ -1,12 +1,12 @@
-import { captureQr, fillField, findText, pressButton, test } from '@/test/browser/deals/fixtures';
+import { captureQr, test } from '@/test/browser/deals/fixtures';
 import {
   completeItemStep,
   completeRequestDeliveryStep,
   continueEditor,
   fillPrices,
 } from '@/test/browser/listings/editorSteps';
-import { payWithPayPal } from '@/test/browser/money/steps';
 import { expect } from '@/test/browser/support/fixtures';
+import { fillField, findText, pressButton } from '@/test/browser/support/locators';
 import { choosePhoto } from '@/test/browser/support/photos';
 
 test('a whole deal runs through the screens, from the request to both ratings', async ({
@@ -37,7 +37,7 @@ test('a whole deal runs through the screens, from the request to both ratings', 
   });
 
   await test.step('they change the reward in chat and agree', async () => {
-    await pressButton(buyerPage, /Kenji.*€130\.00/);
+    await pressButton(buyerPage, /Kenji.*\$130\.00/);
     await pressButton(buyerPage, /^Open chat/);
     await pressButton(buyerPage, 'Counter');
     await fillField(buyerPage, 'Reward', '25');
@@ -49,7 +49,8 @@ test('a whole deal runs through the screens, from the request to both ratings', 
 
   await test.step('the buyer pays by PayPal', async () => {
     await pressButton(buyerPage, 'Pay into escrow');
-    await payWithPayPal(buyerPage, 'Approve');
+    await pressButton(buyerPage, /^Pay .* with PayPal$/);
+    await pressButton(buyerPage, 'Approve');
     await pressButton(buyerPage, 'Back to the deal');
   });
 
@@ -64,7 +65,7 @@ test('a whole deal runs through the screens, from the request to both ratings', 
     await pressButton(buyerPage, 'Show QR');
     await fakeCamera.showImage(await captureQr(buyerPage));
     await pressButton(travelerPage, 'Scan QR');
-    await expect(findText(travelerPage, /^€125\.00 is in your wallet/)).toBeVisible();
+    await expect(findText(travelerPage, /^\$125\.00 is in your wallet/)).toBeVisible();
   });
 
   await test.step('both rate', async () => {
