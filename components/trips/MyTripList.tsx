@@ -9,12 +9,11 @@ import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { useMemberDrafts } from '@/hooks/drafts/useMemberDrafts';
 import { buildEndedTripsQuery, buildOpenTripsQuery } from '@/shared/trips/queries';
-import { TRIP_STATE_LABELS } from '@/shared/trips/states';
 
 const SEGMENTS = [
   { value: 'open', label: 'Upcoming' },
-  { value: 'completed', label: TRIP_STATE_LABELS.completed },
-  { value: 'cancelled', label: TRIP_STATE_LABELS.cancelled },
+  { value: 'completed', label: 'Past' },
+  { value: 'cancelled', label: 'Cancelled' },
 ] as const;
 
 type Segment = (typeof SEGMENTS)[number]['value'];
@@ -59,7 +58,7 @@ export function MyTripList(): ReactElement {
             segments={SEGMENTS}
             value={segment}
             onChange={setSegment}
-            className="mx-4 mb-3"
+            className="mx-4 mb-3 mt-2"
           />
           <DraftList commandName="publishTrip" />
         </>

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import type { ItemRequest } from '@/shared/listings/documents';
@@ -6,6 +7,9 @@ import { readAmount } from '@/shared/money/amount';
 import { type BagPlan, type CurrencyBudget, planBag, rankCurrencies } from '@/shared/trips/bagPlan';
 import type { Trip } from '@/shared/trips/documents';
 import { getRemainingGrams } from '@/shared/trips/weight';
+
+/** Keeps the solver from running on each keystroke. */
+const REPLAN_DELAY_MS = 300;
 
 interface BudgetField extends CurrencyBudget {
   text: string;
@@ -35,19 +39,20 @@ export function useBagPlan(trip: Trip, requests: ItemRequest[]): BagPlanner {
   const [cashTexts, setCashTexts] = useState<Record<string, string>>({});
   const [firstCurrency, setFirstCurrency] = useState<string>();
 
-  const budgets = useMemo(
-    () =>
-      rankCurrencies(requests, firstCurrency).map((currency) =>
-        readBudget(currency, cashTexts[currency] ?? '', locale),
-      ),
-    [requests, firstCurrency, cashTexts, locale],
-  );
+  const [debouncedCashTexts] = useDebounce(cashTexts, REPLAN_DELAY_MS);
+  const currencies = useMemo(() => rankCurrencies(requests, firstCurrency), [requests, firstCurrency]);
   const remainingGrams = getRemainingGrams(trip);
-  const plan = useMemo(() => planBag(requests, remainingGrams, budgets), [requests, remainingGrams, budgets]);
+
+  const plan = useMemo(() => {
+    const budgets = currencies.map((currency) =>
+      readBudget(currency, debouncedCashTexts[currency] ?? '', locale),
+    );
+    return planBag(requests, remainingGrams, budgets);
+  }, [requests, remainingGrams, currencies, debouncedCashTexts, locale]);
 
   return {
     plan,
-    budgets,
+    budgets: currencies.map((currency) => readBudget(currency, cashTexts[currency] ?? '', locale)),
     setCashText: (currency, text) => setCashTexts((current) => ({ ...current, [currency]: text })),
     setFirstCurrency,
   };

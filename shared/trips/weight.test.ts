@@ -27,7 +27,7 @@ test.each(['en-US', 'de-DE', 'fr-FR'])(
 );
 
 test('marks an estimated weight', () => {
-  expect([formatWeight(2500), formatWeight(2500, true)]).toEqual(['2.5 kg', 'about 2.5 kg']);
+  expect([formatWeight(2500), formatWeight(2500, true)]).toEqual(['2.5\u00A0kg', 'about 2.5\u00A0kg']);
 });
 
 test('computes the remaining grams without a floating-point error', () => {

@@ -19,7 +19,7 @@ export function formatWeightInput(grams: number, locale: string): string {
 
 /** Formats grams for display: "2.5 kg", or "about 2.5 kg" for an estimate. */
 export function formatWeight(grams: number, isEstimated = false): string {
-  return `${isEstimated ? 'about ' : ''}${grams / GRAMS_PER_KG} kg`;
+  return `${isEstimated ? 'about ' : ''}${grams / GRAMS_PER_KG}\u00A0kg`;
 }
 
 export function getCapacityGrams({ capacityKg }: Pick<Trip, 'capacityKg'>): number {

@@ -13,18 +13,21 @@ export function BudgetFields({ planner }: { planner: BagPlanner }): ReactElement
 
   return (
     <View className="gap-4">
-      {sortedBudgets.map(({ currency, text, error }) => (
-        <TextField
-          key={currency}
-          label={`Cash you can advance in ${currency}`}
-          placeholder="No limit"
-          inputMode="decimal"
-          suffix={currency}
-          value={text}
-          onChangeText={(nextText) => setCashText(currency, nextText)}
-          error={error}
-        />
-      ))}
+      <View className="flex-row flex-wrap gap-3">
+        {sortedBudgets.map(({ currency, text, error }) => (
+          <TextField
+            key={currency}
+            label={`Cash you can advance in ${currency}`}
+            placeholder="No limit"
+            inputMode="decimal"
+            suffix={currency}
+            value={text}
+            onChangeText={(nextText) => setCashText(currency, nextText)}
+            error={error}
+            className="grow basis-32"
+          />
+        ))}
+      </View>
       {firstBudget && budgets.length > 1 && (
         <FieldFrame
           label="Fill first with"

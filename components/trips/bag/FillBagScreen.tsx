@@ -48,8 +48,7 @@ export function FillBagScreen({ trip }: { trip: Trip }): ReactElement {
   const header = (
     <View className="gap-4 px-4 pb-2 pt-2">
       <Text tone="secondary">
-        The best-paying requests for your {formatWeight(getRemainingGrams(trip))} from {formatTripRoute(trip)}
-        .
+        Make the most of your {formatWeight(getRemainingGrams(trip))} from {formatTripRoute(trip)}.
       </Text>
       <BudgetFields planner={planner} />
       {plan.requests.length > 0 ? (

@@ -44,7 +44,7 @@ export function TravelerTripScreen({ trip }: { trip: Trip }): ReactElement {
       <RowGroup>
         <ListRow
           title="Trip sheet"
-          subtitle="What to buy and who to meet, also offline"
+          subtitle="What to buy and who to meet"
           icon="reader-outline"
           onPress={() => router.push(`${route}/sheet`)}
         />

@@ -38,6 +38,7 @@ export function TripActions(props: TripActionsProps): ReactElement {
   const cancelCommand = useCommand('cancelTrip');
   const deleteCommand = useCommand('deleteTrip');
   const hasActiveDeal = activeDeals.length > 0;
+  const deletionNote = hasActiveDeal ? REFUSALS.tripHasActiveDeal : undefined;
 
   async function cancelTrip(): Promise<void> {
     if (!(await cancelCommand.run({ tripId: trip.id }))) return;
@@ -61,7 +62,7 @@ export function TripActions(props: TripActionsProps): ReactElement {
 
   return (
     <>
-      <RowGroup footnote={isOffline ? REFUSALS.offline : undefined}>
+      <RowGroup footnote={isOffline ? REFUSALS.offline : deletionNote}>
         {isTripOpen(trip) && (
           <ListRow
             title="Cancel trip"
@@ -73,7 +74,6 @@ export function TripActions(props: TripActionsProps): ReactElement {
         )}
         <ListRow
           title="Delete trip"
-          subtitle={hasActiveDeal ? 'Not while a deal is in progress' : undefined}
           icon="trash-outline"
           isDestructive
           isDisabled={isOffline || hasActiveDeal}

@@ -29,6 +29,11 @@ export function GoodsCard({ deal, tone }: { deal: Deal; tone: StatusTone }): Rea
           For {name} · {formatWeight(deal.weightGrams, true)}
         </Text>
       </ItemLink>
+      {deal.proofUrl === null && deal.description !== '' && (
+        <Text variant="small" numberOfLines={4}>
+          {deal.description}
+        </Text>
+      )}
       {deal.productUrl !== null && (
         <View className="-mx-4 -mb-4">
           <Divider />

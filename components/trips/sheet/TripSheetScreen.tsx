@@ -6,7 +6,7 @@ import { GoodsSections } from '@/components/trips/sheet/GoodsSections';
 import { MeetingsSection } from '@/components/trips/sheet/MeetingsSection';
 import { MoneySection } from '@/components/trips/sheet/MoneySection';
 import { TripRoute } from '@/components/trips/TripRoute';
-import { EmptyState, FigureTile, navigateBack, Screen } from '@/components/ui';
+import { EmptyState, FigureTile, navigateBack, Notice, Screen } from '@/components/ui';
 import { ListStatus } from '@/components/trips/ListStatus';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import type { Trip } from '@/shared/trips/documents';
@@ -21,6 +21,9 @@ export function TripSheetScreen({ trip }: { trip: Trip }): ReactElement {
   return (
     <Screen title="Trip sheet">
       <TripRoute trip={trip} />
+      {trip.state === 'cancelled' && (
+        <Notice tone="warning" message="This trip is cancelled. Buy only what you can still deliver." />
+      )}
       <ListStatus
         list={deals}
         empty={
@@ -35,7 +38,7 @@ export function TripSheetScreen({ trip }: { trip: Trip }): ReactElement {
       {deals.items.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           <FigureTile label="To buy" value={String(dealsByStatus.safeToBuy.length)} isEmphasized />
-          <FigureTile label="To meet" value={String(meetings.length)} />
+          <FigureTile label="Handovers" value={String(meetings.length)} />
           <FigureTile
             label="Weight"
             value={formatWeight(weightGrams)}

@@ -43,7 +43,8 @@ test('refuses the request of another member', async ({ server }) => {
 test('refuses a buyer whom the traveler has blocked', async ({ server }) => {
   const { buyer, traveler, tripId } = await setUpTrip(server);
   const requestId = await publishRequest(buyer);
-  await traveler.runCommand('blockMember', { memberId: buyer.id });
+  const block = { id: `${traveler.id}_${buyer.id}`, ownerId: traveler.id, blockedId: buyer.id, createdAt: 0 };
+  await server.runUnit((unit) => unit.set('blocks', block));
 
   await expectRefusal(buyer.runCommand('inviteTraveler', { requestId, tripId }), 'memberUnavailable');
 });
