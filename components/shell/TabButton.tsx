@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { CountBadge, Icon, type IconName, Text, Touchable } from '@/components/ui';
+import { CountBadge, formatBadgeLabel, Icon, type IconName, Text, Touchable } from '@/components/ui';
 
 interface TabButtonProps {
   label: string;
@@ -16,20 +16,20 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }: TabB
   return (
     <Touchable
       role="tab"
-      aria-label={badgeCount > 0 ? `${label}, ${badgeCount} new` : label}
+      aria-label={formatBadgeLabel(label, badgeCount)}
       aria-selected={isSelected}
       onPress={onPress}
       className="min-h-tab-bar flex-1 items-center justify-center gap-1"
     >
-      <View>
-        <Icon name={icon} size={24} tone={tone} />
-        <View className="absolute -top-1 left-4">
-          <CountBadge count={badgeCount} />
-        </View>
-      </View>
+      <Icon name={icon} size={24} tone={tone} />
       <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.2}>
         {label}
       </Text>
+      {badgeCount > 0 && (
+        <View className="absolute left-1/2 top-1 ml-0.5 rounded-full bg-page p-0.5">
+          <CountBadge count={badgeCount} />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,9 +1,12 @@
-import type { ReactElement } from 'react';
+import { type ComponentRef, type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 import { CountBadge, formatBadgeLabel } from '@/components/ui/display/CountBadge';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
 import { Text } from '@/components/ui/primitives/Text';
 import { Touchable } from '@/components/ui/primitives/Touchable';
+
+/** Leaves part of the previous segment visible, which shows that the control scrolls. */
+const SCROLL_MARGIN = 64;
 
 interface SegmentedControlProps<Value extends string> {
   /** Accessible name of the tab list. */
@@ -21,9 +24,18 @@ export function SegmentedControl<Value extends string>({
   onChange,
   className,
 }: SegmentedControlProps<Value>): ReactElement {
+  const scrollRef = useRef<ComponentRef<typeof ScrollView>>(null);
+  const [offsets, setOffsets] = useState<Partial<Record<Value, number>>>({});
+  const selectedOffset = offsets[value] ?? 0;
+
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ x: Math.max(0, selectedOffset - SCROLL_MARGIN), animated: false });
+  }, [selectedOffset]);
+
   return (
     <View className={joinClasses('overflow-hidden rounded-full bg-fill', className)}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
@@ -39,6 +51,9 @@ export function SegmentedControl<Value extends string>({
                 aria-selected={isSelected}
                 aria-label={formatBadgeLabel(segment.label, count, segment.hasMore)}
                 onPress={() => onChange(segment.value)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setOffsets((current) => ({ ...current, [segment.value]: layout.x }))
+                }
                 className="min-h-touch grow p-1"
               >
                 <View
