@@ -3,7 +3,7 @@ import type { CancelReason, Deal, DealFields } from './documents';
 import { getMeetingTime } from './terms';
 
 /** What the system will do to a deal, and when. No timer pays a traveler. */
-export type DealTimer =
+type DealTimer =
   | { at: number; action: 'cancel' | 'cancelWithRefund'; cancelReason: CancelReason }
   | { at: number; action: 'openDispute' };
 

@@ -53,7 +53,7 @@ export async function confirmHandover(buyer: CommandClient, traveler: CommandCli
 
 export type PlayableState = Exclude<DealState, 'disputed' | 'refunded'>;
 
-export interface PlayDealOptions {
+interface PlayDealOptions {
   terms?: Partial<CommandPayload<'makeOffer'>>;
   request?: Partial<CommandPayload<'publishRequest'>>;
 }

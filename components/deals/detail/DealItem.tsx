@@ -12,7 +12,7 @@ export function DealItemHeader({ deal }: { deal: Deal }): ReactElement {
     <View className="flex-row items-center gap-3">
       <ListingPicture photoId={deal.photoId} category={deal.category} />
       <View className="flex-1 items-start gap-1">
-        <Text variant="heading">{deal.title}</Text>
+        <Text variant="subheading">{deal.title}</Text>
         <DealStateTag state={deal.state} />
       </View>
     </View>

@@ -5,11 +5,13 @@ import { CommandButton } from '@/components/commands/CommandButton';
 import { AddReceiptButton } from '@/components/deals/detail/AddReceiptButton';
 import { ProposeTermsButton } from '@/components/deals/ProposeTermsButton';
 import { ProposalButtons } from '@/components/deals/terms/ProposalButtons';
-import { Button } from '@/components/ui';
+import { Button, KeyValue } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import type { Deal } from '@/shared/deals/documents';
 import type { MainAction } from '@/shared/deals/guidance';
+import { getLatestTotal } from '@/shared/deals/terms';
 import { isPaymentBeingConfirmed } from '@/shared/deals/turn';
+import { formatAmount } from '@/shared/money/amount';
 
 function MarkInTransitButton({ dealId }: { dealId: string }): ReactElement {
   const markInTransit = useCommand('markInTransit');
@@ -27,7 +29,14 @@ export function MainButton({ deal, action }: { deal: Deal; action: MainAction })
   const { id, pendingProposal } = deal;
   switch (action) {
     case 'accept':
-      return pendingProposal && <ProposalButtons deal={deal} proposalId={pendingProposal.id} />;
+      return (
+        pendingProposal && (
+          <>
+            <KeyValue label="Proposed total" value={formatAmount(getLatestTotal(deal), deal.currency)} />
+            <ProposalButtons deal={deal} proposalId={pendingProposal.id} />
+          </>
+        )
+      );
     case 'propose':
       return <ProposeTermsButton deal={deal} variant={pendingProposal ? 'secondary' : 'primary'} />;
     case 'startPayment':

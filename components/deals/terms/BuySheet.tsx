@@ -19,7 +19,7 @@ export function BuySheet({ offer, draft, onClose }: BuySheetProps): ReactElement
   const buyItem = useCommand('buyItem');
   const form = useTermsForm(draft, offer.currency, buyItem.refusal);
 
-  async function sendOrder({ tripId, ...terms }: TermsDraft): Promise<void> {
+  async function submitTerms({ tripId, ...terms }: TermsDraft): Promise<void> {
     const result = await buyItem.run({
       ...terms,
       offerId: offer.id,
@@ -38,7 +38,7 @@ export function BuySheet({ offer, draft, onClose }: BuySheetProps): ReactElement
       role="buyer"
       form={form}
       command={buyItem}
-      onSubmit={sendOrder}
+      onSubmit={submitTerms}
       onClose={onClose}
     >
       <Controller

@@ -30,7 +30,7 @@ export function MakeOfferSheet({ request, draft, onClose }: MakeOfferSheetProps)
     });
   }
 
-  async function sendOffer({ quantity, ...terms }: TermsDraft): Promise<void> {
+  async function submitTerms({ quantity, ...terms }: TermsDraft): Promise<void> {
     const result = await makeOffer.run({
       ...terms,
       requestId: request.id,
@@ -49,7 +49,7 @@ export function MakeOfferSheet({ request, draft, onClose }: MakeOfferSheetProps)
       role="traveler"
       form={form}
       command={makeOffer}
-      onSubmit={sendOffer}
+      onSubmit={submitTerms}
       onClose={onClose}
     >
       <Controller
