@@ -3,7 +3,7 @@ import { globSync, readFileSync } from 'node:fs';
 import { build } from 'esbuild';
 
 import { functionsBuildOptions } from '@/scripts/functionsBuildOptions';
-import { findDevelopmentSources } from '@/scripts/releaseSources';
+import { findDevelopmentSources, listSources, type SourceMap } from '@/scripts/releaseSources';
 import { runProgram } from '@/scripts/runProgram';
 import { runScript, ScriptError } from '@/scripts/runScript';
 import { selectNames } from '@/scripts/selectNames';
@@ -33,8 +33,8 @@ async function buildApp(): Promise<void> {
   const sourceMapPaths = globSync('dist/_expo/static/js/**/*.map');
   if (sourceMapPaths.length === 0) throw new ScriptError('expo export wrote no source maps to dist/.');
   for (const sourceMapPath of sourceMapPaths) {
-    const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
-    checkReleaseSources(sourceMapPath, sources);
+    const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as SourceMap;
+    checkReleaseSources(sourceMapPath, listSources(sourceMap));
   }
 }
 

@@ -19,6 +19,8 @@ export function startMetro(resources: AsyncDisposableStack): Promise<Service> {
       NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --dns-result-order=ipv4first`,
     },
     readyPattern: /Waiting on/,
-    routinePatterns: [/Logs for your project|React DevTools|Running application|\(1 module\)/],
+    routinePatterns: [
+      /Logs for your project|React DevTools|Running application|NO_COLOR|trace-warnings|\(1 module\)/,
+    ],
   });
 }
