@@ -64,7 +64,7 @@ export type ListingKind = Listing['kind'];
 interface SavedListings {
   id: string;
   ownerId: string;
-  /** Document paths such as "requests/abc", most recently saved first. */
+  /** Document paths such as "requests/abc", in the order in which they were saved. */
   listingPaths: string[];
 }
 

@@ -51,6 +51,7 @@ export default function ExploreRoute(): ReactElement {
         layout="grid"
         list={list}
         header={header}
+        scrollResetKey={JSON.stringify(criteria)}
         getKey={getListingPath}
         renderItem={(listing) => <ListingCard listing={listing} />}
         empty={<NoListings controls={controls} />}

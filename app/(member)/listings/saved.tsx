@@ -15,7 +15,7 @@ export default function SavedListingsRoute(): ReactElement {
         layout="grid"
         list={{
           ...status,
-          items: parseListingPaths(listingPaths),
+          items: parseListingPaths(listingPaths).reverse(),
           hasMore: false,
           loadMore: () => undefined,
         }}

@@ -35,6 +35,7 @@ export function ItemStep({ kind, form }: EditorStepProps): ReactElement {
         label="Title"
         placeholder="Brand, model, size"
         multiline
+        isCompact
         submitBehavior="blurAndSubmit"
         characterLimit={LIMITS.titleLength}
         characterCount={title.trim().length}
