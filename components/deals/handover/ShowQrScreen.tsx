@@ -60,13 +60,13 @@ export function ShowQrScreen({ deal }: { deal: Deal }): ReactElement {
         title="Only with the item in your hands"
         message="This pays the traveler and cannot be undone. Check the item first, and never send the code in chat."
       />
-      <WrongCodesNotice deal={deal} />
       {command.isPending && (
         <SkeletonGroup>
           <Skeleton className="h-72 w-72 self-center rounded-md" />
         </SkeletonGroup>
       )}
       {!command.isPending && issuedCode && <HandoverCode deal={deal} issuedCode={issuedCode} />}
+      <WrongCodesNotice deal={deal} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
+import { applyDealAction, assertActionAllowed } from '@/functions/src/services/deals/applyDealAction';
 import { requirePartyDeal } from '@/functions/src/services/deals/partyDeal';
 import { resolveFutureTime } from '@/functions/src/services/deals/resolveTerms';
 import { attachPhotos } from '@/functions/src/services/photos/attachments';
@@ -13,6 +13,7 @@ export async function uploadProof(
   { dealId, photoId }: CommandInput<'uploadProof'>,
 ): Promise<EmptyResult> {
   const { deal, role } = await requirePartyDeal(unit, dealId, memberId);
+  assertActionAllowed(unit, deal, 'uploadProof', role);
   await Promise.all([
     applyDealAction(unit, dealId, 'uploadProof', role, { proofUrl: photoId }),
     attachPhotos(unit, [photoId], {

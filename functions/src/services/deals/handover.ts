@@ -21,19 +21,16 @@ import { throwRefusal } from '@/shared/refusals';
 
 type CodeRefusal = 'handoverCodeWrong' | 'handoverCodeVoided' | 'handoverCodesLocked';
 
-/** Reads a deal and its secret in one round trip, and refuses unless `memberId` may take `action`. */
+/** Reads a deal and its secret, and refuses unless `memberId` may take `action`. */
 async function requireHandover(
   unit: UnitOfWork,
   dealId: string,
   memberId: string,
   action: 'issueHandoverCode' | 'confirmHandover',
 ): Promise<{ deal: Deal; secret: HandoverSecret | null }> {
-  const [{ deal, role }, secret] = await Promise.all([
-    requirePartyDeal(unit, dealId, memberId),
-    unit.get('handoverSecrets', dealId),
-  ]);
+  const { deal, role } = await requirePartyDeal(unit, dealId, memberId);
   assertActionAllowed(unit, deal, action, role);
-  return { deal, secret };
+  return { deal, secret: await unit.get('handoverSecrets', dealId) };
 }
 
 function findAttemptLimitRefusal(deal: Deal): CodeRefusal | null {

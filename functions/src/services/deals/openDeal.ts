@@ -52,11 +52,9 @@ export async function makeOffer(
   input: CommandInput<'makeOffer'>,
 ): Promise<CommandResult<'makeOffer'>> {
   const { requestId, tripId } = input;
-  const [request, trip, [activeDeal]] = await Promise.all([
-    unit.require('requests', requestId),
-    tripId ? unit.require('trips', tripId) : null,
-    unit.query(buildOwnRequestDealQuery(travelerId, requestId)),
-  ]);
+  const request = await unit.require('requests', requestId);
+  const trip = tripId ? await unit.require('trips', tripId) : null;
+  const [activeDeal] = await unit.query(buildOwnRequestDealQuery(travelerId, requestId));
   if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
   if (trip && trip.travelerId !== travelerId) throwRefusal('notFound');
   if (trip?.state === 'cancelled') throwFieldRefusal('tripId', 'dealTripUnavailable');
@@ -82,10 +80,8 @@ export async function buyItem(
   input: CommandInput<'buyItem'>,
 ): Promise<CommandResult<'buyItem'>> {
   const { offerId, quantity } = input;
-  const [offer, [activeDeal]] = await Promise.all([
-    unit.require('offers', offerId),
-    unit.query(buildOwnOfferDealQuery(buyerId, offerId)),
-  ]);
+  const offer = await unit.require('offers', offerId);
+  const [activeDeal] = await unit.query(buildOwnOfferDealQuery(buyerId, offerId));
   if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
 
   const { travelerId, tripId } = offer;

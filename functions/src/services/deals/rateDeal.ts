@@ -1,4 +1,4 @@
-import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
+import { applyDealAction, assertActionAllowed } from '@/functions/src/services/deals/applyDealAction';
 import { requirePartyDeal } from '@/functions/src/services/deals/partyDeal';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { EmptyResult } from '@/shared/commands/definition';
@@ -12,6 +12,7 @@ export async function rateDeal(
   { dealId, stars, text }: CommandInput<'rateDeal'>,
 ): Promise<EmptyResult> {
   const { deal, role } = await requirePartyDeal(unit, dealId, memberId);
+  assertActionAllowed(unit, deal, 'rate', role);
   const [ratedUser] = await Promise.all([
     unit.get('users', getOtherPartyId(deal, memberId)),
     applyDealAction(unit, dealId, 'rate', role),
