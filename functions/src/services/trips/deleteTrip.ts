@@ -11,10 +11,8 @@ export async function deleteTrip(
   memberId: string,
   { tripId }: CommandInput<'deleteTrip'>,
 ): Promise<EmptyResult> {
-  const [trip, activeDeals] = await Promise.all([
-    requireOwnTrip(unit, tripId, memberId),
-    unit.query({ ...buildTripDealsQuery(memberId, tripId), limit: 1 }),
-  ]);
+  const trip = await requireOwnTrip(unit, tripId, memberId);
+  const activeDeals = await unit.query({ ...buildTripDealsQuery(memberId, tripId), limit: 1 });
   if (activeDeals.length > 0) throwRefusal('tripHasActiveDeal');
 
   await takeDownTripOffers(unit, trip);
