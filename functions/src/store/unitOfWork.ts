@@ -38,6 +38,8 @@ export class UnitOfWork {
   private readonly changedPaths = new Set<string>();
   private readonly patches = new Map<string, DocumentData>();
   private readonly effects: Effect[] = [];
+  private readonly reads: Promise<unknown>[] = [];
+  private isReadable = true;
   private readonly loader = new DataLoader((paths: readonly string[]) => this.readPaths(paths));
 
   private constructor(backend: Backend, now: number, transaction: Transaction) {
@@ -54,7 +56,9 @@ export class UnitOfWork {
   ): Promise<Result> {
     const { result, effects } = await backend.firestore.runTransaction(async (transaction) => {
       const unit = new UnitOfWork(backend, now, transaction);
-      const workResult = await Promise.resolve(work(unit)).catch(rethrowForRetry);
+      const workResult = await Promise.resolve(work(unit))
+        .finally(() => unit.finishReads())
+        .catch(rethrowForRetry);
       unit.flushWrites();
       return { result: workResult, effects: unit.effects };
     });
@@ -86,7 +90,9 @@ export class UnitOfWork {
 
   /** Matches against the committed data, and returns each match with this unit's changes applied. */
   async query<Name extends CollectionName>(spec: QuerySpec<Name>): Promise<DocumentOf<Name>[]> {
-    const { docs } = await this.transaction.get(buildQuery(this.backend.firestore, spec));
+    const { docs } = await this.startRead(() =>
+      this.transaction.get(buildQuery(this.backend.firestore, spec)),
+    );
     for (const snapshot of docs) this.rememberRead(snapshot.ref.path, decodeSnapshot(snapshot));
     return docs.flatMap((snapshot) => this.documents.get(snapshot.ref.path) ?? []) as DocumentOf<Name>[];
   }
@@ -136,8 +142,22 @@ export class UnitOfWork {
   }
 
   private async readPaths(paths: readonly string[]): Promise<(DocumentData | null)[]> {
-    const snapshots = await this.transaction.getAll(...paths.map((path) => this.backend.firestore.doc(path)));
+    const references = paths.map((path) => this.backend.firestore.doc(path));
+    const snapshots = await this.startRead(() => this.transaction.getAll(...references));
     return snapshots.map((snapshot) => (snapshot.exists ? decodeSnapshot(snapshot) : null));
+  }
+
+  private startRead<Result>(read: () => Promise<Result>): Promise<Result> {
+    if (!this.isReadable) throw new Error('A read was started after its unit of work had ended');
+    const result = read();
+    this.reads.push(result);
+    return result;
+  }
+
+  /** A refusal in one branch of `Promise.all` leaves the others running, and no read may outlive the transaction. */
+  private async finishReads(): Promise<void> {
+    this.isReadable = false;
+    await Promise.allSettled(this.reads);
   }
 
   private rememberRead(path: string, document: DocumentData | null): void {
