@@ -8,18 +8,18 @@ import { useMemberId } from '@/contexts/MemberIdContext';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import { formatTime } from '@/shared/calendar/format';
 import type { MemberContent } from '@/shared/chat/documents';
+import { hasDeliveryFailed } from '@/shared/chat/outboxEntry';
 import type { MessageRow } from '@/shared/chat/rows';
 
 function MessageStatus({ row }: { row: MessageRow }): ReactElement | null {
   const { message, outboxEntry, isLastInGroup } = row;
-  const status = outboxEntry?.delivery.status;
-  if (outboxEntry && (status === 'failed' || status === 'unanswered')) {
+  if (outboxEntry && hasDeliveryFailed(outboxEntry)) {
     return <DeliveryFailure key={outboxEntry.id} entry={outboxEntry} />;
   }
   if (!isLastInGroup) return null;
   return (
     <Text variant="caption" tone="quiet" className="px-1">
-      {status === 'sending' ? 'Sending…' : formatTime(message.createdAt)}
+      {outboxEntry?.delivery.status === 'sending' ? 'Sending…' : formatTime(message.createdAt)}
     </Text>
   );
 }

@@ -13,7 +13,10 @@ export function useThreadClosure(otherMemberId: string, deal: Deal | null): Thre
   const memberId = useMemberId();
   const { data: user } = useLiveDocument('users', memberId);
   const otherUser = useLiveDocument('users', otherMemberId);
-  const isBlocked = false as boolean;
+  const { data: ownBlock } = useLiveDocument(
+    'blocks',
+    deal?.isActive ? null : `${memberId}_${otherMemberId}`,
+  );
   const needsExistingThread = deal === null && user?.suspended === true;
   const directThread = useLiveDocument(
     'threads',
@@ -22,6 +25,6 @@ export function useThreadClosure(otherMemberId: string, deal: Deal | null): Thre
 
   if (deal?.isActive) return null;
   if (otherUser.isSynced && !otherUser.data) return 'memberDeleted';
-  if (isBlocked) return 'memberBlocked';
+  if (ownBlock) return 'memberBlocked';
   return directThread.isSynced && !directThread.data ? 'suspended' : null;
 }

@@ -1,9 +1,6 @@
 import { LIMITS } from '../limits';
 import type { QuerySpec } from '../store/query';
 
-/** More than a tall phone shows, so that opening a thread reads one page. */
-const MESSAGE_PAGE_SIZE = 30;
-
 type SummaryQuery = QuerySpec<'chatSummaries'>;
 
 /** The messages under `threadPath`, such as "deals/abc", newest first. */
@@ -13,7 +10,7 @@ export function buildMessagesQuery(threadPath: string): QuerySpec<'messages'> {
     parentPath: threadPath,
     where: [],
     orderBy: ['createdAt', 'desc'],
-    limit: MESSAGE_PAGE_SIZE,
+    limit: LIMITS.pageSize,
   };
 }
 

@@ -16,6 +16,12 @@ export interface NotificationEvent {
   actorId?: string | null;
 }
 
+export interface NotifierNavigation {
+  openLink: (link: string) => void;
+  /** True while the member is looking at the screen of `link`, which then needs no notification. */
+  isLinkVisible: (link: string) => boolean;
+}
+
 export interface NotifierRegistration {
   /** Reads the device's current notification permission, without prompting. */
   isPermitted(): Promise<boolean>;
@@ -25,7 +31,7 @@ export interface NotifierRegistration {
 /** Push delivery. An entry point hands one in; the inbox and the badges work without it. */
 export interface Notifier {
   /** Called by the app. Asks for the permission and starts delivery for `userId`. */
-  register(userId: string, openLink: (link: string) => void): Promise<NotifierRegistration>;
+  register(userId: string, navigation: NotifierNavigation): Promise<NotifierRegistration>;
   /** Called by the functions after the commit, unless the member has switched off the topic of `event`. */
   send(userId: string, event: NotificationEvent): Promise<void>;
 }

@@ -3,6 +3,7 @@ import * as Notifications from 'expo-notifications';
 
 import { appNotifier } from '@/dev/standIns/notifier/appNotifier';
 import { requestStandIn } from '@/dev/standIns/request';
+import type { NotifierNavigation } from '@/shared/inbox/notifier';
 
 jest.mock('@/dev/standIns/request');
 jest.mock('expo-notifications', () => ({
@@ -25,6 +26,10 @@ function setPermission(granted: boolean) {
   } as Notifications.NotificationPermissionsStatus);
 }
 
+function registerMember(navigation: Partial<NotifierNavigation> = {}) {
+  return appNotifier.register('ana', { openLink: jest.fn(), isLinkVisible: () => false, ...navigation });
+}
+
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
@@ -35,16 +40,22 @@ beforeEach(() => {
 afterEach(() => jest.clearAllTimers());
 
 test('a queued event raises a local notification', async () => {
-  await appNotifier.register('ana', jest.fn());
+  await registerMember();
   await jest.runOnlyPendingTimersAsync();
   expect(notifications.scheduleNotificationAsync.mock.calls).toMatchObject([
     [{ content: { title: EVENT.title, body: EVENT.body, data: { link: EVENT.link } } }],
   ]);
 });
 
+test('an event of the visible screen raises no notification', async () => {
+  await registerMember({ isLinkVisible: (link) => link === EVENT.link });
+  await jest.runOnlyPendingTimersAsync();
+  expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+});
+
 test('tapping a notification opens its link', async () => {
   const openLink = jest.fn();
-  await appNotifier.register('ana', openLink);
+  await registerMember({ openLink });
   const [handleResponse] = notifications.addNotificationResponseReceivedListener.mock.lastCall ?? [];
   handleResponse?.({ notification: { request: { content: { data: { link: EVENT.link } } } } } as never);
   expect(openLink).toHaveBeenCalledWith(EVENT.link);
@@ -52,7 +63,7 @@ test('tapping a notification opens its link', async () => {
 
 test('a denied permission is reported and raises no notification', async () => {
   setPermission(false);
-  const registration = await appNotifier.register('ana', jest.fn());
+  const registration = await registerMember();
   await jest.runOnlyPendingTimersAsync();
   expect(await registration.isPermitted()).toBe(false);
   expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
@@ -60,14 +71,14 @@ test('a denied permission is reported and raises no notification', async () => {
 
 test('a permission granted in the settings takes effect without a restart', async () => {
   setPermission(false);
-  await appNotifier.register('ana', jest.fn());
+  await registerMember();
   setPermission(true);
   await jest.runOnlyPendingTimersAsync();
   expect(notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
 });
 
 test('unregistering stops delivery and removes the shown notifications', async () => {
-  const registration = await appNotifier.register('ana', jest.fn());
+  const registration = await registerMember();
   registration.unregister();
   await jest.runOnlyPendingTimersAsync();
   expect(notifications.scheduleNotificationAsync).not.toHaveBeenCalled();

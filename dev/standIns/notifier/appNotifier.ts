@@ -11,13 +11,15 @@ async function drainOutbox(userId: string): Promise<NotificationEvent[]> {
 
 /** The app's half of the local Notifier. It polls the member's outbox and raises local notifications. */
 export const appNotifier: Pick<Notifier, 'register'> = {
-  async register(userId, openLink) {
+  async register(userId, { openLink, isLinkVisible }) {
     const presenter = await openPresenter(openLink);
 
     // The permission is read on each poll, since it can change in the device's settings at any time.
     async function showQueuedEvents(): Promise<void> {
       if (!(await presenter.isPermitted())) return;
-      for (const event of await drainOutbox(userId)) presenter.showNotification(event);
+      for (const event of await drainOutbox(userId)) {
+        if (!isLinkVisible(event.link)) presenter.showNotification(event);
+      }
     }
 
     const timer = setInterval(() => void showQueuedEvents(), POLL_INTERVAL_MS);

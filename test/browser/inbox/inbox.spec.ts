@@ -22,3 +22,24 @@ test('an inbox line opens its screen and is then read', async ({ openPage }) => 
   await page.getByRole('button', { name: 'Back' }).click();
   await expect(page.getByRole('button', { name: 'Inbox', exact: true })).toBeVisible();
 });
+
+test('with the permission denied, the toggles say so and still decide what raises a badge', async ({
+  openPage,
+}) => {
+  const [recipient, sender] = await Promise.all([createMember(), createMember()]);
+  await sendText(sender, { recipientId: recipient.id });
+  const page = await openPage(recipient, { route: '/profile' });
+  await expect(page.getByRole('tab', { name: /^Chats, 1/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Settings and privacy' }).click();
+  await page.getByRole('button', { name: 'Notifications' }).click();
+  await expect(page.getByText('Notifications are off for Valisa')).toBeVisible();
+  await page.getByRole('switch', { name: 'Messages' }).click();
+  await expect(page.getByRole('switch', { name: 'Messages' })).not.toBeChecked();
+
+  await page.goBack();
+  await page.goBack();
+  await page.getByRole('tab', { name: 'Chats', exact: true }).click();
+  await expect(page.getByRole('img', { name: '1 unread' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Inbox', exact: true })).toBeVisible();
+});
