@@ -96,6 +96,15 @@ export function PayoutMethodFields({ editor }: { editor: PayoutMethodEditor }): 
             autoCorrect={false}
           />
           <ReferencePreview method={selectedMethod} text={referenceText} />
+          {selectedMethod === 'bank' && (
+            <FormTextField
+              control={control}
+              name="holderName"
+              label="Account holder"
+              hint="As your bank writes it. Leave it empty if that is your name on Valisa."
+              autoComplete="name"
+            />
+          )}
         </>
       )}
     </View>

@@ -6,7 +6,7 @@ import { formatAmount } from '@/shared/money/amount';
 import type { Refund } from '@/shared/money/documents';
 import { REFUND_CAUSE_LABELS } from '@/shared/money/labels';
 
-const STATUS_LABELS: Record<Refund['status'], string> = {
+const REFUND_PROGRESS_LABELS: Record<Refund['status'], string> = {
   pending: 'On its way back through PayPal',
   returned: 'Returned the way it was paid',
   credited: 'Added to your wallet to withdraw',
@@ -19,7 +19,7 @@ export function RefundRow({ refund, onPress }: { refund: Refund; onPress?: () =>
       icon="return-down-back-outline"
       title={formatAmount(refund.amount, refund.currency)}
       value={formatDate(refund.createdAt)}
-      subtitle={`${REFUND_CAUSE_LABELS[refund.cause]}. ${STATUS_LABELS[refund.status]}.`}
+      subtitle={`${REFUND_CAUSE_LABELS[refund.cause]}. ${REFUND_PROGRESS_LABELS[refund.status]}.`}
       onPress={onPress}
     />
   );

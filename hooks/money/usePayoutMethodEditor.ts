@@ -10,6 +10,7 @@ interface PayoutMethodValues {
   method: PaymentMethod | null;
   accountId: string | null;
   reference: string;
+  holderName: string;
 }
 
 export interface PayoutMethodEditor {
@@ -21,7 +22,7 @@ export interface PayoutMethodEditor {
   save: () => Promise<boolean>;
 }
 
-const DEFAULT_VALUES: PayoutMethodValues = { method: null, accountId: null, reference: '' };
+const DEFAULT_VALUES: PayoutMethodValues = { method: null, accountId: null, reference: '', holderName: '' };
 
 export function usePayoutMethodEditor({ isOptional = false } = {}): PayoutMethodEditor {
   const command = useCommand('setPayoutMethod');

@@ -2,10 +2,9 @@ import { z } from 'zod';
 
 import { daySchema } from '../calendar/day';
 import { type CommandTable, emptySchema } from '../commands/definition';
-import { LIMITS } from '../limits';
 import { reasonSchema } from '../moderation/commands';
 import { idSchema } from '../store/id';
-import { createRequiredTextSchema } from '../text/schemas';
+import { createOptionalTextSchema, createRequiredTextSchema } from '../text/schemas';
 import { currencySchema } from './currency';
 import { PAYMENT_METHODS } from './documents';
 import { readPayoutRef } from './payoutRef';
@@ -15,6 +14,8 @@ import { unwrapParseResult } from './unwrapParseResult';
 /** Far above any deal's total, and low enough that sums and fees stay exact integers. */
 const MAX_MINOR_UNITS = 100_000_000_000;
 const MAX_REFERENCE_LENGTH = 200;
+const MAX_HOLDER_NAME_LENGTH = 70;
+const MAX_URL_LENGTH = 500;
 
 const amountSchema = createPriceSchema('Amount').max(MAX_MINOR_UNITS, 'Amount is too large');
 const feeSchema = z.int('Fee is required').min(0).max(MAX_MINOR_UNITS, 'Fee is too large');
@@ -29,6 +30,8 @@ const payoutMethodSchema = z
   .object({
     method: methodSchema,
     reference: z.string('Enter where the money should go'),
+    /** For a bank account. Empty when it is the member's display name. */
+    holderName: createOptionalTextSchema('The name', MAX_HOLDER_NAME_LENGTH).default(''),
     /** For crypto, the operator's account that names the asset and the network. */
     accountId: idSchema.nullable().default(null),
   })
@@ -36,9 +39,10 @@ const payoutMethodSchema = z
     path: ['accountId'],
     message: 'Choose a coin and network',
   })
-  .transform(({ method, reference, accountId }, context) => ({
+  .transform(({ method, reference, holderName, accountId }, context) => ({
     method,
     reference: unwrapParseResult(readPayoutRef(method, reference), context, ['reference']),
+    holderName: method === 'bank' ? holderName.replace(/\s+/g, ' ') : '',
     accountId: method === 'crypto' ? accountId : null,
   }));
 
@@ -58,7 +62,7 @@ export const moneyCommands = {
       /** Null selects the method's first account in the deal's currency. */
       accountId: idSchema.nullable().default(null),
       /** The app URL that PayPal returns the buyer to. Null selects the first of the operator's app URLs. */
-      returnUrl: z.string().max(LIMITS.productUrlLength).nullable().default(null),
+      returnUrl: z.string().max(MAX_URL_LENGTH).nullable().default(null),
       shownFee: shownFeeSchema,
     }),
     result: z.object({ paymentId: z.string(), approvalUrl: z.string().nullable() }),

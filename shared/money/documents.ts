@@ -72,6 +72,8 @@ export interface Transfer {
   account: ReceivingAccount;
   /** The bank's reference or the transaction hash, as the buyer reported it. */
   reportedRef: string | null;
+  /** True when `reportedRef` was also reported for another Payment. Anyone can read a hash off a blockchain. */
+  isContested: boolean;
   /** The moderator's reason for refusing the latest report. */
   rejectionReason: string | null;
 }

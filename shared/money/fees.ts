@@ -11,7 +11,7 @@ interface Money {
   currency: string;
 }
 
-export interface PayoutQuote {
+interface PayoutQuote {
   /** What the member receives. */
   amount: number;
   fee: number;

@@ -85,6 +85,10 @@ export function buildTransferByReferenceQuery(reference: string): QuerySpec<'pay
   };
 }
 
+export function buildTransfersByReportQuery(reportedRef: string): QuerySpec<'transfers'> {
+  return { collection: 'transfers', where: [['reportedRef', '==', reportedRef]], limit: LIMITS.pageSize };
+}
+
 export function buildRefundsQuery(memberId: string): QuerySpec<'refunds'> {
   return {
     collection: 'refunds',

@@ -14,7 +14,7 @@ interface WithdrawalRequest {
   now: number;
 }
 
-export type WithdrawalPlan =
+type WithdrawalPlan =
   | {
       ok: true;
       payout: Pick<Payout, 'method' | 'accountId' | 'accountName' | 'maskedRef' | 'amount' | 'fee'>;

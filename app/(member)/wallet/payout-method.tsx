@@ -36,15 +36,15 @@ export default function PayoutMethodRoute(): ReactElement {
         />
       }
     >
-      <Text tone="secondary">
-        Where your withdrawals go. We store it encrypted and show you only a part of it afterwards.
-      </Text>
       {currentMethod && (
         <RowGroup title="Now" footnote={DELAY_NOTE}>
           <PayoutMethodRow payoutMethod={currentMethod} />
         </RowGroup>
       )}
       <PayoutMethodFields editor={editor} />
+      <Text variant="small" tone="secondary">
+        We store this encrypted, and show you only a part of it afterwards.
+      </Text>
       <ReauthenticateSheet
         isOpen={editor.command.refusal?.code === 'recentSignInRequired'}
         onClose={editor.command.clearRefusal}

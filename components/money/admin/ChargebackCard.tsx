@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CaseHeader, type CaseTag } from '@/components/money/admin/CaseHeader';
+import { SelectableValue } from '@/components/money/SelectableValue';
 import { PrivatePhotoThumbnail } from '@/components/photos/PrivatePhotoThumbnail';
 import { Card, KeyValue, Text } from '@/components/ui';
 import { formatDateTime } from '@/shared/calendar/format';
@@ -20,9 +21,9 @@ export function ChargebackCard({ chargeback }: { chargeback: Chargeback }): Reac
     <Card>
       <CaseHeader amount={amount} currency={currency} tag={STATUS_TAGS[chargeback.status]} />
       <Text numberOfLines={2}>{terms.title}</Text>
-      <KeyValue label="Reason" value={formatProviderCode(chargeback.reason)} />
-      <KeyValue label="PayPal case" value={chargeback.id} />
-      <KeyValue label="PayPal capture" value={chargeback.captureId} />
+      <SelectableValue label="Reason" value={formatProviderCode(chargeback.reason)} />
+      <SelectableValue label="PayPal case" value={chargeback.id} />
+      <SelectableValue label="PayPal capture" value={chargeback.captureId} />
       <KeyValue label="Item" value={`${terms.quantity} × ${formatAmount(terms.itemPrice, currency)}`} />
       <KeyValue label="Reward" value={formatAmount(terms.reward, currency)} />
       <KeyValue label="Deal total" value={formatAmount(terms.total, currency)} />

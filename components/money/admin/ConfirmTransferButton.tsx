@@ -7,6 +7,7 @@ import { Notice, Sheet, showToast, Text } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
+import { formatDateTime } from '@/shared/calendar/format';
 import { formatAmount, readAmount } from '@/shared/money/amount';
 import { moneyCommands } from '@/shared/money/commands';
 import type { Payment } from '@/shared/money/documents';
@@ -59,7 +60,7 @@ export function ConfirmTransferButton({ payment }: { payment: Payment }): ReactE
         title="What arrived?"
         footer={<CommandButton command={command} label="Book transfer" onPress={() => void submitForm()} />}
       >
-        <Text tone="secondary">{`Copy both from the account’s own statement, for ${payment.providerRef}. This cannot be undone.`}</Text>
+        <Text tone="secondary">{`Copy both from the account’s own statement, for ${payment.providerRef}. It must have been sent after ${formatDateTime(payment.createdAt)}. This cannot be undone.`}</Text>
         <FormTextField
           control={form.control}
           name="amount"

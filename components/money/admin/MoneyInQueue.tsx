@@ -41,7 +41,7 @@ export function MoneyInQueue(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const transfers = useLiveList(selectQuery(view, searchText));
   const header = (
-    <View className="gap-1 px-4 pt-2">
+    <View className="gap-1 px-4 pb-1 pt-2">
       <SearchField label="Find by reference" value={searchText} onChangeText={setSearchText} />
       {searchText === '' && <ViewChips views={VIEWS} value={view} onChange={setView} />}
     </View>

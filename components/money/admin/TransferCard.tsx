@@ -41,6 +41,12 @@ export function TransferCard({ payment }: { payment: Payment }): ReactElement {
       {transfer?.reportedRef ? (
         <SelectableValue label="The buyer reported" value={transfer.reportedRef} />
       ) : null}
+      {transfer?.isContested && (
+        <Notice
+          tone="warning"
+          message="The same transfer was reported for another payment. Find out who sent it before you book it."
+        />
+      )}
       {isOwnDeal ? (
         <Notice message={REFUSALS.conflictOfInterest} />
       ) : (

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Chip } from '@/components/ui';
+import { Chip, Rail } from '@/components/ui';
 
 interface ViewChipsProps<Value extends string> {
   views: { value: Value; label: string; count?: number }[];
@@ -16,7 +15,7 @@ export function ViewChips<Value extends string>({
   onChange,
 }: ViewChipsProps<Value>): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <Rail className="-mx-4">
       {views.map((view) => (
         <Chip
           key={view.value}
@@ -25,6 +24,6 @@ export function ViewChips<Value extends string>({
           onPress={() => onChange(view.value)}
         />
       ))}
-    </View>
+    </Rail>
   );
 }

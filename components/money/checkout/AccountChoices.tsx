@@ -22,11 +22,7 @@ interface AccountChoicesProps {
   onSelect: (accountId: string) => void;
 }
 
-const SPEED_LABELS: Record<PaymentMethod, string> = {
-  paypal: 'Usually instant',
-  bank: 'Takes a few days',
-  crypto: 'In stablecoins',
-};
+const SPEED_LABELS = { paypal: 'Usually instant', bank: 'Takes a few days' };
 
 export function AccountChoices({
   deal,
@@ -36,19 +32,25 @@ export function AccountChoices({
 }: AccountChoicesProps): ReactElement {
   const { currency, total } = deal;
   const accounts = listCurrencyAccounts(settings, currency);
+  const methods = listOfferedMethods(settings);
+  // Shown below the rows, because a disabled row is too faint to carry its reason.
+  const obstacles = methods.flatMap((method) => findMethodObstacle(settings, method, currency, total) ?? []);
   const sameMethodAccounts = accounts.filter(({ method }) => method === selectedAccount?.method);
 
   function renderMethodRow(method: PaymentMethod): ReactElement {
-    const account = accounts.find((candidate) => candidate.method === method);
+    const methodAccounts = accounts.filter((candidate) => candidate.method === method);
+    const [account] = methodAccounts;
     const obstacle = findMethodObstacle(settings, method, currency, total);
     const fee = computePaymentFee(settings, method, { amount: total, currency });
+    const description =
+      method === 'crypto' ? methodAccounts.map(({ name }) => name).join(', ') : SPEED_LABELS[method];
     const feeLabel = fee > 0 ? `${formatAmount(fee, currency)} fee` : 'No fee';
     return (
       <ChoiceRow
         key={method}
         icon={METHOD_ICONS[method]}
         title={METHOD_LABELS[method]}
-        subtitle={obstacle ?? `${SPEED_LABELS[method]} · ${feeLabel}`}
+        subtitle={obstacle ? 'Not available' : `${description} · ${feeLabel}`}
         isDisabled={obstacle !== null}
         isSelected={selectedAccount?.method === method}
         onPress={() => account && onSelect(account.id)}
@@ -58,8 +60,8 @@ export function AccountChoices({
 
   return (
     <>
-      <RowGroup title="Pay with" role="radiogroup">
-        {listOfferedMethods(settings).map(renderMethodRow)}
+      <RowGroup title="Pay with" role="radiogroup" footnote={obstacles.join(' ')}>
+        {methods.map(renderMethodRow)}
       </RowGroup>
       {sameMethodAccounts.length > 1 && (
         <RowGroup

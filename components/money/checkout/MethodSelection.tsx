@@ -36,11 +36,18 @@ export function MethodSelection({
   const amountDue = formatAmount(total + fee, currency);
 
   const footer = account && (
-    <CommandButton
-      command={selection.command}
-      label={account.method === 'paypal' ? `Pay ${amountDue} with PayPal` : `Continue with ${amountDue}`}
-      onPress={() => void selection.startPayment(account, fee)}
-    />
+    <>
+      {fee > 0 && (
+        <Text variant="caption" tone="secondary" className="text-center">
+          A refund returns the deal total, but not the fee.
+        </Text>
+      )}
+      <CommandButton
+        command={selection.command}
+        label={account.method === 'paypal' ? `Pay ${amountDue} with PayPal` : `Continue with ${amountDue}`}
+        onPress={() => void selection.startPayment(account, fee)}
+      />
+    </>
   );
   return (
     <Screen title="Checkout" footer={footer}>
@@ -66,7 +73,6 @@ export function MethodSelection({
           <KeyValue label="You pay" value={amountDue} isTotal />
           <Text variant="small" tone="secondary">
             Valisa holds the deal total until you have the item, and takes no commission.
-            {fee > 0 ? ' A refund returns the deal total, but not the fee.' : ''}
           </Text>
         </Card>
       ) : (

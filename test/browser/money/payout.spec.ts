@@ -29,7 +29,7 @@ async function withdrawEverything(page: Page, method: PaymentMethod) {
   await pressButton(page, /Add a payout method/);
   await page.getByRole('radio', { name: METHOD_LABELS[method] }).click();
   if (method === 'crypto') await page.getByRole('radio', { name: 'EURC on Base' }).click();
-  await page.getByRole('textbox').fill(SAMPLE_PAYOUT_METHODS[method].reference.toLowerCase());
+  await page.getByRole('textbox').first().fill(SAMPLE_PAYOUT_METHODS[method].reference.toLowerCase());
   await expectText(page, SAMPLE_PAYOUT_METHODS[method].reference);
   await pressButton(page, 'Save payout method');
 

@@ -88,6 +88,17 @@ describe('the payout reference', () => {
     expect(dump).not.toContain(bank.reference);
   });
 
+  test('includes the account holder, which is encrypted with it', async ({ server }) => {
+    const { traveler, moderator } = await setUpDeal(server, 'delivered');
+    await traveler.runCommand('setPayoutMethod', { ...bank, holderName: 'Kenji Watanabe' });
+    const { payoutRef } = await moderator.runCommand(
+      'claimPayout',
+      await traveler.runCommand('withdrawBalance', { currency: 'EUR' }),
+    );
+    expect(payoutRef).toBe(`Kenji Watanabe\n${bank.reference}`);
+    expect(await dumpDatabase(server)).not.toContain('Watanabe');
+  });
+
   test('is in no document or log after a PayPal failure', async ({ server }) => {
     const logSpy = vi.spyOn(logger, 'error').mockReturnValue();
     onTestFinished(() => logSpy.mockRestore());

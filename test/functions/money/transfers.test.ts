@@ -87,6 +87,17 @@ describe('confirming a transfer', () => {
     );
   });
 
+  test('a hash that two buyers report is flagged on both transfers', async ({ server }) => {
+    const [first, second] = await Promise.all([setUpDeal(server, 'agreed'), setUpDeal(server, 'agreed')]);
+    const { transferRef } = await reportTransfer(first.buyer, first.dealId, 'crypto');
+    const { paymentId } = await reportTransfer(second.buyer, second.dealId, 'crypto');
+    await second.buyer.runCommand('reportTransfer', { paymentId, transferRef });
+    expect(await server.readCollection('transfers')).toMatchObject([
+      { isContested: true },
+      { isContested: true },
+    ]);
+  });
+
   test('two moderators who confirm at once book it once', async ({ server }) => {
     const { buyer, moderator, dealId } = await setUpDeal(server, 'agreed');
     const moderators = [moderator, await server.createMember({ isModerator: true })];

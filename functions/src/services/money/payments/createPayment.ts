@@ -51,6 +51,7 @@ export function createPayment(
       travelerId: deal.travelerId,
       account,
       reportedRef: null,
+      isContested: false,
       rejectionReason: null,
     });
   }

@@ -14,8 +14,11 @@ import type { CommandInput } from '@/shared/commands/table';
 import { formatAmount } from '@/shared/money/amount';
 import type { Payment } from '@/shared/money/documents';
 import { PAYMENT_FAILURE_MESSAGES } from '@/shared/money/labels';
+import { buildTransfersByReportQuery } from '@/shared/money/queries';
 import { readTransferRef } from '@/shared/money/transferRef';
 import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
+
+const NO_REPORT = { reportedRef: null, isContested: false, rejectionReason: null };
 
 /** Refuses a PayPal Payment as `notFound`, since it has no transfer. */
 async function requireTransferPayment(unit: UnitOfWork, paymentId: string): Promise<Payment> {
@@ -49,7 +52,15 @@ export async function reportTransfer(
   if (payment.buyerId !== memberId) throwRefusal('notFound');
   if (payment.status !== 'pending') throwRefusal('transferClosed');
   const { transferRef } = await identifyNewTransfer(unit, payment, input.transferRef);
-  unit.update('transfers', payment.id, { reportedRef: transferRef, rejectionReason: null });
+  const rivals = (await unit.query(buildTransfersByReportQuery(transferRef))).filter(
+    ({ id }) => id !== payment.id,
+  );
+  for (const rival of rivals) unit.update('transfers', rival.id, { isContested: true });
+  unit.update('transfers', payment.id, {
+    ...NO_REPORT,
+    reportedRef: transferRef,
+    isContested: rivals.length > 0,
+  });
   await syncDeal(unit, setPaymentStage(unit, payment, 'awaiting_moderator'));
   return {};
 }
@@ -63,7 +74,7 @@ export async function confirmTransfer(
   const payment = await requireTransferPayment(unit, input.paymentId);
   assertNoConflictOfInterest(moderatorId, payment.memberIds);
   const { key } = await identifyNewTransfer(unit, payment, input.transferRef);
-  unit.update('transfers', payment.id, { reportedRef: null, rejectionReason: null });
+  unit.update('transfers', payment.id, NO_REPORT);
   await receivePayment(unit, payment, {
     key,
     amount: input.amount,
@@ -91,7 +102,7 @@ export async function rejectTransfer(
   assertNoConflictOfInterest(moderatorId, payment.memberIds);
   if (payment.stage !== 'awaiting_moderator') throwRefusal('transferNotReported');
 
-  unit.update('transfers', paymentId, { reportedRef: null, rejectionReason: reason });
+  unit.update('transfers', paymentId, { ...NO_REPORT, rejectionReason: reason });
   const canTopUp = payment.receivedAmount > 0 && (await isDealPayable(unit, payment.dealId));
   const updatedPayment = canTopUp
     ? setPaymentStage(unit, payment, 'awaiting_transfer')

@@ -57,7 +57,7 @@ export async function reencryptPayoutRef(unit: UnitOfWork, secretId: string): Pr
 /** Refuses a moderator's `text` that quotes the secret's account or address, since `text` is stored in clear. */
 export async function assertNoPayoutRef(unit: UnitOfWork, secretId: string, text: string): Promise<void> {
   const secret = await unit.get('payoutSecrets', secretId);
-  const accountNumber = secret && decryptPayoutRef(unit, secret).split(' ').at(-1);
+  const accountNumber = secret && decryptPayoutRef(unit, secret).split(/\s/).at(-1);
   if (accountNumber && normalizeReference(text).includes(normalizeReference(accountNumber)))
     throwRefusal('payoutRefQuoted');
 }

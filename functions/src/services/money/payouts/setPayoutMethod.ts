@@ -29,16 +29,17 @@ export async function setPayoutMethod(
   input: CommandInput<'setPayoutMethod'>,
 ): Promise<EmptyResult> {
   assertOffered(unit.backend.settings.operator, input);
-  const { method, accountId, reference } = input;
+  const { method, accountId, reference, holderName } = input;
+  const destination = holderName ? `${holderName}\n${reference}` : reference;
   const [previous, secret] = await Promise.all([
     unit.get('payoutMethods', memberId),
     unit.get('payoutSecrets', memberId),
   ]);
   const isUnchanged =
-    secret && previous?.accountId === accountId && decryptPayoutRef(unit, secret) === reference;
+    secret && previous?.accountId === accountId && decryptPayoutRef(unit, secret) === destination;
   if (isUnchanged) return {};
 
-  savePayoutRef(unit, { id: memberId, ownerId: memberId }, reference);
+  savePayoutRef(unit, { id: memberId, ownerId: memberId }, destination);
   const usableAt = previous ? unit.now + DURATIONS.payoutMethodChangeDelay : null;
   unit.set('payoutMethods', {
     id: memberId,
