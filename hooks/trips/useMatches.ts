@@ -1,7 +1,9 @@
 import { useEffect, useMemo } from 'react';
 
 import { type LiveList, useLiveList } from '@/hooks/data/useLiveList';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import type { ItemRequest } from '@/shared/listings/documents';
+import { REFUSALS } from '@/shared/refusals';
 import type { Trip } from '@/shared/trips/documents';
 import { isTripMatch } from '@/shared/trips/matching';
 import { buildCandidateRequestsQuery, buildCandidateTripsQuery } from '@/shared/trips/queries';
@@ -22,13 +24,18 @@ function useMatchSearch<Item>(
   matches: Item[],
   limits: MatchSearchLimits,
 ): LiveList<Item> {
-  const { items, hasMore, loadMore, isLoading } = candidates;
+  const { items, hasMore, loadMore, isLoading, isSynced } = candidates;
+  const isOffline = useIsOffline();
   const isSearching =
     hasMore && matches.length < limits.targetMatchCount && items.length < limits.maxCandidateCount;
   useEffect(() => {
     if (isSearching) loadMore();
   }, [isSearching, items, loadMore]);
-  return { ...candidates, items: matches, isLoading: isLoading || isSearching };
+
+  // A cached list does not record whether more pages exist, so it cannot prove that nothing matches.
+  const isInconclusive = matches.length === 0 && items.length > 0 && (isOffline || !isSynced);
+  if (isInconclusive && isOffline) return { ...candidates, items: matches, error: REFUSALS.offline };
+  return { ...candidates, items: matches, isLoading: isLoading || isSearching || isInconclusive };
 }
 
 export function useMatchingRequests(trip: Trip, limits = FIRST_MATCH_LIMITS): LiveList<ItemRequest> {

@@ -27,7 +27,10 @@ export function FillBagScreen({ trip }: { trip: Trip }): ReactElement {
   const { plan } = planner;
   const plannedRequests = new Set(plan.requests);
   const otherRequests = matches.items.filter((request) => !plannedRequests.has(request));
-  const planLabel = plan.isOptimal && !matches.hasMore ? 'Your best bag earns' : 'The best bag so far earns';
+  const planLabel =
+    plan.isOptimal && matches.isSynced && !matches.hasMore
+      ? 'Your best bag earns'
+      : 'The best bag so far earns';
 
   function renderRequest(request: ItemRequest): ReactElement {
     return (
