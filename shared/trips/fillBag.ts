@@ -20,7 +20,7 @@ export interface BagLimits {
   cash: number | null;
 }
 
-export interface FilledBag<Candidate extends BagCandidate> extends BagTotals {
+interface FilledBag<Candidate extends BagCandidate> extends BagTotals {
   /** The chosen candidates, in input order. */
   items: Candidate[];
   /** `false` when the work bound ended the search before `items` was proven best. They fit either way. */
