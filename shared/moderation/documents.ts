@@ -46,14 +46,17 @@ export interface Dispute extends Pick<Deal, 'buyerId' | 'travelerId' | 'memberId
   createdAt: number;
 }
 
+export interface StatementContent {
+  text: string;
+  photoIds: string[];
+}
+
 /** What a party adds to a dispute after it was opened. */
-export interface DisputeStatement {
+export interface DisputeStatement extends StatementContent {
   id: string;
   disputeId: string;
   /** The author. */
   ownerId: string;
-  text: string;
-  photoIds: string[];
   createdAt: number;
 }
 

@@ -19,26 +19,28 @@ function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
   const [collection = '', id = ''] = entry.subjectPath.split('/');
   return (
     <Card>
-      <View className="gap-0.5">
-        <Text variant="caption" tone="secondary">
-          {entry.moderatorId ? moderator.name : 'The operator'} · {formatDateTime(entry.createdAt)}
-        </Text>
-        <Text variant="bodyStrong">{AUDIT_ACTION_LABELS[entry.action]}</Text>
-        {entry.summary ? (
-          <Text variant="small" tone="secondary">
-            {entry.summary}
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 gap-0.5">
+          <Text variant="bodyStrong">{AUDIT_ACTION_LABELS[entry.action]}</Text>
+          <Text variant="caption" tone="secondary">
+            {entry.moderatorId ? moderator.name : 'The operator'} · {formatDateTime(entry.createdAt)}
           </Text>
-        ) : null}
+        </View>
+        <ViewCaseButton collection={collection} id={id} />
       </View>
+      {entry.summary ? (
+        <Text variant="small" tone="secondary">
+          {entry.summary}
+        </Text>
+      ) : null}
       {entry.reason ? <Text selectable>{entry.reason}</Text> : null}
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="shrink flex-row flex-wrap gap-2">
+      {entry.memberIds.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
           {entry.memberIds.map((memberId) => (
             <MemberTag key={memberId} memberId={memberId} />
           ))}
         </View>
-        <ViewCaseButton collection={collection} id={id} />
-      </View>
+      )}
     </Card>
   );
 }

@@ -22,15 +22,18 @@ interface CaseMembersProps {
 
 /** The members whom a case is about. */
 export function CaseMembers({ source, targetType, memberIds, canSuspend }: CaseMembersProps): ReactElement {
+  const captions = MEMBER_CAPTIONS[targetType];
   return (
     <Section title="Who it concerns">
       <RowGroup>
         {memberIds.map((memberId, index) => (
-          <MemberRow key={memberId} memberId={memberId} caption={MEMBER_CAPTIONS[targetType][index]} />
+          <MemberRow key={memberId} memberId={memberId} caption={captions[index]} />
         ))}
       </RowGroup>
       {canSuspend &&
-        memberIds.map((memberId) => <SuspendButton key={memberId} memberId={memberId} source={source} />)}
+        memberIds.map((memberId, index) => (
+          <SuspendButton key={memberId} memberId={memberId} caption={captions[index]} source={source} />
+        ))}
     </Section>
   );
 }

@@ -7,22 +7,28 @@ import type { CaseReference } from '@/shared/moderation/documents';
 
 interface SuspendButtonProps {
   memberId: string;
+  /** The member's part in the case. Unlike a name, it always tells two parties apart. */
+  caption?: string;
   source: CaseReference;
 }
 
 /** It renders nothing for a deleted account. */
-export function SuspendButton({ memberId, source }: SuspendButtonProps): ReactElement | null {
+export function SuspendButton({
+  memberId,
+  caption = 'Member',
+  source,
+}: SuspendButtonProps): ReactElement | null {
   const { user, name } = useMemberCard(memberId);
   if (!user) return null;
   if (user.suspended) return <Notice tone="warning" icon="ban-outline" message={`${name} is suspended.`} />;
   return (
     <DecisionButton
-      label={`Suspend ${name}`}
+      label={`Suspend the ${caption.toLowerCase()}`}
       variant="quietDanger"
       icon="ban-outline"
       commandName="suspendMember"
       buildInput={(reason) => ({ memberId, source, reason })}
-      title="Suspend this member?"
+      title={`Suspend ${name}?`}
       message="Their listings and trips are hidden, and their unpaid deals are cancelled for good. They can still finish or dispute funded deals."
       reasonHint="They will read this. Do not say who reported them."
       successMessage="Member suspended"

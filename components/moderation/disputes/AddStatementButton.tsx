@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { DiscardChangesGuard } from '@/components/commands/DiscardChangesGuard';
@@ -7,30 +8,45 @@ import { EvidenceField } from '@/components/moderation/disputes/EvidenceField';
 import { Button, Sheet, showToast, Text } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
-import type { CommandInput } from '@/shared/commands/table';
 import type { DealRole } from '@/shared/deals/documents';
 import { getOtherRole } from '@/shared/deals/roles';
 import { LIMITS } from '@/shared/limits';
 import { moderationCommands } from '@/shared/moderation/commands';
 import { canAddStatement, listRolesWithoutStatement } from '@/shared/moderation/disputes';
-import type { Dispute } from '@/shared/moderation/documents';
+import type { Dispute, StatementContent } from '@/shared/moderation/documents';
 import { REFUSALS } from '@/shared/refusals';
 
+const EMPTY_STATEMENT: StatementContent = { text: '', photoIds: [] };
+
+interface AddStatementButtonProps {
+  dispute: Dispute;
+  role: DealRole;
+  /** The form's initial content. The sheet starts open when there is any. */
+  draft?: StatementContent;
+}
+
+function hasContent({ text, photoIds }: StatementContent): boolean {
+  return text !== '' || photoIds.length > 0;
+}
+
 /** Opens the statement form in a sheet. Closing the sheet keeps what was typed. */
-export function AddStatementButton({ dispute, role }: { dispute: Dispute; role: DealRole }): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
+export function AddStatementButton({
+  dispute,
+  role,
+  draft = EMPTY_STATEMENT,
+}: AddStatementButtonProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(hasContent(draft));
   const command = useCommand('addDisputeStatement');
-  const defaultValues: CommandInput<'addDisputeStatement'> = {
-    disputeId: dispute.id,
-    text: '',
-    photoIds: [],
-  };
-  const form = useSchemaForm({ schema: moderationCommands.addDisputeStatement.input, defaultValues });
+  const form = useSchemaForm({
+    schema: moderationCommands.addDisputeStatement.input,
+    defaultValues: { disputeId: dispute.id, ...draft },
+  });
+  const hasUnsentContent = useWatch({ control: form.control, compute: hasContent });
 
   const sendStatement = form.handleSubmit(async (input) => {
     if (!(await command.run(input))) return;
     setIsOpen(false);
-    form.reset();
+    form.reset({ disputeId: dispute.id, ...EMPTY_STATEMENT });
     showToast('Statement added', 'success');
   });
 
@@ -64,7 +80,7 @@ export function AddStatementButton({ dispute, role }: { dispute: Dispute; role: 
         />
         <EvidenceField control={form.control} name="photoIds" />
       </Sheet>
-      <DiscardChangesGuard hasChanges={form.formState.isDirty} />
+      <DiscardChangesGuard hasChanges={hasUnsentContent} />
     </>
   );
 }

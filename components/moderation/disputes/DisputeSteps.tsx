@@ -5,7 +5,7 @@ import { listRolesWithoutStatement } from '@/shared/moderation/disputes';
 import type { Dispute } from '@/shared/moderation/documents';
 
 const STEPS = [
-  { title: 'The deal is paused', detail: 'The money stays in escrow, and the handover code stops working.' },
+  { title: 'The deal pauses', detail: 'The money stays in escrow, and the handover code stops working.' },
   {
     title: 'You both give your side',
     detail: 'The moderator sees the terms, the receipt and your statements, but not your chat.',

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { DiscardChangesGuard } from '@/components/commands/DiscardChangesGuard';
@@ -8,20 +9,20 @@ import { DisputeSteps } from '@/components/moderation/disputes/DisputeSteps';
 import { EvidenceField } from '@/components/moderation/disputes/EvidenceField';
 import { Notice, Screen } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
-import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
-import type { CommandInput } from '@/shared/commands/table';
+import type { OpenDisputeForm } from '@/hooks/moderation/useOpenDisputeForm';
 import type { Deal } from '@/shared/deals/documents';
 import { getOtherRole } from '@/shared/deals/roles';
 import { LIMITS } from '@/shared/limits';
-import { moderationCommands } from '@/shared/moderation/commands';
 
-export function OpenDisputeScreen({ deal }: { deal: Deal }): ReactElement {
+export function OpenDisputeScreen({ deal, form }: { deal: Deal; form: OpenDisputeForm }): ReactElement {
   const { role, isAllowed } = useDealFlow(deal);
   const command = useCommand('openDispute');
-  const defaultValues: CommandInput<'openDispute'> = { dealId: deal.id, reason: '', evidence: [] };
-  const form = useSchemaForm({ schema: moderationCommands.openDispute.input, defaultValues });
-  const openDispute = form.handleSubmit((input) => command.run(input));
+  const { isDirty } = useFormState({ control: form.control });
+
+  const openDispute = form.handleSubmit(async (input) => {
+    if (await command.run(input)) form.reset();
+  });
 
   return (
     <Screen
@@ -43,7 +44,7 @@ export function OpenDisputeScreen({ deal }: { deal: Deal }): ReactElement {
       />
       <EvidenceField control={form.control} name="evidence" />
       <DisputeSteps dispute={null} />
-      <DiscardChangesGuard hasChanges={form.formState.isDirty} />
+      <DiscardChangesGuard hasChanges={isDirty} />
     </Screen>
   );
 }

@@ -11,11 +11,17 @@ import { DealMoneyStatus } from '@/components/money/DealMoneyStatus';
 import { Button, Notice, Screen } from '@/components/ui';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
 import type { Deal } from '@/shared/deals/documents';
-import type { Dispute } from '@/shared/moderation/documents';
+import type { Dispute, StatementContent } from '@/shared/moderation/documents';
 import { REFUSALS } from '@/shared/refusals';
 
+interface PartyDisputeScreenProps {
+  deal: Deal;
+  dispute: Dispute;
+  statementDraft?: StatementContent;
+}
+
 /** A dispute as its buyer or its traveler sees it. */
-export function PartyDisputeScreen({ deal, dispute }: { deal: Deal; dispute: Dispute }): ReactElement {
+export function PartyDisputeScreen({ deal, dispute, statementDraft }: PartyDisputeScreenProps): ReactElement {
   const { role } = useDealFlow(deal);
 
   if (dispute.status === 'resolved') {
@@ -35,7 +41,10 @@ export function PartyDisputeScreen({ deal, dispute }: { deal: Deal; dispute: Dis
   }
 
   return (
-    <Screen title="Dispute" footer={<AddStatementButton dispute={dispute} role={role} />}>
+    <Screen
+      title="Dispute"
+      footer={<AddStatementButton dispute={dispute} role={role} draft={statementDraft} />}
+    >
       <DisputedItem item={deal} />
       {deal.hasOpenChargeback && <Notice tone="warning" message={REFUSALS.dealLockedByChargeback} />}
       {deal.disputeWithdrawalBy && <WithdrawalProposalCard deal={deal} disputeId={dispute.id} />}

@@ -4,14 +4,14 @@ import { useController } from 'react-hook-form';
 import { CommandButton } from '@/components/commands/CommandButton';
 import { FormTextField } from '@/components/commands/FormTextField';
 import { OwnReportCard } from '@/components/moderation/reports/OwnReportCard';
-import { ChoiceRow, FieldMessage, Notice, RowGroup, Sheet, showToast, Text } from '@/components/ui';
+import { ListRow, Notice, RowGroup, Sheet, showToast, Text } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { LIMITS } from '@/shared/limits';
 import { moderationCommands } from '@/shared/moderation/commands';
-import type { ReportTarget } from '@/shared/moderation/documents';
+import type { ReportCategory, ReportTarget } from '@/shared/moderation/documents';
 import { buildMyOpenReportQuery } from '@/shared/moderation/queries';
 import {
   REPORT_CATEGORIES_BY_TARGET,
@@ -25,16 +25,22 @@ interface ReportSheetProps extends ReportTarget {
   onClose: () => void;
 }
 
-/** The report form, or the member's own report while it is open. Closing the sheet keeps what was typed. */
+interface ReportValues extends ReportTarget {
+  category: ReportCategory | null;
+  reason: string;
+}
+
+/** Asks for a category and then for details, or shows the member's open report. Closing keeps what was typed. */
 export function ReportSheet({ targetType, targetId, isOpen, onClose }: ReportSheetProps): ReactElement {
   const memberId = useMemberId();
   const [openReport] = useLiveList(isOpen ? buildMyOpenReportQuery(memberId, targetId) : null).items;
   const command = useCommand('submitReport');
-  const form = useSchemaForm({
-    schema: moderationCommands.submitReport.input,
-    defaultValues: { targetType, targetId, category: '', reason: '' },
-  });
-  const category = useController({ control: form.control, name: 'category' });
+  const defaultValues: ReportValues = { targetType, targetId, category: null, reason: '' };
+  const form = useSchemaForm({ schema: moderationCommands.submitReport.input, defaultValues });
+  const { value: category, onChange: setCategory } = useController({
+    control: form.control,
+    name: 'category',
+  }).field;
   const title = `Report this ${REPORT_TARGET_NOUNS[targetType]}`;
 
   const submitReport = form.handleSubmit(async (input) => {
@@ -53,6 +59,23 @@ export function ReportSheet({ targetType, targetId, isOpen, onClose }: ReportShe
     );
   }
 
+  if (!category) {
+    return (
+      <Sheet isOpen={isOpen} onClose={onClose} title={title}>
+        <Text tone="secondary">Only our moderators read it. We never say who reported.</Text>
+        <RowGroup title="What is wrong?">
+          {REPORT_CATEGORIES_BY_TARGET[targetType].map((option) => (
+            <ListRow
+              key={option}
+              title={REPORT_CATEGORY_LABELS[option]}
+              onPress={() => setCategory(option)}
+            />
+          ))}
+        </RowGroup>
+      </Sheet>
+    );
+  }
+
   return (
     <Sheet
       isOpen={isOpen}
@@ -60,29 +83,20 @@ export function ReportSheet({ targetType, targetId, isOpen, onClose }: ReportShe
       title={title}
       footer={<CommandButton label="Send report" command={command} onPress={() => void submitReport()} />}
     >
-      <Text tone="secondary">Only our moderators read it. We never say who reported.</Text>
-      {targetType === 'deal' && (
-        <Notice message="A report does not pause the deal or move its money. For that, cancel or open a dispute." />
-      )}
-      <RowGroup title="What is wrong?" role="radiogroup">
-        {REPORT_CATEGORIES_BY_TARGET[targetType].map((value) => (
-          <ChoiceRow
-            key={value}
-            title={REPORT_CATEGORY_LABELS[value]}
-            isSelected={category.field.value === value}
-            onPress={() => category.field.onChange(value)}
-          />
-        ))}
+      <RowGroup>
+        <ListRow title={REPORT_CATEGORY_LABELS[category]} value="Change" onPress={() => setCategory(null)} />
       </RowGroup>
-      <FieldMessage error={category.fieldState.error?.message} />
       <FormTextField
         control={form.control}
         name="reason"
-        label={category.field.value === 'other' ? 'Details' : 'Details (optional)'}
+        label={category === 'other' ? 'Details' : 'Details (optional)'}
         hint="Moderators cannot read your chats, so quote what matters."
         characterLimit={LIMITS.reasonLength}
         multiline
       />
+      {targetType === 'deal' && (
+        <Notice message="A report does not pause the deal or move its money. For that, cancel or open a dispute." />
+      )}
     </Sheet>
   );
 }

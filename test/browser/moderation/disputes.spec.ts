@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { readDocument } from '@/functions/src/store/read';
-import { fillField, findText, pressButton, readDeal } from '@/test/browser/deals/fixtures';
+import { readDeal } from '@/test/browser/deals/fixtures';
 import { openQueuedCase, submitDecision, test } from '@/test/browser/moderation/fixtures';
 import { expect } from '@/test/browser/support/fixtures';
+import { fillField, findText, pressButton } from '@/test/browser/support/locators';
 import { choosePhoto } from '@/test/browser/support/photos';
 import { playDeal } from '@/test/scenarios/deals';
 import { openDispute } from '@/test/scenarios/moderation';

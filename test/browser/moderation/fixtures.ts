@@ -1,7 +1,8 @@
 import type { Page } from '@playwright/test';
 
-import { test as dealTest, fillField, pressButton } from '@/test/browser/deals/fixtures';
+import { test as dealTest } from '@/test/browser/deals/fixtures';
 import { expect } from '@/test/browser/support/fixtures';
+import { fillField, pressButton } from '@/test/browser/support/locators';
 import { createMember, type Member } from '@/test/support/account';
 
 export const test = dealTest.extend<{ moderator: Member }>({

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { readDocument } from '@/functions/src/store/read';
 import { setMemberRole } from '@/scripts/moderators/setMemberRole';
-import { fillField, findText, pressButton } from '@/test/browser/deals/fixtures';
 import { openQueuedCase, submitDecision, test } from '@/test/browser/moderation/fixtures';
 import { expect } from '@/test/browser/support/fixtures';
+import { fillField, findText, pressButton } from '@/test/browser/support/locators';
 import { publishOffer } from '@/test/scenarios/listings';
 import { adminAuth, adminFirestore } from '@/test/support/admin';
 
@@ -22,7 +22,7 @@ test('a member reports a listing, and a newly granted moderator takes it down an
   await test.step('report', async () => {
     const buyerPage = await openPage(buyer, { route: `/offers/${offerId}` });
     await pressButton(buyerPage, 'Report');
-    await buyerPage.getByRole('radio', { name: 'Scam or fraud' }).click();
+    await pressButton(buyerPage, 'Scam or fraud');
     await fillField(buyerPage, 'Details', 'He asked me for a wire transfer.');
     await pressButton(buyerPage, 'Send report');
     await expect(buyerPage.getByText('Report sent')).toBeVisible();
@@ -46,7 +46,7 @@ test('a member reports a listing, and a newly granted moderator takes it down an
   });
 
   await test.step('suspend', async () => {
-    await submitDecision(page, 'Suspend Kenji', 'Asked a buyer to pay outside escrow.');
+    await submitDecision(page, 'Suspend the traveler', 'Asked a buyer to pay outside escrow.');
     await expect(findText(page, 'Kenji is suspended.')).toBeVisible();
     await expect
       .poll(() => readDocument(adminFirestore, 'offers', otherOfferId))
