@@ -248,6 +248,85 @@ service cloud.firestore {
       allow list: if hasBoundedLimit() && isModerator();
     }
 
+    function canReadProfile(memberId) {
+      let followPath = /databases/$(database)/documents/follows/$(request.auth.uid + '_' + memberId);
+      return isCaller(memberId)
+        || (!getUser(memberId).suspended
+          && (getUser(memberId).visibility == 'public' || get(followPath).data.status == 'approved'));
+    }
+
+    match /profiles/{memberId} {
+      allow get: if isSignedIn() && canReadProfile(memberId);
+    }
+
+    match /followCounts/{memberId} {
+      allow get: if isSignedIn() && canReadProfile(memberId);
+    }
+
+    // `get` is decided by the id, here and for blocks, so that a screen can listen before the document exists.
+    match /follows/{followId} {
+      allow get: if includesCaller(followId.split('_'));
+      allow list: if hasBoundedLimit() && (isCaller(resource.data.followerId) || isCaller(resource.data.followeeId));
+    }
+
+    match /blocks/{blockId} {
+      allow get: if isCaller(blockId.split('_')[0]);
+    }
+
+    match /blockLists/{memberId} {
+      allow get: if isCaller(memberId);
+    }
+
+    match /feedEntries/{entryId} {
+      allow list: if isCaller(resource.data.ownerId) && hasBoundedLimit();
+    }
+
+    match /savedSearches/{searchId} {
+      function isNullOrString(value, maxSize) {
+        return value == null || (value is string && value.size() <= maxSize);
+      }
+
+      function isNullOrAmount(value) {
+        return value == null || (value is int && value >= 0);
+      }
+
+      function isValidPriceRange(price) {
+        return price.keys().hasOnly(['currency', 'min', 'max'])
+          && price.currency.matches('[A-Z]{3}')
+          && isNullOrAmount(price.min)
+          && isNullOrAmount(price.max);
+      }
+
+      function isValidFilters(filters) {
+        return filters.keys().hasOnly(['kind', 'category', 'originCountry', 'destCountry', 'price'])
+          && filters.kind in [null, 'request', 'offer']
+          && isNullOrString(filters.category, 30)
+          && isNullOrString(filters.originCountry, 2)
+          && isNullOrString(filters.destCountry, 2)
+          && (filters.price == null || isValidPriceRange(filters.price));
+      }
+
+      // The id ends in an index from 0 to 19, which limits a member to 20 searches.
+      function isValidSavedSearch(data) {
+        return data.keys().hasOnly(['id', 'ownerId', 'query', 'filters', 'matchKeys', 'createdAt'])
+          && data.id == searchId
+          && searchId.matches(data.ownerId + '_1?[0-9]')
+          && data.query is string
+          && data.query.size() <= 200
+          && isValidFilters(data.filters)
+          && data.matchKeys is list
+          && data.matchKeys.size() <= 2
+          && data.matchKeys.join('').size() <= 120
+          && data.createdAt is int;
+      }
+
+      allow list: if isCaller(resource.data.ownerId) && hasBoundedLimit();
+      allow create: if isCaller(request.resource.data.ownerId)
+        && hasAccount(request.auth.uid)
+        && isValidSavedSearch(request.resource.data);
+      allow delete: if isCaller(searchId.split('_')[0]);
+    }
+
     match /disputes/{disputeId} {
       allow get: if includesCaller(resource.data.memberIds) || isModerator();
       allow list: if hasBoundedLimit() && isModerator();

@@ -1,4 +1,18 @@
 import type { HandlerTable } from '@/functions/src/commands/handler';
+import { blockMember, unblockMember } from '@/functions/src/services/people/blocks';
+import {
+  approveFollower,
+  followMember,
+  removeFollower,
+  unfollowMember,
+} from '@/functions/src/services/people/follows';
 import type { peopleCommands } from '@/shared/people/commands';
 
-export const peopleHandlers: HandlerTable<typeof peopleCommands> = {};
+export const peopleHandlers: HandlerTable<typeof peopleCommands> = {
+  followMember,
+  unfollowMember,
+  approveFollower,
+  removeFollower,
+  blockMember,
+  unblockMember,
+};
