@@ -1,5 +1,6 @@
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
+import { useBlockedMemberIds } from '@/hooks/people/useBlockedMemberIds';
 import { getDirectThreadId } from '@/shared/chat/thread';
 import type { Deal } from '@/shared/deals/documents';
 
@@ -13,10 +14,7 @@ export function useThreadClosure(otherMemberId: string, deal: Deal | null): Thre
   const memberId = useMemberId();
   const { data: user } = useLiveDocument('users', memberId);
   const otherUser = useLiveDocument('users', otherMemberId);
-  const { data: ownBlock } = useLiveDocument(
-    'blocks',
-    deal?.isActive ? null : `${memberId}_${otherMemberId}`,
-  );
+  const isBlocked = useBlockedMemberIds().has(otherMemberId);
   const needsExistingThread = deal === null && user?.suspended === true;
   const directThread = useLiveDocument(
     'threads',
@@ -25,6 +23,6 @@ export function useThreadClosure(otherMemberId: string, deal: Deal | null): Thre
 
   if (deal?.isActive) return null;
   if (otherUser.isSynced && !otherUser.data) return 'memberDeleted';
-  if (ownBlock) return 'memberBlocked';
+  if (isBlocked) return 'memberBlocked';
   return directThread.isSynced && !directThread.data ? 'suspended' : null;
 }
