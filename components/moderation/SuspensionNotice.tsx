@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { Card, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
@@ -20,6 +21,7 @@ export function SuspensionNotice(): ReactElement | null {
         Your listings and trips are hidden, and you cannot publish, pay, withdraw or start a deal or a chat.
         You can still finish or dispute a funded deal, and a moderator can pay out your balance.
       </Text>
+      <Button label="Get help" variant="secondary" isCompact onPress={() => router.push('/help')} />
     </Card>
   );
 }
