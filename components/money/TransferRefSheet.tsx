@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { FormTextField } from '@/components/commands/FormTextField';
+import { getTransferRefFieldProps } from '@/components/money/transferRefFieldProps';
 import { Sheet, Text } from '@/components/ui';
 import type { CommandStatus } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { moneyCommands } from '@/shared/money/commands';
 import type { PaymentMethod } from '@/shared/money/documents';
-import { getTransferRefLabel, readTransferRef } from '@/shared/money/transferRef';
+import { readTransferRef } from '@/shared/money/transferRef';
 
 interface TransferRefSheetProps {
   isOpen: boolean;
@@ -53,13 +54,7 @@ export function TransferRefSheet({
       footer={<CommandButton command={command} label={submitLabel} onPress={() => void submitForm()} />}
     >
       <Text tone="secondary">{message}</Text>
-      <FormTextField
-        control={form.control}
-        name="transferRef"
-        label={getTransferRefLabel(method)}
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
+      <FormTextField control={form.control} name="transferRef" {...getTransferRefFieldProps(method)} />
     </Sheet>
   );
 }

@@ -42,7 +42,3 @@ export function findPaymentReference(text: string): string | null {
   const groups = PAYMENT_REFERENCE.exec(normalizeReference(text));
   return groups && ['VAL', ...groups.slice(1)].join('-');
 }
-
-export function getTransferRefLabel(method: PaymentMethod): string {
-  return method === 'crypto' ? 'Transaction hash' : 'Transaction number';
-}

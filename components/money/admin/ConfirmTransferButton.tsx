@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { FormTextField } from '@/components/commands/FormTextField';
+import { getTransferRefFieldProps } from '@/components/money/transferRefFieldProps';
 import { Notice, Sheet, showToast, Text } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
@@ -12,7 +13,7 @@ import { formatAmount, readAmount } from '@/shared/money/amount';
 import { moneyCommands } from '@/shared/money/commands';
 import type { Payment } from '@/shared/money/documents';
 import { getAmountDue } from '@/shared/money/paymentProgress';
-import { getTransferRefLabel, readTransferRef } from '@/shared/money/transferRef';
+import { readTransferRef } from '@/shared/money/transferRef';
 
 function findAmountWarning(payment: Payment, amount: number): string | null {
   if (payment.status !== 'pending')
@@ -68,13 +69,7 @@ export function ConfirmTransferButton({ payment }: { payment: Payment }): ReactE
           inputMode="decimal"
           suffix={currency}
         />
-        <FormTextField
-          control={form.control}
-          name="transferRef"
-          label={getTransferRefLabel(method)}
-          autoCapitalize="none"
-          autoCorrect={false}
-        />
+        <FormTextField control={form.control} name="transferRef" {...getTransferRefFieldProps(method)} />
         {warning ? <Notice tone="warning" message={warning} /> : null}
       </Sheet>
     </>

@@ -3,10 +3,10 @@ import {
   expectText,
   payWithPayPal,
   payWithTransfer,
-  pressButton,
   readDealMoney,
 } from '@/test/browser/money/steps';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { pressButton } from '@/test/browser/support/locators';
 import { createMember } from '@/test/support/account';
 
 test('Acceptance check 4: a successful PayPal payment is held and funds the deal', async ({ openPage }) => {

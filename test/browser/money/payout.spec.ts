@@ -4,14 +4,9 @@ import type { Page } from '@playwright/test';
 
 import type { PaymentMethod } from '@/shared/money/documents';
 import { METHOD_LABELS } from '@/shared/money/methods';
-import {
-  createAgreedDeal,
-  expectText,
-  payWithPayPal,
-  payWithTransfer,
-  pressButton,
-} from '@/test/browser/money/steps';
+import { createAgreedDeal, expectText, payWithPayPal, payWithTransfer } from '@/test/browser/money/steps';
 import { expect, test } from '@/test/browser/support/fixtures';
+import { pressButton } from '@/test/browser/support/locators';
 import { confirmHandover, uploadProof } from '@/test/scenarios/deals';
 import { createTransferRef, payByPayPal, SAMPLE_PAYOUT_METHODS } from '@/test/scenarios/money';
 import type { CommandClient } from '@/test/support/commandClient';

@@ -1,7 +1,7 @@
 import { describe, expect, vi } from 'vitest';
 
-import type { Operation } from '@/dev/standIns/paypal/faults';
 import { handleWebhook } from '@/functions/src/services/money/webhooks';
+import type { PayPalClient } from '@/functions/src/services/paypal/types';
 import {
   getOnlyItem,
   openChargeback,
@@ -23,12 +23,9 @@ import { approvePayPalPayment, payByPayPal, withdrawBalance } from '@/test/scena
 /** The call fails before taking effect; it takes effect and its reply is lost; the function dies after the reply. */
 const FAULTS = ['server_error', 'lost_response', 'crash'] as const;
 
-function injectFault(
-  server: TestBackend,
-  operation: Exclude<Operation, 'createToken'>,
-  fault: (typeof FAULTS)[number],
-) {
-  if (fault !== 'crash') return server.paypal.injectFault(operation, fault);
+function injectFault(server: TestBackend, operation: keyof PayPalClient, fault: (typeof FAULTS)[number]) {
+  const firstRequest = operation === 'findRefund' ? 'getCapture' : operation;
+  if (fault !== 'crash') return server.paypal.injectFault(firstRequest, fault);
   const callPayPal: (request: never) => Promise<unknown> = server.backend.paypal[operation];
   vi.spyOn(server.backend.paypal, operation).mockImplementationOnce(async (request: unknown) => {
     await callPayPal(request as never);
@@ -63,7 +60,7 @@ describe.for(FAULTS)('with the fault %s', (fault) => {
     },
   );
 
-  test.for(['getCapture', 'refundCapture'] as const)(
+  test.for(['findRefund', 'refundCapture'] as const)(
     'in %s, the sweep refunds the buyer once',
     async (operation, { server }) => {
       const { buyer, dealId } = await setUpDeal(server, 'funded');
@@ -105,7 +102,7 @@ describe.for(FAULTS)('with the fault %s', (fault) => {
     expect(await server.readCollection('refunds')).toMatchObject([{ status: 'returned' }]);
   });
 
-  test.for(['verifyWebhook', 'getDispute'] as const)(
+  test.for(['verifyWebhook', 'getDispute', 'getCapture'] as const)(
     'in %s, the repeated webhook books the chargeback once',
     async (operation, { server }) => {
       const { dealId } = await setUpDeal(server, 'funded');
