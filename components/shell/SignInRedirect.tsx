@@ -1,11 +1,11 @@
 import { Redirect, useUnstableGlobalHref } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { usePendingLink } from '@/hooks/account/pendingLink';
+import { recordPendingLink } from '@/hooks/account/pendingLink';
 
-/** Opens Welcome. With `keepsLink`, the current route opens again after the sign-in. */
-export function SignInRedirect({ keepsLink }: { keepsLink: boolean }): ReactElement {
+/** Opens Welcome. The route of a link opens again after the sign-in. */
+export function SignInRedirect(): ReactElement {
   const [href] = useState(useUnstableGlobalHref());
-  useEffect(() => usePendingLink.setState({ href: keepsLink ? href : null }), [href, keepsLink]);
+  useEffect(() => recordPendingLink(href), [href]);
   return <Redirect href="/welcome" />;
 }

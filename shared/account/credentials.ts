@@ -12,7 +12,9 @@ const email = z
   .string()
   .overwrite(normalizeEmail)
   .max(MAX_EMAIL_LENGTH, accountRefusals.invalidEmail)
-  .pipe(z.email({ pattern: z.regexes.rfc5322Email, error: accountRefusals.invalidEmail }));
+  .regex(z.regexes.html5Email, accountRefusals.invalidEmail)
+  // The HTML standard also accepts a domain without a dot.
+  .regex(/@.+\./, accountRefusals.invalidEmail);
 
 // A password is never trimmed or normalized.
 const password = z.string().min(1, 'Enter your password');

@@ -1,18 +1,25 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/components/account/LinkRow';
 import { OwnProfileHeader } from '@/components/account/profile/OwnProfileHeader';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
-import { RowGroup, Screen } from '@/components/ui';
+import { IconButton, RowGroup, Screen } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 
 export default function ProfileRoute(): ReactElement {
   const memberId = useMemberId();
   const { user } = useMemberCard(memberId);
+  const actions = (
+    <>
+      <IconButton icon="settings-outline" label="Settings" onPress={() => router.push('/settings')} />
+      <InboxBell />
+    </>
+  );
   return (
-    <Screen header="tab" title="Profile" actions={<InboxBell />}>
+    <Screen header="tab" title="Profile" actions={actions}>
       <SuspensionNotice />
       {user && <OwnProfileHeader user={user} />}
       {user?.role === 'moderator' && !user.suspended && (

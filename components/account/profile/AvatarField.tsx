@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { PhotoPickerNotice } from '@/components/photos/PhotoPickerNotice';
-import { Avatar, Button, IconButton, Text } from '@/components/ui';
+import { Avatar, Button, Icon, IconButton, Text } from '@/components/ui';
 import { type PhotoPicker, usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
 import { usePhotoSource } from '@/hooks/photos/usePhotoSource';
 
@@ -25,7 +25,14 @@ export function AvatarField({ name, photoId, onChange }: AvatarFieldProps): Reac
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-4">
-        <Avatar name={name.trim() || '?'} source={source} size="large" />
+        <View className="items-center justify-center">
+          <Avatar name={name} source={source} size="large" />
+          {!source && name.trim() === '' && (
+            <View className="absolute">
+              <Icon name="person-outline" size={32} tone="accent" />
+            </View>
+          )}
+        </View>
         <View className="flex-1 gap-1.5">
           <View className="flex-row flex-wrap items-center gap-1">
             <Button

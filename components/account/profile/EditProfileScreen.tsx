@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { IdentityFields } from '@/components/account/profile/IdentityFields';
 import { InterestsField } from '@/components/account/profile/InterestsField';
@@ -12,13 +12,17 @@ import { LIMITS } from '@/shared/limits';
 
 export function EditProfileScreen({ user, profile }: { user: User; profile: Profile }): ReactElement {
   const { displayName, country, avatarUrl } = user;
-  const { form, command } = useProfileForm({
-    displayName,
-    country,
-    avatarUrl,
-    bio: profile.bio,
-    interests: profile.interests,
-  });
+  const { bio, interests } = profile;
+  const { form, command } = useProfileForm({ displayName, country, avatarUrl, bio, interests });
+
+  // The form may have opened on a stale saved copy. Fields that the member has not edited follow the server.
+  const { reset } = form;
+  useEffect(() => {
+    reset(
+      { displayName, country, avatarUrl, bio, interests, interestText: '' },
+      { keepDirtyValues: true, keepDirty: true },
+    );
+  }, [reset, displayName, country, avatarUrl, bio, interests]);
 
   const submitForm = form.handleSubmit(async (input) => {
     if (!(await command.run(input))) return;

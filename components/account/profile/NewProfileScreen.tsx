@@ -62,7 +62,7 @@ export function NewProfileScreen(): ReactElement {
       >
         <PayoutMethodFields editor={payout} />
       </Section>
-      <DeleteAccountButton label="Delete my account instead" variant="quietDanger" isCompact />
+      <DeleteAccountButton label="Not for you? Delete my account" variant="quiet" isCompact />
       <ReauthenticateSheet
         isOpen={payout.command.refusal?.code === 'recentSignInRequired'}
         onClose={payout.command.clearRefusal}

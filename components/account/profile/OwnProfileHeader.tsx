@@ -4,13 +4,14 @@ import { View } from 'react-native';
 
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { Button, FigureTile, Text } from '@/components/ui';
+import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import type { User } from '@/shared/account/documents';
 import { formatDate } from '@/shared/calendar/format';
 import { getCountryName } from '@/shared/places/countries';
 import { formatCount } from '@/shared/text/formatCount';
 
 export function OwnProfileHeader({ user }: { user: User }): ReactElement {
-  const isRated = user.ratingCount > 0;
+  const { followerCount = 0, followingCount = 0 } = useLiveDocument('followCounts', user.id).data ?? {};
   return (
     <>
       <View className="flex-row items-center gap-4">
@@ -26,16 +27,19 @@ export function OwnProfileHeader({ user }: { user: User }): ReactElement {
       <View className="gap-2">
         <View className="flex-row flex-wrap gap-2">
           <FigureTile
-            icon="star-outline"
             label="Rating"
-            value={isRated ? user.ratingAvg.toFixed(1) : 'New'}
-            caption={isRated ? formatCount(user.ratingCount, 'rating') : 'No ratings yet'}
+            value={user.ratingCount > 0 ? user.ratingAvg.toFixed(1) : 'New'}
+            caption={formatCount(user.ratingCount, 'rating')}
           />
           <FigureTile
-            icon="checkmark-done-outline"
             label="Deals"
             value={user.completedDealCount.toLocaleString('en')}
-            caption="Completed"
+            caption="completed"
+          />
+          <FigureTile
+            label="Followers"
+            value={followerCount.toLocaleString('en')}
+            caption={`${followingCount.toLocaleString('en')} following`}
           />
         </View>
         <Button

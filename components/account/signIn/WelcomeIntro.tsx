@@ -7,7 +7,7 @@ import { RouteLine, Text } from '@/components/ui';
 const BENEFITS: IconListItem[] = [
   {
     icon: 'bag-handle-outline',
-    title: 'Ask for what you cannot buy at home',
+    title: 'Get what is not sold at home',
     text: 'A traveler buys it and hands it to you.',
   },
   { icon: 'airplane-outline', title: 'Earn on trips you already take', text: 'Valisa takes no commission.' },

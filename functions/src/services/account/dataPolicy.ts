@@ -53,8 +53,19 @@ export const DATA_POLICY: { [Name in CollectionName]: DataRule<Name>[] } = {
 
   blocks: [
     { field: 'ownerId', ...PERSONAL },
-    { field: 'blockedId', onExport: 'omit', onDelete: 'delete' },
+    { field: 'blockedId', onExport: 'omit', onDelete: erasers.removeReceivedBlock },
   ],
+  blockLists: [{ field: 'id', ...PERSONAL }],
+  follows: [
+    { field: 'followerId', onExport: 'include', onDelete: erasers.removeFollow },
+    { field: 'followeeId', onExport: 'include', onDelete: erasers.removeFollow },
+  ],
+  followCounts: [{ field: 'id', ...PERSONAL }],
+  feedEntries: [
+    { field: 'ownerId', ...PERSONAL },
+    { field: 'authorId', onExport: 'omit', onDelete: 'delete' },
+  ],
+  savedSearches: [{ field: 'ownerId', ...PERSONAL }],
 
   payments: [{ field: 'memberIds', onExport: redactions.redactPayment, onDelete: 'keep' }],
   transfers: [{ field: 'ownerId', onExport: 'include', onDelete: erasers.anonymizeTransfer }],

@@ -3,6 +3,8 @@ import type { Timestamp } from 'firebase-admin/firestore';
 import type { MemberDocument } from '@/functions/src/services/account/dataRule';
 import { cancelDeals } from '@/functions/src/services/deals/cancelUnfundedDeals';
 import { isEmptyBalance } from '@/functions/src/services/money/ledger/wallets';
+import { unblockMember } from '@/functions/src/services/people/blocks';
+import { deleteFollow } from '@/functions/src/services/people/followRecords';
 import { deletePhotoFiles } from '@/functions/src/services/photos/photoFiles';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { isMemberMessage, REMOVED_MESSAGE_FIELDS } from '@/shared/chat/message';
@@ -86,6 +88,19 @@ export async function deleteEmptyWallet(
 ): Promise<void> {
   const wallet = await unit.get('wallets', memberId);
   if (wallet && Object.values(wallet.balances).every(isEmptyBalance)) unit.delete('wallets', memberId);
+}
+
+/** Also corrects the other member's counts. */
+export function removeFollow(unit: UnitOfWork, { document }: MemberDocument<'follows'>): Promise<void> {
+  return deleteFollow(unit, document.followerId, document.followeeId);
+}
+
+/** Also removes the member from the blocker's list. */
+export async function removeReceivedBlock(
+  unit: UnitOfWork,
+  { memberId, document }: MemberDocument<'blocks'>,
+): Promise<void> {
+  await unblockMember(unit, document.ownerId, { memberId });
 }
 
 export function deletePhoto(unit: UnitOfWork, { document }: MemberDocument<'photos'>): void {
