@@ -15,7 +15,7 @@ import { selectExploreResults } from '@/shared/listings/exploreResults';
 import type { ListingSummary } from '@/shared/listings/listing';
 
 const SERVER_SEARCH_DELAY_MS = 250;
-/** A shorter list cannot be scrolled to its end, so its next page is loaded unasked. */
+/** A shorter list cannot be scrolled to its end, so its next page is loaded automatically. */
 const MIN_SCROLLABLE_COUNT = 4;
 
 interface ExploreListings extends LiveList<ListingSummary> {

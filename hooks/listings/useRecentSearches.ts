@@ -7,7 +7,7 @@ import { foldText } from '@/shared/text/foldText';
 const CACHE_KEY = 'recentSearches';
 const MAX_RECENT_SEARCH_COUNT = 8;
 
-interface RecentSearches {
+interface SearchHistoryControls {
   /** Newest first. */
   searchTexts: string[];
   addSearch: (searchText: string) => void;
@@ -15,7 +15,7 @@ interface RecentSearches {
 }
 
 /** They are kept in the member's cache, so signing out clears them. */
-export function useRecentSearches(): RecentSearches {
+export function useRecentSearches(): SearchHistoryControls {
   const memberId = useMemberId();
   const [searchTexts, setSearchTexts] = useState<string[]>([]);
 

@@ -29,7 +29,10 @@ async function restoreChunks(memberId: string, store: SeenListingsStore): Promis
 }
 
 function saveChunks(memberId: string, seenListings: SeenListings): void {
-  const listings = seenListings.listAll().sort((left, right) => right.seenAt - left.seenAt);
+  const listings = seenListings
+    .listAll()
+    .sort((left, right) => left.seenAt - right.seenAt)
+    .slice(-CHUNK_SIZE * CHUNK_KEYS.length);
   CHUNK_KEYS.forEach((key, index) =>
     writeCache(memberId, key, listings.slice(index * CHUNK_SIZE, (index + 1) * CHUNK_SIZE)),
   );

@@ -34,7 +34,7 @@ interface ExploreResults<Stream extends ListingStream> {
   staleListings: ListingSummary[];
   /** The streams whose next page continues `listings`. Empty when no unread page could match. */
   nextStreams: Stream[];
-  /** True when so few of the read documents matched that loading on unasked could read the whole database. */
+  /** True when so few of the read documents matched that automatic paging could read the whole database. */
   isReadBudgetSpent: boolean;
 }
 

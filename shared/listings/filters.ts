@@ -57,7 +57,7 @@ export function matchesFilters(listing: ListingSummary, filters: ListingFilters)
   );
 }
 
-export function formatPriceRange({ currency, min, max }: PriceRange): string {
+function formatPriceRange({ currency, min, max }: PriceRange): string {
   if (max === null) return min === null ? currency : `From ${formatAmount(min, currency)}`;
   const maxText = formatAmount(max, currency);
   return min === null ? `Up to ${maxText}` : `${formatAmount(min, currency)} – ${maxText}`;

@@ -6,7 +6,7 @@ export const MAX_SEEN_LISTING_COUNT = 2000;
 
 export type SeenListing = ListingSummary & { seenAt: number };
 
-/** Drops the long fields, which leaves about a tenth of the document. */
+/** Drops the long fields, which no card shows. */
 export function summarizeListing(listing: Listing, seenAt: number): SeenListing {
   const { description, productUrl, keywords, destLocation, ...summary } = { productUrl: null, ...listing };
   return { ...summary, photos: listing.photos.slice(0, 1), seenAt };

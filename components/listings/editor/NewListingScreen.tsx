@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { PublishButton } from '@/components/drafts/PublishButton';
@@ -24,17 +24,23 @@ interface NewListingEditorProps {
 }
 
 function NewListingEditor({ kind, initialValues, draftId }: NewListingEditorProps): ReactElement {
+  const navigation = useNavigation();
   const form = useListingForm(kind, initialValues);
   const commandName = PUBLISH_COMMAND_NAMES[kind];
   const editor = useDraftEditor({ commandName, form, draftId, getTitle: ({ title }) => title });
 
   async function publishListing(input: ListingInput): Promise<void> {
     const outcome = await editor.submit(input);
-    if (outcome?.status === 'queued') router.dismissTo(`/listings/mine?kind=${kind}`);
-    if (outcome?.status !== 'published') return;
-    const id = 'requestId' in outcome.result ? outcome.result.requestId : outcome.result.offerId;
-    showToast(PUBLISHED_MESSAGES[kind], 'success');
-    router.replace(`/${getListingPath({ kind, id })}`);
+    if (outcome?.status === 'published') showToast(PUBLISHED_MESSAGES[kind], 'success');
+    // The member may have left the editor during a slow upload.
+    if (!outcome || !navigation.isFocused()) return;
+
+    if (outcome.status === 'queued') {
+      router.dismissTo(`/listings/mine?kind=${kind}`);
+    } else {
+      const id = 'requestId' in outcome.result ? outcome.result.requestId : outcome.result.offerId;
+      router.replace(`/${getListingPath({ kind, id })}`);
+    }
   }
 
   return (

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import { searchOption } from '@/test/browser/listings/editorSteps';
 import { expect, test } from '@/test/browser/support/fixtures';
 import { publishOffer, publishRequest } from '@/test/scenarios/listings';
 import { LIMA } from '@/test/scenarios/places';
@@ -31,7 +30,9 @@ test('a member searches, filters, saves a listing and clears the filters', async
   });
 
   await test.step('an origin keeps requests from anywhere', async () => {
-    await searchOption(page, /^From$/, 'France');
+    await page.getByRole('button', { name: 'From', exact: true }).click();
+    await page.getByRole('searchbox', { name: 'Search countries' }).fill('France');
+    await page.getByRole('radio', { name: 'France' }).click();
     await expect(cards).toHaveCount(2);
   });
 
