@@ -2,11 +2,13 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { watchConnection } from '@/services/connection';
+import { watchReconnection } from '@/services/liveData/watchReconnection';
 import { sessionStore, watchSession } from '@/services/session';
 
 /** Starts watching the sign-in and the connection. Returns the member id, null when signed out, or undefined. */
 export function useSession(): string | null | undefined {
   useEffect(() => watchSession(), []);
   useEffect(() => watchConnection(), []);
+  useEffect(() => watchReconnection(), []);
   return useStore(sessionStore, (state) => state.memberId);
 }

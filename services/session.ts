@@ -23,29 +23,42 @@ function setMemberId(memberId: string | null): void {
   if (previousMemberId) {
     closeLiveSources();
     pendingPhotos.clear();
-    void clearCache(previousMemberId);
-    void Image.clearMemoryCache();
-    void Image.clearDiskCache();
   }
   sessionStore.setState({ memberId, idToken: null });
 }
 
-/** Firebase Auth contacts the server before it reports a stored sign-in, which can take a minute on a dead network. */
+/** Firebase Auth contacts the server before it reports a stored sign-in, which can take a minute on a stalled network. */
 async function restoreLastMemberId(): Promise<void> {
   const memberId = await getFirebase().signInStorage.getItem(LAST_MEMBER_ID_KEY);
   if (memberId && sessionStore.getState().memberId === undefined) setMemberId(memberId);
 }
 
-/** Keeps `sessionStore` in step with Firebase Auth. Returns the function that stops it. */
+/** Clears the previous member's caches before replacing their id, so an interrupted sign-out resumes at the next start. */
+async function storeLastMemberId(memberId: string | null): Promise<void> {
+  const { signInStorage } = getFirebase();
+  const previousMemberId = await signInStorage.getItem(LAST_MEMBER_ID_KEY);
+  if (memberId === previousMemberId) return;
+  if (previousMemberId) {
+    await Promise.allSettled([
+      clearCache(previousMemberId),
+      Image.clearMemoryCache(),
+      Image.clearDiskCache(),
+    ]);
+  }
+  if (memberId) await signInStorage.setItem(LAST_MEMBER_ID_KEY, memberId);
+  else await signInStorage.removeItem(LAST_MEMBER_ID_KEY);
+}
+
+/** Synchronizes `sessionStore` with Firebase Auth. Returns the function that unsubscribes. */
 export function watchSession(): () => void {
-  const { auth, signInStorage } = getFirebase();
-  void restoreLastMemberId();
+  const { auth } = getFirebase();
+  // Storage operations run in order. After a failed one, the next start waits for Firebase Auth.
+  let storageQueue = restoreLastMemberId().catch(() => undefined);
 
   return onIdTokenChanged(auth, (user) => {
-    setMemberId(user?.uid ?? null);
-    void (user
-      ? signInStorage.setItem(LAST_MEMBER_ID_KEY, user.uid)
-      : signInStorage.removeItem(LAST_MEMBER_ID_KEY));
+    const memberId = user?.uid ?? null;
+    setMemberId(memberId);
+    storageQueue = storageQueue.then(() => storeLastMemberId(memberId)).catch(() => undefined);
     user?.getIdToken().then(
       (idToken) => auth.currentUser === user && sessionStore.setState({ idToken }),
       // An expired token cannot be refreshed offline. This listener runs again once it is.

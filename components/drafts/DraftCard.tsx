@@ -11,6 +11,8 @@ const EDITOR_ROUTES: Record<DraftCommandName, string> = {
   publishTrip: '/trips/new',
 };
 
+const SENT_DRAFT_WARNING =
+  'It may have been published already. If so, you can delete it once you are online.';
 const QUEUED_DESCRIPTION = 'It will be published once you are online.';
 const DRAFT_STATUS_DISPLAY: Record<
   Draft['status'],
@@ -25,6 +27,7 @@ const DRAFT_STATUS_DISPLAY: Record<
 export function DraftCard({ draft, onDiscard }: { draft: Draft; onDiscard: () => void }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const { label, tone, description } = DRAFT_STATUS_DISPLAY[draft.status];
+  const removalMessage = `“${draft.title}” will be removed from this phone.`;
 
   return (
     <Card>
@@ -50,7 +53,7 @@ export function DraftCard({ draft, onDiscard }: { draft: Draft; onDiscard: () =>
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Discard this draft?"
-        message={`“${draft.title}” will be removed from this phone.`}
+        message={draft.status === 'sent' ? `${removalMessage} ${SENT_DRAFT_WARNING}` : removalMessage}
         confirmLabel="Discard draft"
         isDestructive
         onConfirm={onDiscard}

@@ -1,42 +1,34 @@
 import type { ReactElement } from 'react';
 
+import { DealChatPrefetch } from '@/components/offline/DealChatPrefetch';
 import { TripSheetPrefetch } from '@/components/trips/TripSheetPrefetch';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useLiveList } from '@/hooks/data/useLiveList';
-import { useSavedList } from '@/hooks/data/useSavedList';
-import { buildMessagesQuery } from '@/shared/chat/queries';
-import { getChatSummaryId } from '@/shared/chat/thread';
+import { usePinnedCacheEntry } from '@/hooks/data/usePinnedCacheEntry';
 import type { Deal } from '@/shared/deals/documents';
 import { getOtherPartyId } from '@/shared/deals/roles';
+import { buildDisputeStatementsQuery } from '@/shared/moderation/queries';
 
-function ProposalPrefetch({ proposalId }: { proposalId: string }): null {
-  useLiveDocument('termProposals', proposalId);
-  return null;
-}
-
-/** Keeps what the screens of one deal read in the offline cache. Messages are read only when there are new ones. */
+/** Keeps what the screens of one deal read in the offline cache. */
 export function DealPrefetch({ deal }: { deal: Deal }): ReactElement {
   const memberId = useMemberId();
+  const isBuyer = deal.buyerId === memberId;
+  const hasPendingTransfer = deal.paymentStatus === 'pending' && deal.paymentMethod !== 'paypal';
+  const openDisputeId = deal.state === 'disputed' ? deal.disputeId : null;
+
+  // The list that contains `deal` writes this entry.
+  usePinnedCacheEntry(`deals/${deal.id}`);
   useLiveDocument('users', getOtherPartyId(deal, memberId));
   useLiveDocument('payments', deal.paymentId);
-
-  const threadPath = `deals/${deal.id}`;
-  const messagesQuery = buildMessagesQuery(threadPath);
-  const { data: summary } = useLiveDocument('chatSummaries', getChatSummaryId(memberId, threadPath));
-  const savedMessages = useSavedList(messagesQuery);
-  const isStale = summary && savedMessages && summary.lastMessageAt > (savedMessages[0]?.createdAt ?? 0);
-  const { items: messages } = useLiveList(isStale ? messagesQuery : null);
+  useLiveDocument('transfers', isBuyer && hasPendingTransfer ? deal.paymentId : null);
+  useLiveDocument('disputes', openDisputeId);
+  useLiveList(openDisputeId ? buildDisputeStatementsQuery(openDisputeId) : null);
 
   return (
     <>
-      {messages.map(
-        (message) =>
-          message.kind === 'proposal' && (
-            <ProposalPrefetch key={message.id} proposalId={message.proposalId} />
-          ),
-      )}
-      {deal.travelerId === memberId && deal.tripId !== null && <TripSheetPrefetch tripId={deal.tripId} />}
+      <DealChatPrefetch deal={deal} />
+      {!isBuyer && deal.tripId !== null && <TripSheetPrefetch tripId={deal.tripId} />}
     </>
   );
 }

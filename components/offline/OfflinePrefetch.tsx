@@ -2,14 +2,17 @@ import { type ReactElement, useEffect, useState } from 'react';
 
 import { DealPrefetch } from '@/components/offline/DealPrefetch';
 import { useMemberId } from '@/contexts/MemberIdContext';
+import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { buildChatsQuery } from '@/shared/chat/queries';
 import { buildMyTurnDealsQuery, buildWaitingDealsQuery } from '@/shared/deals/queries';
 import { DURATIONS } from '@/shared/limits';
+import { OPERATOR_SETTINGS_ID } from '@/shared/money/documents';
 import { buildOpenTripsQuery } from '@/shared/trips/queries';
 
 function ActiveDealsPrefetch(): ReactElement[] {
   const memberId = useMemberId();
+  useLiveDocument('operatorSettings', OPERATOR_SETTINGS_ID);
   useLiveList(buildOpenTripsQuery(memberId));
   useLiveList(buildChatsQuery(memberId));
   const myTurnDeals = useLiveList(buildMyTurnDealsQuery(memberId));

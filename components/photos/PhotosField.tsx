@@ -34,6 +34,7 @@ export function PhotosField({ value, onChange, maxCount, ...fieldProps }: Photos
                     icon="close"
                     variant="outlined"
                     label={`Remove photo ${index + 1}`}
+                    isDisabled={picker.isPicking}
                     onPress={() => onChange(value.filter((id) => id !== photoId))}
                   />
                 </View>
@@ -48,6 +49,7 @@ export function PhotosField({ value, onChange, maxCount, ...fieldProps }: Photos
               icon="images-outline"
               variant="secondary"
               isCompact
+              isLoading={picker.isPicking}
               className="grow"
               onPress={() => void addPhotos('library')}
             />
@@ -56,6 +58,7 @@ export function PhotosField({ value, onChange, maxCount, ...fieldProps }: Photos
               icon="camera-outline"
               variant="secondary"
               isCompact
+              isLoading={picker.isPicking}
               className="grow"
               onPress={() => void addPhotos('camera')}
             />

@@ -1,8 +1,11 @@
-import { useSyncExternalStore } from 'react';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { useIsOffline } from '@/hooks/useIsOffline';
+import { recheckConnection } from '@/services/connection';
 import type { LiveSource } from '@/services/liveData/registry';
+import { SECOND_MS } from '@/shared/limits';
 
+const SLOW_SYNC_THRESHOLD_MS = 3 * SECOND_MS;
 const NOT_SAVED_MESSAGE = 'You are offline, and this is not saved on your phone yet.';
 
 const INACTIVE_SOURCE: LiveSource<null> = {
@@ -29,6 +32,14 @@ export function useLiveSource<State extends { isSynced: boolean; error: string |
   const { subscribe, getState, retry, loadMore } = source ?? INACTIVE_SOURCE;
   const state = useSyncExternalStore<State | null>(subscribe, getState);
   const isOffline = useIsOffline();
+
+  // A stalled network raises no error, so a slow first snapshot is the earliest sign of one.
+  const isSyncPending = state !== null && !state.isSynced && !state.error;
+  useEffect(() => {
+    if (!isSyncPending) return undefined;
+    const timer = setTimeout(recheckConnection, SLOW_SYNC_THRESHOLD_MS);
+    return () => clearTimeout(timer);
+  }, [isSyncPending]);
 
   const isWaiting = state !== null && !hasData(state);
   const error = state?.error ?? (isWaiting && isOffline ? NOT_SAVED_MESSAGE : null);

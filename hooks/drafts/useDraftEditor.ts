@@ -8,7 +8,7 @@ import { useMemberDrafts } from '@/hooks/drafts/useMemberDrafts';
 import { createId } from '@/services/commands';
 import { type Draft, type DraftCommandName, isSubmitted } from '@/services/drafts/draft';
 import { storeDraft } from '@/services/drafts/draftStore';
-import { publishDraft } from '@/services/drafts/publishDraft';
+import { publishDraft, suspendPublishing } from '@/services/drafts/publishDraft';
 import { findPendingPhotos } from '@/services/photos/pendingPhotos';
 import type { CommandPayload, CommandResult } from '@/shared/commands/table';
 import { createRefusal, isRetryable } from '@/shared/refusals';
@@ -79,10 +79,17 @@ export function useDraftEditor<Name extends DraftCommandName, Values extends Fie
 
   const autosave = useEffectEvent(() => {
     if (isLocked.current) return;
-    storeDraft(buildDraft()).catch(() =>
-      setStatus({ isPending: false, refusal: createRefusal('draftNotStored') }),
+    storeDraft(buildDraft()).then(
+      () =>
+        setStatus((current) =>
+          current.refusal?.code === 'draftNotStored' ? { ...current, refusal: null } : current,
+        ),
+      () => setStatus((current) => ({ ...current, refusal: createRefusal('draftNotStored') })),
     );
   });
+
+  // If a queued draft were published while it is open, its command id would be spent and the edits lost.
+  useEffect(() => openedDraft && suspendPublishing(openedDraft.id), [openedDraft]);
 
   useEffect(() => {
     if (openedDraft) reset({ ...getValues(), ...openedDraft.values });

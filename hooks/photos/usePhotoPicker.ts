@@ -19,15 +19,19 @@ export interface PhotoPickerError {
 export interface PhotoPicker {
   /** Resolves to the ids of the chosen photos. A command whose input holds such an id uploads the photo first. */
   pick: (origin: PhotoOrigin, maxCount?: number) => Promise<string[]>;
+  /** True from opening the picker until the chosen photos have been shrunk. */
+  isPicking: boolean;
   error: PhotoPickerError | null;
 }
 
 export function usePhotoPicker(): PhotoPicker {
   const memberId = useMemberId();
   const [error, setError] = useState<PhotoPickerError | null>(null);
+  const [isPicking, setIsPicking] = useState(false);
 
   async function pick(origin: PhotoOrigin, maxCount = 1): Promise<string[]> {
     setError(null);
+    setIsPicking(true);
     try {
       const { photoIds, isPermissionDenied, refusal } = await pickPhotos(memberId, origin, maxCount);
       const message = isPermissionDenied ? PERMISSION_MESSAGES[origin] : refusal?.message;
@@ -36,8 +40,10 @@ export function usePhotoPicker(): PhotoPicker {
     } catch {
       setError({ message: REFUSALS.photoUnreadable, isPermissionDenied: false });
       return [];
+    } finally {
+      setIsPicking(false);
     }
   }
 
-  return { pick, error };
+  return { pick, isPicking, error };
 }

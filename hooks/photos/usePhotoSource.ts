@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { getPhotoSource, type PhotoSource } from '@/services/photos/photoSource';
 import { sessionStore } from '@/services/session';
 import type { PhotoSize } from '@/shared/photos/documents';
@@ -12,7 +13,9 @@ export function usePhotoSource(
   isPrivate = false,
 ): PhotoSource | null {
   const idToken = useStore(sessionStore, (state) => (isPrivate ? state.idToken : null));
-  const isAwaitingToken = isPrivate && !idToken;
+  const isOffline = useIsOffline();
+  // Offline, an expired token cannot be refreshed. The phone's image cache is keyed by URL and needs none.
+  const isAwaitingToken = isPrivate && !idToken && !isOffline;
   return useMemo(
     () => (photoId && !isAwaitingToken ? getPhotoSource(photoId, size, idToken) : null),
     [photoId, size, idToken, isAwaitingToken],

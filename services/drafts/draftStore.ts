@@ -3,7 +3,9 @@ import { createStore } from 'zustand/vanilla';
 
 import { type Draft, draftSchema } from '@/services/drafts/draft';
 import { pendingPhotos } from '@/services/photos/pendingPhotos';
+import { sessionStore } from '@/services/session';
 import { parseStoredJson } from '@/services/storage/parseStoredJson';
+import { readStoredText } from '@/services/storage/readStoredText';
 
 /** The loaded drafts, newest first. */
 export const draftStore = createStore<{ drafts: Draft[] }>(() => ({ drafts: [] }));
@@ -20,7 +22,7 @@ function getPhotoKey(photoId: string): string {
 }
 
 async function restorePhoto(photoId: string): Promise<void> {
-  const base64 = await AsyncStorage.getItem(getPhotoKey(photoId));
+  const base64 = await readStoredText(getPhotoKey(photoId));
   if (!base64) return;
   storedPhotoIds.add(photoId);
   pendingPhotos.set(photoId, { base64, isUploaded: false });
@@ -42,12 +44,13 @@ export function findDraft(draftId: string): Draft | undefined {
   return draftStore.getState().drafts.find(({ id }) => id === draftId);
 }
 
-/** Replaces the loaded drafts with the stored drafts of `memberId`. */
+/** Replaces the loaded drafts with the stored drafts of `memberId`, unless that member signs out meanwhile. */
 export async function restoreDrafts(memberId: string): Promise<void> {
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(getDraftKey(memberId, '')));
-  const texts = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
+  const texts = await Promise.all(keys.map(readStoredText));
   const drafts = texts.flatMap((text) => parseStoredJson(text, draftSchema) ?? []);
   await Promise.all(drafts.flatMap((draft) => draft.photoIds).map(restorePhoto));
+  if (sessionStore.getState().memberId !== memberId) return;
   draftStore.setState({ drafts: drafts.sort((left, right) => right.updatedAt - left.updatedAt) });
 }
 

@@ -7,6 +7,7 @@ import type { CommandPayload } from '@/shared/commands/table';
 import { createRefusal, isRetryable } from '@/shared/refusals';
 
 const sendingDraftIds = new Set<string>();
+const suspendedDraftIds = new Set<string>();
 
 /** Resolves to false when the device's storage is full. */
 function tryStoreDraft(draft: Draft): Promise<boolean> {
@@ -29,14 +30,22 @@ export async function publishDraft(draft: Draft): Promise<CommandOutcome<DraftCo
   sendingDraftIds.delete(draft.id);
 
   if (outcome.ok) {
-    await discardDraft(draft);
+    // If the removal fails, the draft is sent again after a restart and the server returns the same result.
+    await discardDraft(draft).catch(() => undefined);
     return outcome;
   }
   if (isRetryable(outcome.refusal) && isStored) return outcome;
 
   const refusal = isRetryable(outcome.refusal) ? createRefusal('draftNotStored') : outcome.refusal;
-  await tryStoreDraft({ ...draft, status: 'refused', refusal });
+  // The member may have discarded the draft while it was being sent.
+  if (findDraft(draft.id)) await tryStoreDraft({ ...draft, status: 'refused', refusal });
   return { ok: false, refusal };
+}
+
+/** Excludes a draft from `publishSubmittedDrafts`. Returns the function that includes it again. */
+export function suspendPublishing(draftId: string): () => void {
+  suspendedDraftIds.add(draftId);
+  return () => void suspendedDraftIds.delete(draftId);
 }
 
 /** Sends the signed-in member's submitted drafts one at a time, and reports each decision. */
@@ -47,9 +56,10 @@ export async function publishSubmittedDrafts(
     // Read again, because the member may have edited it or signed out while an earlier draft was being sent.
     const draft = findDraft(id);
     if (!draft || draft.memberId !== sessionStore.getState().memberId) continue;
-    if (!isSubmitted(draft) || sendingDraftIds.has(id)) continue;
+    if (!isSubmitted(draft) || sendingDraftIds.has(id) || suspendedDraftIds.has(id)) continue;
 
     const outcome = await publishDraft(draft);
+    if (draft.memberId !== sessionStore.getState().memberId) return;
     if (outcome.ok || !isRetryable(outcome.refusal)) onDecided(draft, outcome.ok);
   }
 }

@@ -38,10 +38,12 @@ export function getDocumentSource<Name extends CollectionName>(
       doc(getFirebase().firestore, path),
       { includeMetadataChanges: true },
       (snapshot) => {
-        const { fromCache, hasPendingWrites } = snapshot.metadata;
-        // Without a connection, Firestore reports a document that it has never seen as missing.
-        if (fromCache && !hasPendingWrites) recheckConnection();
-        else publishData(snapshot.exists() ? decodeSnapshot<Name>(snapshot) : null);
+        if (snapshot.metadata.fromCache) {
+          // Before its first sync, Firestore reports the document as missing or with only locally written fields.
+          if (!store.getState().isSynced) return;
+          recheckConnection();
+        }
+        publishData(snapshot.exists() ? decodeSnapshot<Name>(snapshot) : null);
       },
       (error) => {
         if (error.code === 'permission-denied') publishData(null);

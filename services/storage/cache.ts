@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { isLiveSourceOpen } from '@/services/liveData/registry';
 import { parseStoredJson } from '@/services/storage/parseStoredJson';
+import { readStoredText } from '@/services/storage/readStoredText';
 
 /** Raise it when a cached document changes shape. Entries of other versions are dropped and read again. */
 const CACHE_VERSION = 1;
@@ -21,6 +22,7 @@ const indexSchema = z.array(z.tuple([z.string(), z.number()]));
 
 /** Values that await the next flush, by `${memberId}:${key}`. */
 const unflushedValues = new Map<string, unknown>();
+const pinnedKeys = new Set<string>();
 let flushTimer: ReturnType<typeof setTimeout> | undefined;
 /** The length of each stored entry, least recently written first. It resolves after every queued update. */
 let indexQueue: Promise<Map<string, number>> | undefined;
@@ -35,17 +37,19 @@ async function removeEntries(isRemoved: (entryKey: string) => boolean): Promise<
 
 /** Entries that a damaged index no longer lists could never be evicted, so they are removed with it. */
 async function loadIndex(): Promise<Map<string, number>> {
-  const entries = parseStoredJson(await AsyncStorage.getItem(INDEX_KEY), indexSchema);
-  if (!entries) await removeEntries(() => true);
+  const entries = parseStoredJson(await readStoredText(INDEX_KEY), indexSchema);
+  if (!entries) await removeEntries(() => true).catch(() => undefined);
   return new Map(entries);
+}
+
+function saveIndex(index: Map<string, number>): Promise<void> {
+  return AsyncStorage.setItem(INDEX_KEY, JSON.stringify([...index]));
 }
 
 /** Runs updates one at a time. A failed one, as on a full disk, costs only the offline copy. */
 async function queueUpdate(update: (index: Map<string, number>) => Promise<void>): Promise<void> {
   indexQueue = (indexQueue ?? loadIndex()).then(async (index) => {
-    await update(index)
-      .then(() => AsyncStorage.setItem(INDEX_KEY, JSON.stringify([...index])))
-      .catch(() => undefined);
+    await update(index).catch(() => undefined);
     return index;
   });
   await indexQueue;
@@ -58,16 +62,21 @@ function serializeEntry(value: unknown): string {
   return serializeEntry(Array.isArray(value) ? value.slice(0, Math.floor(value.length / 2)) : undefined);
 }
 
-/** Removes the oldest entries from `index` until it fits, sparing those that the app is showing or keeping. */
-function evictEntries(index: Map<string, number>): Set<string> {
-  const evictedKeys = new Set<string>();
+/** Removes the oldest entries from `index` until it fits, except pinned ones and those of open live sources. */
+function evictEntries(index: Map<string, number>): string[] {
+  const evictedKeys: string[] = [];
   let totalLength = [...index.values()].reduce((sum, length) => sum + length, 0);
+  // The index is itself one stored value, and the key of a query can be long.
+  let totalKeyLength = [...index.keys()].reduce((sum, entryKey) => sum + entryKey.length, 0);
   for (const [entryKey, length] of index) {
-    if (totalLength <= MAX_TOTAL_LENGTH && index.size <= MAX_ENTRY_COUNT) break;
-    if (isLiveSourceOpen(entryKey)) continue;
+    const isWithinLimits =
+      totalLength <= MAX_TOTAL_LENGTH && totalKeyLength <= MAX_ENTRY_LENGTH && index.size <= MAX_ENTRY_COUNT;
+    if (isWithinLimits) break;
+    if (pinnedKeys.has(entryKey) || isLiveSourceOpen(entryKey)) continue;
     index.delete(entryKey);
-    evictedKeys.add(entryKey);
+    evictedKeys.push(entryKey);
     totalLength -= length;
+    totalKeyLength -= entryKey.length;
   }
   return evictedKeys;
 }
@@ -85,20 +94,22 @@ async function flushValues(index: Map<string, number>): Promise<void> {
   }
 
   const evictedKeys = evictEntries(index);
-  if (evictedKeys.size > 0) await removeEntries((entryKey) => evictedKeys.has(entryKey));
   const keptEntries = entries.filter(({ entryKey }) => index.has(entryKey));
-  await Promise.all(
-    keptEntries.map(({ entryKey, text }) => AsyncStorage.setItem(KEY_PREFIX + entryKey, text)),
-  );
+  // AsyncStorage runs calls in order: a later read sees these values, and a crash leaves no unindexed entry.
+  await Promise.all([
+    ...evictedKeys.map((entryKey) => AsyncStorage.removeItem(KEY_PREFIX + entryKey)),
+    saveIndex(index),
+    ...keptEntries.map(({ entryKey, text }) => AsyncStorage.setItem(KEY_PREFIX + entryKey, text)),
+  ]);
 }
 
 /** Returns the saved value, or undefined when there is none. A damaged entry is dropped. */
 export async function readCache<Value>(memberId: string, key: string): Promise<Value | undefined> {
   const entryKey = `${memberId}:${key}`;
   if (unflushedValues.has(entryKey)) return unflushedValues.get(entryKey) as Value;
-  const text = await AsyncStorage.getItem(KEY_PREFIX + entryKey);
+  const text = await readStoredText(KEY_PREFIX + entryKey);
   const entry = parseStoredJson(text, entrySchema);
-  if (text !== null && !entry) await AsyncStorage.removeItem(KEY_PREFIX + entryKey);
+  if (text !== null && !entry) await AsyncStorage.removeItem(KEY_PREFIX + entryKey).catch(() => undefined);
   return entry?.value as Value | undefined;
 }
 
@@ -107,15 +118,23 @@ export function writeCache(memberId: string, key: string, value: unknown): void 
   flushTimer ??= setTimeout(() => void queueUpdate(flushValues), FLUSH_DELAY_MS);
 }
 
+/** Exempts an entry from eviction. Returns the function that unpins it. */
+export function pinCacheEntry(memberId: string, key: string): () => void {
+  const entryKey = `${memberId}:${key}`;
+  pinnedKeys.add(entryKey);
+  return () => void pinnedKeys.delete(entryKey);
+}
+
 export function clearCache(memberId: string): Promise<void> {
   function isMembersEntry(entryKey: string): boolean {
     return entryKey.startsWith(`${memberId}:`);
   }
 
-  return queueUpdate((index) => {
+  return queueUpdate(async (index) => {
     for (const entries of [unflushedValues, index]) {
       for (const entryKey of entries.keys()) if (isMembersEntry(entryKey)) entries.delete(entryKey);
     }
-    return removeEntries(isMembersEntry);
+    await removeEntries(isMembersEntry);
+    await saveIndex(index);
   });
 }

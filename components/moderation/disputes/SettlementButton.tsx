@@ -1,8 +1,8 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
 
-import { Button, ConfirmSheet } from '@/components/ui';
+import { CommandConfirmSheet } from '@/components/commands/CommandConfirmSheet';
+import { Button } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
-import { useIsOffline } from '@/hooks/useIsOffline';
 
 interface SettlementButtonProps extends Pick<ComponentProps<typeof Button>, 'label' | 'variant'> {
   commandName: 'concedeDispute' | 'proposeDisputeWithdrawal' | 'acceptDisputeWithdrawal';
@@ -21,7 +21,6 @@ export function SettlementButton({
   message,
 }: SettlementButtonProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
-  const isOffline = useIsOffline();
   const command = useCommand(commandName);
 
   function closeSheet(): void {
@@ -35,16 +34,15 @@ export function SettlementButton({
 
   return (
     <>
-      <Button label={label} variant={variant} isDisabled={isOffline} onPress={() => setIsOpen(true)} />
-      <ConfirmSheet
+      <Button label={label} variant={variant} onPress={() => setIsOpen(true)} />
+      <CommandConfirmSheet
         isOpen={isOpen}
         onClose={closeSheet}
         title={title}
         message={message}
         confirmLabel={label}
         isDestructive={variant === 'quietDanger'}
-        isLoading={command.isPending}
-        error={command.refusal?.message}
+        command={command}
         onConfirm={() => void confirmStep()}
       />
     </>

@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
-import { ConfirmSheet, ListRow, RowGroup, showToast } from '@/components/ui';
+import { CommandConfirmSheet } from '@/components/commands/CommandConfirmSheet';
+import { ListRow, RowGroup, showToast } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { Deal } from '@/shared/deals/documents';
@@ -80,22 +81,20 @@ export function TripActions(props: TripActionsProps): ReactElement {
           onPress={() => setOpenSheet('delete')}
         />
       </RowGroup>
-      <ConfirmSheet
+      <CommandConfirmSheet
         {...sheetProps}
         isOpen={openSheet === 'cancel'}
         title="Cancel this trip?"
         confirmLabel="Cancel trip"
-        isLoading={cancelCommand.isPending}
-        error={cancelCommand.refusal?.message}
+        command={cancelCommand}
         onConfirm={() => void cancelTrip()}
       />
-      <ConfirmSheet
+      <CommandConfirmSheet
         {...sheetProps}
         isOpen={openSheet === 'delete'}
         title="Delete this trip?"
         confirmLabel="Delete trip"
-        isLoading={deleteCommand.isPending}
-        error={deleteCommand.refusal?.message}
+        command={deleteCommand}
         onConfirm={() => void deleteTrip()}
       />
     </>
