@@ -68,7 +68,7 @@ service cloud.firestore {
           && data.listingPaths.join(' ').matches('((requests|offers)/[A-Za-z0-9]+ ?)*');
       }
 
-      allow get: if isCaller(memberId);
+      allow list: if hasBoundedLimit() && isCaller(resource.data.ownerId);
       allow create, update: if isCaller(memberId) && hasAccount(memberId) && isValidSavedListings(request.resource.data);
     }
 
@@ -263,14 +263,10 @@ service cloud.firestore {
       allow get: if isSignedIn() && canReadProfile(memberId);
     }
 
-    // `get` is decided by the id, here and for blocks, so that a screen can listen before the document exists.
+    // `get` is decided by the id, so that a screen can listen before the document exists.
     match /follows/{followId} {
       allow get: if includesCaller(followId.split('_'));
       allow list: if hasBoundedLimit() && (isCaller(resource.data.followerId) || isCaller(resource.data.followeeId));
-    }
-
-    match /blocks/{blockId} {
-      allow get: if isCaller(blockId.split('_')[0]);
     }
 
     match /blockLists/{memberId} {

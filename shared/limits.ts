@@ -64,6 +64,7 @@ export const RATE_LIMITS = {
   photos: { maxCount: 300, label: 'photos' },
   conversations: { maxCount: 60, label: 'new chats or deals' },
   invitations: { maxCount: 30, label: 'invitations' },
+  follows: { maxCount: 200, label: 'follows' },
   reports: { maxCount: 30, label: 'reports' },
 } as const;
 

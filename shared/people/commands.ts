@@ -11,7 +11,12 @@ export type Suggestion = z.infer<typeof suggestionSchema>;
 /** Each command is idempotent. A suspended member can still end follows and block others. */
 export const peopleCommands = {
   /** Creates a request when the member's profile is followers-only. */
-  followMember: { access: 'activeMember', input: memberInputSchema, result: emptySchema },
+  followMember: {
+    access: 'activeMember',
+    input: memberInputSchema,
+    result: emptySchema,
+    rateLimit: 'follows',
+  },
   /** Also withdraws a request. */
   unfollowMember: { access: 'member', input: memberInputSchema, result: emptySchema },
   approveFollower: { access: 'member', input: memberInputSchema, result: emptySchema },
@@ -19,4 +24,10 @@ export const peopleCommands = {
   removeFollower: { access: 'member', input: memberInputSchema, result: emptySchema },
   blockMember: { access: 'member', input: memberInputSchema, result: emptySchema },
   unblockMember: { access: 'member', input: memberInputSchema, result: emptySchema },
+  suggestMembers: {
+    access: 'member',
+    input: emptySchema,
+    result: z.object({ suggestions: z.array(suggestionSchema) }),
+    skipsReceipt: true,
+  },
 } satisfies CommandTable;

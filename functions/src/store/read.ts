@@ -23,6 +23,15 @@ export async function readDocument<Name extends CollectionName>(
   return snapshot.exists ? decodeSnapshot<Name>(snapshot) : null;
 }
 
+/** Reads up to `spec.limit` documents outside a transaction. */
+export async function readFirstPage<Name extends CollectionName>(
+  firestore: Firestore,
+  spec: QuerySpec<Name>,
+): Promise<DocumentOf<Name>[]> {
+  const { docs } = await buildQuery(firestore, spec).get();
+  return docs.map((snapshot) => decodeSnapshot<Name>(snapshot));
+}
+
 /** Yields every match of `spec` outside a transaction, reading `spec.limit` documents at a time. */
 export async function* iteratePages<Name extends CollectionName>(
   firestore: Firestore,

@@ -6,6 +6,7 @@ import {
   removeFollower,
   unfollowMember,
 } from '@/functions/src/services/people/follows';
+import { suggestMembers } from '@/functions/src/services/people/suggestMembers';
 import type { peopleCommands } from '@/shared/people/commands';
 
 export const peopleHandlers: HandlerTable<typeof peopleCommands> = {
@@ -15,4 +16,5 @@ export const peopleHandlers: HandlerTable<typeof peopleCommands> = {
   removeFollower,
   blockMember,
   unblockMember,
+  suggestMembers,
 };
