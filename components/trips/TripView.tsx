@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { DocumentView } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
+import { useBlockedMemberIds } from '@/hooks/people/useBlockedMemberIds';
 import type { Trip } from '@/shared/trips/documents';
 
 interface TripViewProps {
@@ -18,8 +19,10 @@ export function TripView({ screenTitle, renderForTraveler, renderForVisitor }: T
   const { id } = useLocalSearchParams<{ id: string }>();
   const memberId = useMemberId();
   const { data: trip, ...status } = useLiveDocument('trips', id);
+  const blockedMemberIds = useBlockedMemberIds();
   const isTraveler = trip?.travelerId === memberId;
-  const isVisible = isTraveler || (trip !== null && renderForVisitor !== undefined && !trip.isHidden);
+  const isHidden = trip === null || trip.isHidden || blockedMemberIds.has(trip.travelerId);
+  const isVisible = isTraveler || (renderForVisitor !== undefined && !isHidden);
 
   return (
     <DocumentView

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import { type LiveList, useLiveList } from '@/hooks/data/useLiveList';
+import { useBlockedMemberIds } from '@/hooks/people/useBlockedMemberIds';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import type { ItemRequest } from '@/shared/listings/documents';
 import { REFUSALS } from '@/shared/refusals';
@@ -42,15 +43,22 @@ export function useMatchingRequests(trip: Trip, limits = FIRST_MATCH_LIMITS): Li
   const candidates = useLiveList(
     isTripOpen(trip) ? buildCandidateRequestsQuery(trip.routeKeys, trip.arriveAt) : null,
   );
+  const blockedMemberIds = useBlockedMemberIds();
   const matches = useMemo(
-    () => candidates.items.filter((request) => isTripMatch(trip, request)),
-    [candidates.items, trip],
+    () =>
+      candidates.items.filter(
+        (request) => isTripMatch(trip, request) && !blockedMemberIds.has(request.buyerId),
+      ),
+    [candidates.items, trip, blockedMemberIds],
   );
   return useMatchSearch(candidates, matches, limits);
 }
 
 export function useMatchingTrips(request: ItemRequest): LiveList<Trip> {
   const candidates = useLiveList(buildCandidateTripsQuery(request.routeKey, request.deadline));
-  const matches = candidates.items.filter((trip) => isTripMatch(trip, request));
+  const blockedMemberIds = useBlockedMemberIds();
+  const matches = candidates.items.filter(
+    (trip) => isTripMatch(trip, request) && !blockedMemberIds.has(trip.travelerId),
+  );
   return useMatchSearch(candidates, matches, FIRST_MATCH_LIMITS);
 }
