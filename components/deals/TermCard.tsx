@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { DealSum } from '@/components/deals/terms/DealSum';
 import { ProposalButtons } from '@/components/deals/terms/ProposalButtons';
+import { TripCapacityNotice } from '@/components/deals/terms/TripCapacityNotice';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
 import { Card, KeyValue, Notice, Skeleton, SkeletonGroup, type StatusTone, Tag, Text } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
@@ -63,7 +64,10 @@ export function TermCard({ deal, proposalId, hasButtons = true }: TermCardProps)
 
   const { quantity, currency, destCity } = deal;
   const previous = previousProposal ?? proposal;
-  const statusTag = STATUS_TAGS[proposal.status];
+  // The proposal has its own listener, which can lag behind the deal's.
+  const isAccepted =
+    deal.lastProposalId === proposalId && deal.timeline.some(({ action }) => action === 'accept');
+  const statusTag = STATUS_TAGS[isAccepted ? 'accepted' : proposal.status];
   const isPending = deal.pendingProposal?.id === proposalId;
   return (
     <Card tone={statusTag.tone}>
@@ -84,6 +88,9 @@ export function TermCard({ deal, proposalId, hasButtons = true }: TermCardProps)
         This total is final. The traveler pays any tax and duty, and nothing is owed at the handover.
       </Text>
       {isPending && <CurrencyNotice currency={currency} amount={computeTotal(proposal, quantity)} />}
+      {isPending && role === 'traveler' && (
+        <TripCapacityNotice tripId={deal.tripId} weightGrams={deal.weightGrams} />
+      )}
       {isPending && hasButtons && isAllowed('reject') && (
         <ProposalButtons key={proposalId} deal={deal} proposalId={proposalId} />
       )}

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Controller } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
 import { showOpenedDeal } from '@/components/deals/terms/showOpenedDeal';
 import { TermsSheet } from '@/components/deals/terms/TermsSheet';
+import { TripCapacityNotice } from '@/components/deals/terms/TripCapacityNotice';
 import { TripField } from '@/components/trips/TripField';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useTermsForm } from '@/hooks/deals/useTermsForm';
@@ -10,6 +11,7 @@ import { useNow } from '@/hooks/useNow';
 import { suggestHandoverTime, type TermsDraft } from '@/shared/deals/termsDraft';
 import type { ItemRequest } from '@/shared/listings/documents';
 import type { Trip } from '@/shared/trips/documents';
+import { getRequestGrams } from '@/shared/trips/matching';
 
 interface MakeOfferSheetProps {
   request: ItemRequest;
@@ -21,6 +23,7 @@ export function MakeOfferSheet({ request, draft, onClose }: MakeOfferSheetProps)
   const now = useNow();
   const makeOffer = useCommand('makeOffer');
   const form = useTermsForm(draft, request.currency, makeOffer.refusal);
+  const tripId = useWatch({ control: form.control, name: 'tripId' });
 
   function selectTrip(trip: Trip | null): void {
     form.setValue('tripId', trip?.id ?? null);
@@ -64,6 +67,7 @@ export function MakeOfferSheet({ request, draft, onClose }: MakeOfferSheetProps)
           />
         )}
       />
+      <TripCapacityNotice tripId={tripId} weightGrams={getRequestGrams(request)} />
     </TermsSheet>
   );
 }
