@@ -9,7 +9,7 @@ import { throwRefusal } from '@/shared/refusals';
 /** What Firebase Auth stores about the signed-in member. */
 export interface SignInDetails {
   email: string | null;
-  isEmailVerified: boolean;
+  hasVerifiedEmail: boolean;
   hasPassword: boolean;
   hasAppleId: boolean;
   /** The name that Apple sent with the first sign-in. */
@@ -20,7 +20,7 @@ function getSignInDetails(user: User): SignInDetails {
   const providerIds = user.providerData.map(({ providerId }) => providerId);
   return {
     email: user.email,
-    isEmailVerified: user.emailVerified,
+    hasVerifiedEmail: user.emailVerified,
     hasPassword: providerIds.includes(EmailAuthProvider.PROVIDER_ID),
     hasAppleId: providerIds.includes(APPLE_PROVIDER_ID),
     suggestedName: user.displayName,

@@ -23,3 +23,8 @@ test('a second word narrows the search', () => {
 test('a query without a word selects no keyword', () => {
   expect(selectNameKeyword(' ?! ')).toBeNull();
 });
+
+test('a name of 50 distinct Han characters has fewer than 200 keywords', () => {
+  const displayName = String.fromCodePoint(...Array.from({ length: 50 }, (_, index) => 0x4e00 + index));
+  expect(buildNameKeywords(displayName).length).toBeLessThan(200);
+});

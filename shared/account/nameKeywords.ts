@@ -1,6 +1,8 @@
 import { extractIndexTerms, tokenizeText } from '../text/tokenizeText';
 
 const MAX_PREFIX_LENGTH = 12;
+/** The number of pairs grows with its square, and every member downloads them with the card. */
+const MAX_PAIRED_TERM_COUNT = 5;
 
 function truncateTerm(term: string): string {
   return [...term].slice(0, MAX_PREFIX_LENGTH).join('');
@@ -17,8 +19,9 @@ function listPrefixes(term: string): string[] {
  */
 export function buildNameKeywords(displayName: string): string[] {
   const terms = extractIndexTerms(displayName);
-  const pairs = terms.flatMap((term) =>
-    terms
+  const pairedTerms = terms.slice(0, MAX_PAIRED_TERM_COUNT);
+  const pairs = pairedTerms.flatMap((term) =>
+    pairedTerms
       .filter((otherTerm) => otherTerm !== term)
       .flatMap(listPrefixes)
       .map((prefix) => `${term} ${prefix}`),

@@ -2,10 +2,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/components/account/LinkRow';
-import { OwnProfileHeader } from '@/components/account/profile/OwnProfileHeader';
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { SuspensionNotice } from '@/components/moderation/SuspensionNotice';
-import { IconButton, RowGroup, Screen } from '@/components/ui';
+import { FollowRequestsLink } from '@/components/people/FollowRequestsLink';
+import { FollowCountsRow } from '@/components/people/profile/FollowCountsRow';
+import { MemberSummary } from '@/components/people/profile/MemberSummary';
+import { Button, IconButton, RowGroup, Screen } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 
@@ -21,7 +23,15 @@ export default function ProfileRoute(): ReactElement {
   return (
     <Screen header="tab" title="Profile" actions={actions}>
       <SuspensionNotice />
-      {user && <OwnProfileHeader user={user} />}
+      {user && <MemberSummary user={user} />}
+      <FollowCountsRow memberId={memberId} />
+      <Button
+        label="Edit profile"
+        variant="secondary"
+        isCompact
+        onPress={() => router.push('/settings/profile')}
+      />
+      <FollowRequestsLink />
       {user?.role === 'moderator' && !user.suspended && (
         <RowGroup>
           <LinkRow

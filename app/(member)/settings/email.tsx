@@ -17,7 +17,7 @@ export default function EmailRoute(): ReactElement {
   return (
     <Screen title="E-mail">
       {details.email !== null && (
-        <CurrentEmailCard email={details.email} isVerified={details.isEmailVerified} />
+        <CurrentEmailCard email={details.email} isVerified={details.hasVerifiedEmail} />
       )}
       {details.hasPassword ? (
         <Section title="Change it" description="We send a link to the new address to make sure it is yours.">

@@ -21,7 +21,7 @@ export default function SettingsRoute(): ReactElement {
           icon="mail-outline"
           title="E-mail"
           subtitle={details?.email ?? undefined}
-          value={details?.isEmailVerified === false ? 'Not verified' : undefined}
+          value={details?.hasVerifiedEmail === false ? 'Not verified' : undefined}
         />
         {details?.hasPassword !== false && (
           <LinkRow href="/settings/password" icon="key-outline" title="Change password" />

@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { functionsUrl } from '@/dev/stack/addresses';
 import { readDocument } from '@/functions/src/store/read';
+import { REFUSALS } from '@/shared/refusals';
 import { expectHome, readEmailLink, submitSignInForm } from '@/test/browser/account/accountSteps';
 import { expect, test } from '@/test/browser/support/fixtures';
 import { fillField, pressButton } from '@/test/browser/support/locators';
@@ -71,3 +73,10 @@ test('the export opens in the browser, with a working address for each photo', a
   const photoResponse = await fetch(exportedData.photos[0].url);
   expect(photoResponse.headers.get('Content-Type')).toBe('image/jpeg');
 });
+
+for (const queryString of ['', '?token=unknown', '?token=a&token=b', '?token=a&photoId=a/b']) {
+  test(`the export address refuses the query string "${queryString}"`, async () => {
+    const response = await fetch(`${functionsUrl}/dataExport${queryString}`);
+    expect([response.status, await response.text()]).toEqual([404, REFUSALS.downloadLinkExpired]);
+  });
+}
