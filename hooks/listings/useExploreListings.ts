@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import type { LiveList } from '@/hooks/data/useLiveList';
 import { useLiveSource } from '@/hooks/data/useLiveSource';
+import { useBlockedMemberIds } from '@/hooks/people/useBlockedMemberIds';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { useNow } from '@/hooks/useNow';
 import { getExploreSource } from '@/services/listings/exploreSource';
@@ -41,7 +42,7 @@ export function useExploreListings(criteria: ExploreCriteria): ExploreListings {
   const memberId = useMemberId();
   const isOffline = useIsOffline();
   const now = useNow();
-  const blockedMemberIds = useMemo(() => new Set<string>(), []);
+  const blockedMemberIds = useBlockedMemberIds();
   const seenState = useStore(getSeenListingsStore(memberId));
   const { state, status } = useLiveSource(useExploreSource(memberId, criteria), () => true);
 

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { type LiveDocument, useLiveDocument } from '@/hooks/data/useLiveDocument';
+import { useBlockedMemberIds } from '@/hooks/people/useBlockedMemberIds';
 import { removeSeenListings } from '@/services/listings/seenListingsStore';
 import type { Listing, ListingKind } from '@/shared/listings/documents';
 import {
@@ -11,10 +12,14 @@ import {
   LISTING_COLLECTIONS,
 } from '@/shared/listings/listing';
 
-/** Follows one listing. A removed one has no data, and one that has ended also leaves the phone's search index. */
+/**
+ * Follows one listing. A removed listing, or a blocked member's, has no data.
+ * One that has ended also leaves the phone's search index.
+ */
 export function useListing(kind: ListingKind, id: string | undefined): LiveDocument<Listing> {
   const { data, ...status } = useLiveDocument(LISTING_COLLECTIONS[kind], id);
   const memberId = useMemberId();
+  const blockedMemberIds = useBlockedMemberIds();
   const { isSynced } = status;
 
   useEffect(() => {
@@ -22,7 +27,8 @@ export function useListing(kind: ListingKind, id: string | undefined): LiveDocum
     if (id && hasEnded) removeSeenListings(memberId, [{ kind, id }]);
   }, [memberId, kind, id, data, isSynced]);
 
-  return { ...status, data: data && !isListingRemoved(data) ? data : null };
+  const isVisible = data && !isListingRemoved(data) && !blockedMemberIds.has(getListingOwnerId(data));
+  return { ...status, data: isVisible ? data : null };
 }
 
 /** Like `useListing`, but another member's listing has no data. */

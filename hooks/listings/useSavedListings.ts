@@ -1,8 +1,9 @@
 import { useMemberId } from '@/contexts/MemberIdContext';
-import { useLiveDocument } from '@/hooks/data/useLiveDocument';
+import { useLiveList } from '@/hooks/data/useLiveList';
 import type { LoadStatus } from '@/hooks/data/useLiveSource';
 import { setListingSaved } from '@/services/listings/savedListings';
 import { getListingPath, type ListingReference } from '@/shared/listings/listing';
+import { buildSavedListingsQuery } from '@/shared/listings/queries';
 import { MAX_SAVED_LISTING_COUNT } from '@/shared/listings/savedListings';
 import { createRefusal, type Refusal } from '@/shared/refusals';
 
@@ -14,8 +15,8 @@ interface SavedListings extends LoadStatus {
 
 export function useSavedListings(): SavedListings {
   const memberId = useMemberId();
-  const { data, ...status } = useLiveDocument('savedListings', memberId);
-  const listingPaths = data?.listingPaths ?? [];
+  const { items, hasMore, loadMore, ...status } = useLiveList(buildSavedListingsQuery(memberId));
+  const listingPaths = items[0]?.listingPaths ?? [];
 
   async function toggleSaved(listing: ListingReference): Promise<Refusal | null> {
     const path = getListingPath(listing);

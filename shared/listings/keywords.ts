@@ -9,7 +9,7 @@ const STEM_LENGTH = 5;
 const PAIR_STEM_LENGTH = 3;
 const MAX_PAIRED_TERM_COUNT = 12;
 
-function getStem(term: string): string {
+export function getStem(term: string): string {
   return [...term].slice(0, STEM_LENGTH).join('');
 }
 
@@ -19,7 +19,7 @@ function listPrefixes(stem: string): string[] {
 }
 
 /** Returns the distinct terms of `text` without stop words, unless it consists of stop words only. */
-function listSignificantTerms(text: string): string[] {
+export function listSignificantTerms(text: string): string[] {
   const terms = [...new Set(tokenizeText(text).map((token) => token.term))];
   const significantTerms = terms.filter((term) => !STOP_WORDS.has(term));
   return significantTerms.length > 0 ? significantTerms : terms;

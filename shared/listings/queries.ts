@@ -77,3 +77,7 @@ export function buildDueRequestsQuery(now: number): QuerySpec<'requests'> {
 export function buildFirstDealQuery(memberId: string): QuerySpec<'deals'> {
   return { collection: 'deals', where: [['memberIds', 'array-contains', memberId]], limit: 1 };
 }
+
+export function buildSavedListingsQuery(memberId: string): QuerySpec<'savedListings'> {
+  return { collection: 'savedListings', where: [['ownerId', '==', memberId]], limit: 1 };
+}

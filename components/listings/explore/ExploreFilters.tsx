@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { CategoryRail } from '@/components/listings/explore/CategoryRail';
 import { FilterBar } from '@/components/listings/explore/FilterBar';
+import { SearchAlertButton } from '@/components/people/SearchAlertButton';
 import { Button, SegmentedControl } from '@/components/ui';
 import type { ExploreControls } from '@/hooks/listings/useExploreCriteria';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
@@ -39,6 +40,7 @@ export function ExploreFilters({ controls, listings }: ExploreFiltersProps): Rea
       <FilterBar controls={controls} defaultCurrency={selectCurrency(listings, currency)} />
       {isNarrowed(criteria) && (
         <View className="flex-row flex-wrap items-start justify-between px-1">
+          <SearchAlertButton criteria={criteria} />
           <Button label="Reset" icon="close" variant="quiet" isCompact onPress={resetCriteria} />
         </View>
       )}
