@@ -25,7 +25,7 @@ interface FlowRow {
 }
 
 /** The whole deal flow. The server enforces it, and the screens read it to decide which buttons to show. */
-const DEAL_FLOW: Record<DealAction, FlowRow> = {
+export const DEAL_FLOW: Record<DealAction, FlowRow> = {
   // Negotiation
   propose: { from: ['negotiating'], actors: ['buyer', 'traveler'] },
   accept: {
