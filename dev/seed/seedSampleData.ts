@@ -1,20 +1,57 @@
-import { DEV_LOGINS } from '@/dev/logins';
-import { SAMPLE_MEMBERS, type SampleMemberName } from '@/test/samples/members';
-import { createMember, type Member } from '@/test/support/account';
+import { writeSampleIds } from '@/dev/seed/sampleIds';
+import { seedAdminQueues } from '@/dev/seed/seedAdminQueues';
+import { SeedClock } from '@/dev/seed/seedClock';
+import { seedHistory } from '@/dev/seed/seedHistory';
+import { seedMarketplace } from '@/dev/seed/seedMarketplace';
+import { type SeededMembers, seedMembers } from '@/dev/seed/seedMembers';
+import { triggerSweep } from '@/dev/stack/triggerSweep';
+import { DAY_MS, HOUR_MS } from '@/shared/limits';
+import { sendText } from '@/test/scenarios/chat';
+import { SAMPLE_PAYOUT_METHODS } from '@/test/scenarios/money';
+import { followMember, requestFollow } from '@/test/scenarios/people';
 
-type SeededMembers = Record<SampleMemberName, Member>;
+const HISTORY_LAG_MS = 28 * DAY_MS;
+const MARKETPLACE_LAG_MS = 19 * HOUR_MS;
 
-async function seedMembers(): Promise<SeededMembers> {
-  const members: Partial<SeededMembers> = {};
-  // Sequential, because the emulator starts another process for each concurrent call.
-  for (const { name, email, password } of DEV_LOGINS) {
-    // The id is fixed, so that an open tab stays signed in across a restart of the stack.
-    members[name] = await createMember({ ...SAMPLE_MEMBERS[name], id: `sample-${name}`, email, password });
-  }
-  return members as SeededMembers;
+async function seedPayoutMethods({ kenji, amara }: SeededMembers): Promise<void> {
+  await kenji.runCommand('setPayoutMethod', SAMPLE_PAYOUT_METHODS.paypal);
+  await amara.runCommand('setPayoutMethod', { method: 'bank', reference: 'GB33BUKB20201555555555' });
+}
+
+async function seedFollows({ lucia, kenji, amara, jonas, mateo, tomas }: SeededMembers): Promise<void> {
+  await followMember(lucia, kenji);
+  await followMember(lucia, tomas);
+  await followMember(kenji, lucia);
+  await followMember(kenji, amara);
+  await followMember(mateo, kenji);
+  await followMember(jonas, kenji);
+  await requestFollow(mateo, jonas);
+}
+
+async function seedDirectChat({ lucia, kenji }: SeededMembers): Promise<void> {
+  await sendText(kenji, { recipientId: lucia.id }, 'I have a free Sunday in Buenos Aires. Any record shops?');
+  await sendText(lucia, { recipientId: kenji.id }, 'Try the fair at Parque Centenario, and go early.');
 }
 
 /** Fills the empty emulators through the same commands that the app sends. */
 export async function seedSampleData(): Promise<void> {
-  await seedMembers();
+  const clock = new SeedClock();
+  try {
+    await clock.setLag(HISTORY_LAG_MS);
+    const members = await seedMembers(clock);
+    await seedPayoutMethods(members);
+    const pastDealIds = await seedHistory(members, clock);
+    await members.kenji.runCommand('withdrawBalance', { currency: 'USD', amount: 10_000 });
+    // Completes the past trips.
+    await triggerSweep();
+
+    await clock.setLag(MARKETPLACE_LAG_MS);
+    await seedFollows(members);
+    await seedDirectChat(members);
+    const marketplace = await seedMarketplace(members);
+    const cases = await seedAdminQueues(members, marketplace);
+    writeSampleIds({ ...marketplace, ...cases, pastDealIds });
+  } finally {
+    await clock.setLag(0);
+  }
 }

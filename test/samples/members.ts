@@ -32,6 +32,37 @@ export const SAMPLE_MEMBERS = {
     interests: ['tea', 'hiking'],
     isModerator: true,
   },
+  mateo: {
+    displayName: 'Mateo Ruiz',
+    country: 'AR',
+    bio: 'Line cook in Palermo. I make ramen on my days off.',
+    interests: ['cooking', 'coffee', 'gadgets'],
+  },
+  valentina: {
+    displayName: 'María Valentina Etcheverry-Goicoechea de la Fuente',
+    country: 'AR',
+    bio: 'Architect. I buy few things and keep them for decades.',
+    interests: ['design', 'skincare', 'books'],
+  },
+  tomas: {
+    displayName: 'Tomás Higa',
+    country: 'AR',
+    bio: 'I study ceramics in Osaka and fly home whenever I can.',
+    interests: ['ceramics', 'tea', 'football'],
+  },
+  seoyeon: {
+    displayName: 'Seo-yeon Park',
+    country: 'KR',
+    bio: 'Conference interpreter, on a long flight most weeks.',
+    interests: ['ceramics', 'skincare', 'photography'],
+  },
+  chidi: {
+    displayName: 'Chidi Balogun',
+    country: 'NG',
+    bio: 'Pharmacist and new father in Lagos.',
+    interests: ['football', 'books', 'tea'],
+  },
+  victor: { displayName: 'Victor Lang', country: 'US', interests: ['gadgets'] },
 } satisfies Record<string, MemberOptions>;
 
 export type SampleMemberName = keyof typeof SAMPLE_MEMBERS;

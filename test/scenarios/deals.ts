@@ -64,6 +64,7 @@ export async function advanceAgreedDeal(
   traveler: CommandClient,
   dealId: string,
   state: Exclude<PlayableState, 'negotiating'>,
+  receipt?: Buffer,
 ) {
   if (state === 'agreed') return;
   if (state === 'cancelled') {
@@ -72,7 +73,7 @@ export async function advanceAgreedDeal(
   }
   await payByPayPal(buyer, dealId);
   if (state === 'funded') return;
-  await uploadProof(traveler, dealId);
+  await uploadProof(traveler, dealId, receipt);
   if (state === 'purchased') return;
   await traveler.runCommand('markInTransit', { dealId });
   if (state === 'in_transit') return;

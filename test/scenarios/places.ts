@@ -1,6 +1,6 @@
 import type { Place } from '@/shared/places/place';
 
-function createPlace(
+export function createPlace(
   city: string,
   country: string,
   timeZone: string,
