@@ -16,7 +16,7 @@ export function isNearDestination(trip: Pick<Trip, 'toLocation'>, location: Plac
 }
 
 /** True when the trip starts in the listing's origin country and ends at or near its destination. */
-export function matchesRoute(
+function matchesRoute(
   trip: Pick<Trip, 'fromCountry' | 'toLocation'>,
   listing: Pick<ItemRequest, 'originCountry' | 'destLocation'>,
 ): boolean {
