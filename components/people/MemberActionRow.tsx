@@ -23,7 +23,7 @@ export function MemberActionRow({ memberId, subtitle, children }: MemberActionRo
       <Touchable
         role="link"
         onPress={() => router.push(`/people/${memberId}`)}
-        className="grow basis-40 flex-row items-center gap-3 py-2"
+        className="grow basis-[184px] flex-row items-center gap-3 py-2"
       >
         <MemberAvatar memberId={memberId} />
         <View className="flex-1">

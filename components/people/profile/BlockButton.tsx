@@ -17,6 +17,7 @@ export function BlockButton({ user }: { user: User }): ReactElement {
       label="Block"
       icon="ban-outline"
       variant="quietDanger"
+      isCompact={false}
       confirmation={confirmation}
     />
   );
