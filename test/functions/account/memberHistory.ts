@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { syncFollowerFeed } from '@/functions/src/services/people/feed';
 import { deliverMessageTriggers } from '@/test/functions/chat/messageTrigger';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import type { TestMember } from '@/test/functions/support/testMember';
@@ -18,6 +19,7 @@ export const MARKERS = {
   name: 'Markername',
   bio: 'Markerbio',
   interest: 'Markerinterest',
+  search: 'Markersearch',
   handoverPlace: 'Markerplace',
   message: 'Markermessage',
   description: 'Markerdescription',
@@ -55,6 +57,15 @@ async function createPrivateProfile(server: TestBackend, { member }: Actors) {
   await server.runUnit((unit) => {
     unit.set('settings', { id, ownerId: id, mutedTopics: ['people'] });
     unit.set('savedListings', { id, ownerId: id, listingPaths: [] });
+    const filters = { kind: null, category: null, originCountry: null, destCountry: null, price: null };
+    unit.set('savedSearches', {
+      id: `${id}_0`,
+      ownerId: id,
+      query: MARKERS.search,
+      filters,
+      matchKeys: [],
+      createdAt: unit.now,
+    });
   });
   return avatarUrl;
 }
@@ -63,6 +74,7 @@ async function connectMembers(server: TestBackend, { member, follower, stranger 
   await follower.runCommand('followMember', { memberId: member.id });
   await member.runCommand('approveFollower', { memberId: follower.id });
   await member.runCommand('followMember', { memberId: follower.id });
+  await publishTrip(follower);
   // This request is never approved.
   await stranger.runCommand('followMember', { memberId: member.id });
 
@@ -135,6 +147,9 @@ export async function playMemberHistory(server: TestBackend) {
   const paymentId = await reportBankTransfer(actors);
   const chat = await sendMessages(actors, dealId);
   await deliverMessageTriggers(server);
+  for (const follow of await server.readCollection('follows')) {
+    await syncFollowerFeed(server.backend, { before: null, after: follow });
+  }
 
   const receipt = (await server.readDocument('deals', dealId))?.proofUrl ?? '';
   return {
