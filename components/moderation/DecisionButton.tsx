@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactElement, useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { FormTextField } from '@/components/commands/FormTextField';

@@ -1,5 +1,5 @@
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { useAuthRequest } from '@/hooks/account/useAuthRequest';
 import type { CommandStatus } from '@/hooks/commands/useCommand';

@@ -7,7 +7,7 @@ import {
   useForm,
   type UseFormReturn,
 } from 'react-hook-form';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { useFieldRefusal } from '@/hooks/commands/useFieldRefusal';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';

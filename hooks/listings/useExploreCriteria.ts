@@ -1,6 +1,6 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseStoredJson } from '@/services/storage/parseStoredJson';
 import { DEFAULT_CRITERIA, type ExploreCriteria, type ListingSort } from '@/shared/listings/exploreCriteria';

@@ -8,7 +8,7 @@ import {
   updatePassword,
   verifyBeforeUpdateEmail,
 } from 'firebase/auth';
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 import { requireCurrentUser } from '@/services/account/currentUser';
 import { getFirebase } from '@/services/firebase';

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type * as z from 'zod';
 
 /** Returns undefined when `text` is missing, damaged or in another format. */
 export function parseStoredJson<Value>(text: string | null, schema: z.ZodType<Value>): Value | undefined {

@@ -1,5 +1,5 @@
 import * as SecureStore from 'expo-secure-store';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseStoredJson } from '@/services/storage/parseStoredJson';
 

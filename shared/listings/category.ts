@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CATEGORY_IDS, PROHIBITED_CATEGORIES } from '../../data/categories';
 

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { CATEGORIES } from '../../data/categories';
 import { formatAmount } from '../money/amount';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PROHIBITED_CATEGORIES } from '../../data/categories';
 import { daySchema } from '../calendar/day';

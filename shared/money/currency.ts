@@ -1,5 +1,5 @@
 import * as dineroCurrencies from 'dinero.js/currencies';
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Still in dinero.js, but withdrawn from ISO 4217. */
 const WITHDRAWN_CODES = ['BGN'];

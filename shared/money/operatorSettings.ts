@@ -1,5 +1,5 @@
 import { isValidBIC } from 'ibantools';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PAYPAL_CURRENCIES } from '../../data/paypalCurrencies';
 import { idSchema } from '../store/id';

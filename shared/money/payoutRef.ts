@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { normalizeEmail } from '../account/normalizeEmail';
 import { normalizeDigits } from '../text/digits';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { LOW_VALUE_CURRENCIES } from '../../data/lowValueCurrencies';
 import { LIMITS } from '../limits';

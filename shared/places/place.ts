@@ -1,5 +1,5 @@
 import isoCountryCodes from 'i18n-iso-countries/codes.json';
-import { z } from 'zod';
+import * as z from 'zod';
 
 export const MAX_CITY_LENGTH = 80;
 

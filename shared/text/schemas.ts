@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 /** Trimmed text that may be empty. `label` starts the message shown beside the field. */
 export function createOptionalTextSchema(label: string, maxLength: number): z.ZodString {

@@ -1,6 +1,6 @@
 import { Hono } from 'hono';
 import { html } from 'hono/html';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseRequestBody } from '@/dev/standIns/paypal/errors';
 import { approveOrder, buildRedirectUrl, findOrder } from '@/dev/standIns/paypal/orders';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { computeFee, findAmountIssue } from '@/dev/standIns/paypal/amounts';
 import { createIssueError, parseRequestBody, requireRecord } from '@/dev/standIns/paypal/errors';

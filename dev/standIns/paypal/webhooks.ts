@@ -1,7 +1,7 @@
 import { createHmac, randomBytes, randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PAYPAL_STAND_IN_CREDENTIALS } from '@/dev/standIns/paypal/credentials';
 import { parseRequestBody } from '@/dev/standIns/paypal/errors';

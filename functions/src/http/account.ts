@@ -1,7 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { FunctionRuntime } from '@/functions/src/backend';
 import {

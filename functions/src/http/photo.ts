@@ -1,5 +1,5 @@
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { FunctionRuntime } from '@/functions/src/backend';
 import { readPhoto } from '@/functions/src/services/photos/readPhoto';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { moneyObjectSchema } from '@/functions/src/services/paypal/money';
 import { createStatusSchema } from '@/functions/src/services/paypal/responses';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { PAYPAL_WHOLE_UNIT_CURRENCIES } from '@/data/paypalCurrencies';
 import type { PayPalAmount } from '@/functions/src/services/paypal/types';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { refundSchema } from '@/functions/src/services/paypal/paymentSchemas';
 import { batchIdSchema } from '@/functions/src/services/paypal/payouts';

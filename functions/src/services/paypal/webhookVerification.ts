@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { parseJson, parseRefusal, parseSuccess } from '@/functions/src/services/paypal/responses';
 import type { Transport } from '@/functions/src/services/paypal/transport';
