@@ -6,7 +6,6 @@ import { Button } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
 import { useTermsForm } from '@/hooks/deals/useTermsForm';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import type { Deal } from '@/shared/deals/documents';
 import { buildCounterDraft, type TermsDraft } from '@/shared/deals/termsDraft';
 
@@ -45,18 +44,11 @@ export function ProposeTermsButton({
   ...appearance
 }: ProposeTermsButtonProps): ReactElement | null {
   const { isAllowed } = useDealFlow(deal);
-  const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
   if (!isAllowed('propose')) return null;
   return (
     <>
-      <Button
-        variant="secondary"
-        {...appearance}
-        label={label}
-        isDisabled={isOffline}
-        onPress={() => setIsOpen(true)}
-      />
+      <Button variant="secondary" {...appearance} label={label} onPress={() => setIsOpen(true)} />
       {isOpen && <ProposeTermsSheet deal={deal} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 
 import { CommandButton } from '@/components/commands/CommandButton';
+import { DiscardChangesGuard } from '@/components/commands/DiscardChangesGuard';
 import { FormTextField } from '@/components/commands/FormTextField';
 import { ReleasedNotice } from '@/components/deals/handover/ReleasedNotice';
 import { returnToDeal } from '@/components/deals/returnToDeal';
@@ -23,6 +24,7 @@ export function RatingScreen({ deal }: { deal: Deal }): ReactElement {
   const otherPartyId = getPartyId(deal, getOtherRole(role));
   const { name } = useMemberCard(otherPartyId);
   const rateDeal = useCommand('rateDeal');
+  const [isSent, setIsSent] = useState(false);
   const { control, handleSubmit, formState } = useSchemaForm({
     schema: ratingSchema,
     defaultValues: { stars: 0, text: '' },
@@ -30,6 +32,7 @@ export function RatingScreen({ deal }: { deal: Deal }): ReactElement {
 
   const sendRating = handleSubmit(async (rating) => {
     if (!(await rateDeal.run({ ...rating, dealId: deal.id }))) return;
+    setIsSent(true);
     showToast('Thank you for your rating', 'success');
     returnToDeal(deal.id);
   });
@@ -72,6 +75,7 @@ export function RatingScreen({ deal }: { deal: Deal }): ReactElement {
         characterLimit={LIMITS.ratingTextLength}
         multiline
       />
+      <DiscardChangesGuard hasChanges={formState.dirtyFields.text === true && !isSent} />
     </Screen>
   );
 }

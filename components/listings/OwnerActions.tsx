@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, ConfirmSheet, showToast } from '@/components/ui';
+import { CommandConfirmSheet } from '@/components/commands/CommandConfirmSheet';
+import { Button, showToast } from '@/components/ui';
 import { useDeleteListing } from '@/hooks/listings/useListingCommands';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import type { Listing } from '@/shared/listings/documents';
 import { getListingPath, LISTING_COLLECTIONS } from '@/shared/listings/listing';
 
@@ -17,7 +17,6 @@ interface OwnerActionsProps {
 function DeleteListingButton({ listing, isCompact, onDeleted }: OwnerActionsProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const command = useDeleteListing(listing);
-  const isOffline = useIsOffline();
 
   async function deleteListing(): Promise<void> {
     if (!(await command.run())) return;
@@ -32,19 +31,17 @@ function DeleteListingButton({ listing, isCompact, onDeleted }: OwnerActionsProp
         label="Delete"
         variant="quietDanger"
         isCompact={isCompact}
-        isDisabled={isOffline}
         className="grow"
         onPress={() => setIsConfirming(true)}
       />
-      <ConfirmSheet
+      <CommandConfirmSheet
         isOpen={isConfirming}
         onClose={() => setIsConfirming(false)}
         title="Delete this listing?"
         message={`“${listing.title}” will be removed for good, and any unpaid deals on it cancelled.`}
         confirmLabel="Delete listing"
         isDestructive
-        isLoading={command.isPending}
-        error={command.refusal?.message}
+        command={command}
         onConfirm={() => void deleteListing()}
       />
     </>

@@ -9,6 +9,7 @@ interface MemberCard {
 
 /** Other documents store only a member's id, so that a rename or a deletion shows everywhere at once. */
 export function useMemberCard(memberId: string | null): MemberCard {
-  const { data: user, isSynced } = useLiveDocument('users', memberId);
-  return { user, name: user?.displayName ?? (isSynced ? 'Former member' : 'Member') };
+  const { data: user, isLoading, error } = useLiveDocument('users', memberId);
+  const isLoaded = memberId !== null && !isLoading && !error;
+  return { user, name: user?.displayName ?? (isLoaded ? 'Former member' : 'Member') };
 }

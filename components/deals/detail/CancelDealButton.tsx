@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button, ConfirmSheet, showToast } from '@/components/ui';
+import { CommandConfirmSheet } from '@/components/commands/CommandConfirmSheet';
+import { Button, showToast } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
-import { useIsOffline } from '@/hooks/useIsOffline';
 import type { Deal, DealRole } from '@/shared/deals/documents';
 import { formatAmount } from '@/shared/money/amount';
 
@@ -23,7 +23,6 @@ function describeUnfundedCancellation(deal: Deal): string {
 }
 
 export function CancelDealButton({ deal, role }: { deal: Deal; role: DealRole }): ReactElement {
-  const isOffline = useIsOffline();
   const cancelDeal = useCommand('cancelDeal');
   const { data: payment } = useLiveDocument('payments', deal.paymentId);
   const [isOpen, setIsOpen] = useState(false);
@@ -47,8 +46,8 @@ export function CancelDealButton({ deal, role }: { deal: Deal; role: DealRole })
 
   return (
     <>
-      <Button label="Cancel deal" variant="quietDanger" isDisabled={isOffline} onPress={openSheet} />
-      <ConfirmSheet
+      <Button label="Cancel deal" variant="quietDanger" onPress={openSheet} />
+      <CommandConfirmSheet
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title="Cancel this deal?"
@@ -58,8 +57,7 @@ export function CancelDealButton({ deal, role }: { deal: Deal; role: DealRole })
         confirmLabel={confirmsRefund ? 'Cancel and refund' : 'Cancel deal'}
         cancelLabel="Keep the deal"
         isDestructive
-        isLoading={cancelDeal.isPending}
-        error={cancelDeal.refusal?.message}
+        command={cancelDeal}
         onConfirm={() => void confirmCancellation()}
       />
     </>
