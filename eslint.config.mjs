@@ -12,21 +12,78 @@ const PHONE_FILES = [
 ];
 
 // Chromium and Node have all of these, so no test would notice their use.
-const HERMES_MESSAGE = 'Hermes, the JavaScript engine on phones, does not support this.';
-const hermesRestrictedProperties = [
-  ...[
-    'PluralRules',
-    'RelativeTimeFormat',
+const HERMES_MESSAGE = 'Hermes or React Native lacks this API or does not document it on both platforms.';
+const UNSUPPORTED_STATIC_MEMBERS = {
+  AbortSignal: ['any', 'timeout'],
+  Array: ['fromAsync'],
+  Intl: [
     'DisplayNames',
+    'DurationFormat',
     'ListFormat',
     'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
     'Segmenter',
     'supportedValuesOf',
-  ].map((property) => ({ object: 'Intl', property })),
-  { property: 'formatToParts' },
-  { property: 'formatRange' },
-  { property: 'toSorted' },
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+  Uint8Array: ['fromBase64', 'fromHex'],
+};
+const SET_METHODS = [
+  'difference',
+  'intersection',
+  'isDisjointFrom',
+  'isSubsetOf',
+  'isSupersetOf',
+  'symmetricDifference',
+  'union',
+];
+const UNSUPPORTED_METHODS = [
+  ...SET_METHODS,
+  'formatRange',
+  'formatToParts',
+  'isWellFormed',
+  'toSorted',
+  'toWellFormed',
+];
+const UNSUPPORTED_GLOBALS = [
+  'Buffer',
+  'Iterator',
+  'crypto',
+  'document',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+];
+
+const hermesRestrictedProperties = [
+  ...Object.entries(UNSUPPORTED_STATIC_MEMBERS).flatMap(([object, properties]) =>
+    properties.map((property) => ({ object, property })),
+  ),
+  // Zod has its own `union` and `intersection`.
+  ...UNSUPPORTED_METHODS.map((property) => ({ property, allowObjects: ['z'] })),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+const hermesRestrictedGlobals = UNSUPPORTED_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE }));
+const devFlagRestriction = { name: '__DEV__', message: 'Hand the difference in from dev/index.tsx.' };
+
+const iteratorHelperRestriction = {
+  selector:
+    'MemberExpression[property.name!="next"] > CallExpression.object[callee.property.name=/^(keys|values|entries|matchAll)$/][callee.object.name!="Object"]',
+  message: 'Hermes does not document iterator helpers. Spread the iterator into an array first.',
+};
+
+const intlOptionRestriction = {
+  selector:
+    ':matches(NewExpression, CallExpression)[callee.property.name=/^((Number|DateTime)Format|toLocale.*String)$/] Property[key.name=/^(notation|compactDisplay|signDisplay|unit|numberingSystem|dayPeriod|fractionalSecondDigits)$/]',
+  message: 'Hermes does not support this Intl option on both iOS and Android.',
+};
 
 const namedTimeZoneRestriction = {
   selector:
@@ -43,6 +100,11 @@ const colorLiteralRestriction = {
 const unawaitedPropertyRestriction = {
   selector: 'ExpressionStatement > CallExpression[callee.object.name="fc"][callee.property.name="assert"]',
   message: 'Await fc.assert. Otherwise the test passes before the property is checked.',
+};
+
+const zodImportRestriction = {
+  selector: 'ImportDeclaration[source.value="zod"] > ImportSpecifier[imported.name="z"]',
+  message: "Write `import * as z from 'zod'`. esbuild cannot drop the unused locales of the named export.",
 };
 
 export default defineConfig(
@@ -88,14 +150,20 @@ export default defineConfig(
     files: PHONE_FILES,
     ignores: TEST_FILES,
     rules: {
-      'no-restricted-globals': [
-        'error',
-        { name: '__DEV__', message: 'Hand the difference in from dev/index.tsx.' },
-      ],
+      'no-restricted-globals': ['error', devFlagRestriction, ...hermesRestrictedGlobals],
       'no-restricted-properties': ['error', ...hermesRestrictedProperties],
-      'no-restricted-syntax': ['error', namedTimeZoneRestriction, colorLiteralRestriction],
+      'no-restricted-syntax': [
+        'error',
+        iteratorHelperRestriction,
+        intlOptionRestriction,
+        namedTimeZoneRestriction,
+        colorLiteralRestriction,
+        zodImportRestriction,
+      ],
     },
   },
+  { files: ['functions/**'], rules: { 'no-restricted-syntax': ['error', zodImportRestriction] } },
+  { files: ['**/*.web.{ts,tsx}'], rules: { 'no-restricted-globals': ['error', devFlagRestriction] } },
   { files: ['constants/theme.ts'], rules: { 'no-restricted-syntax': 'off' } },
   { files: TEST_FILES, rules: { 'no-restricted-syntax': ['error', unawaitedPropertyRestriction] } },
   // A Playwright fixture declares its dependencies by destructuring, even when it has none.
