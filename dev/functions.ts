@@ -5,6 +5,7 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 
+import { bareCallable } from '@/dev/bareCallable';
 import { functionsUrl, host, origins, paypalUrl, ports } from '@/dev/stack/addresses';
 import { readDevClock } from '@/dev/standIns/clock';
 import { serverNotifier } from '@/dev/standIns/notifier/serverNotifier';
@@ -16,11 +17,14 @@ import { runSweep } from '@/functions/src/services/sweep';
 import { backendSettingsSchema } from '@/functions/src/settings';
 import { SAMPLE_OPERATOR_SETTINGS } from '@/test/samples/operatorSettings';
 
+/** Relative to the working directory of an emulated function. */
+const STACK_DIRECTORY = '..';
+
 function createBackend(): Backend {
   return {
     firestore: getFirestore(),
     auth: getAuth(),
-    getTime: readDevClock,
+    getTime: () => Promise.resolve(readDevClock(STACK_DIRECTORY)),
     notifier: serverNotifier,
     paypal: createPayPalClient({ ...PAYPAL_STAND_IN_CREDENTIALS, baseUrl: paypalUrl, timeoutMs: 10_000 }),
     settings: backendSettingsSchema.parse({
@@ -37,6 +41,7 @@ initializeApp();
 
 module.exports = {
   ...createFunctions({ secrets: [], createBackend }),
+  bareCallable,
   // The emulator does not run scheduled functions, so `triggerSweep` calls this one.
   manualSweep: onRequest(async (_request, response) => {
     const backend = createBackend();

@@ -1,15 +1,29 @@
-import * as z from 'zod';
+import { readFileSync } from 'node:fs';
+import { rename, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 
-import { requestStandIn } from '@/dev/standIns/request';
+import { stackDirectory } from '@/dev/stack/directories';
 
-export const clockOffsetSchema = z.object({ offsetMs: z.int() });
+/** The offset is a file because each function has its own process, and a request would slow every command. */
+const OFFSET_FILE_NAME = 'clock-offset-ms';
 
-/** Returns the time that the emulated functions see, in epoch milliseconds. */
-export async function readDevClock(): Promise<number> {
-  const { offsetMs } = clockOffsetSchema.parse(await requestStandIn('/clock'));
-  return Date.now() + offsetMs;
+export function readClockOffset(directory = stackDirectory): number {
+  return Number(readFileSync(path.join(directory, OFFSET_FILE_NAME), 'utf8'));
 }
 
-export async function moveDevClock(offsetMs: number): Promise<void> {
-  await requestStandIn('/clock', { offsetMs });
+/** The rename is atomic, so a running function never reads a partial file. */
+export async function writeClockOffset(offsetMs: number): Promise<void> {
+  const offsetPath = path.join(stackDirectory, OFFSET_FILE_NAME);
+  const temporaryPath = `${offsetPath}.${process.pid}`;
+  await writeFile(temporaryPath, String(offsetMs));
+  await rename(temporaryPath, offsetPath);
+}
+
+/** Returns the time of the stack whose generated files are in `directory`, in epoch milliseconds. */
+export function readDevClock(directory = stackDirectory): number {
+  return Date.now() + readClockOffset(directory);
+}
+
+export function moveDevClock(offsetMs: number): Promise<void> {
+  return writeClockOffset(readClockOffset() + offsetMs);
 }

@@ -1,15 +1,18 @@
 import { Hono } from 'hono';
+import * as z from 'zod';
 
-import { clockOffsetSchema } from '@/dev/standIns/clock';
+import { moveDevClock, readClockOffset } from '@/dev/standIns/clock';
 
-/** Reads and moves `clock`. Its offset lives in this server because each function has its own process. */
-export function createClockRoutes(clock: { offsetMs: number }): Hono {
+const clockChangeSchema = z.object({ offsetMs: z.int() });
+
+/** Lets a developer read and move the dev clock, to try the timers. */
+export function createClockRoutes(): Hono {
   return new Hono()
-    .get('/', (context) => context.json(clock))
+    .get('/', (context) => context.json({ offsetMs: readClockOffset() }))
     .post('/', async (context) => {
-      const change = clockOffsetSchema.safeParse(await context.req.json().catch(() => null));
+      const change = clockChangeSchema.safeParse(await context.req.json().catch(() => null));
       if (!change.success) return context.text('Expected {"offsetMs": <integer to add>}.', 400);
-      clock.offsetMs += change.data.offsetMs;
-      return context.json(clock);
+      await moveDevClock(change.data.offsetMs);
+      return context.json({ offsetMs: readClockOffset() });
     });
 }
