@@ -1,19 +1,26 @@
-import { expect, vi } from 'vitest';
+import { describe, expect, vi } from 'vitest';
 
-import { syncSuspensionBatch } from '@/functions/src/services/moderation/suspensions/syncSuspensionBatch';
+import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { LIMITS } from '@/shared/limits';
 import { REASON, test } from '@/test/functions/moderation/fixtures';
 import { requireDocument } from '@/test/functions/money/support';
+import { expectRefusal } from '@/test/functions/support/fixtures';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import { playDeal } from '@/test/scenarios/deals';
 import { publishOffer, publishRequest } from '@/test/scenarios/listings';
 import { suspendMember } from '@/test/scenarios/moderation';
+import { approvePayPalPayment, reportTransfer } from '@/test/scenarios/money';
 import { publishTrip } from '@/test/scenarios/trips';
 
-vi.mock('@/functions/src/services/moderation/suspensions/syncSuspensionBatch', { spy: true });
-
+/** A batch of the job starts with a query for the member's requests. */
 function failNextBatch() {
-  vi.mocked(syncSuspensionBatch).mockRejectedValueOnce(new Error('Injected failure'));
+  const { query } = UnitOfWork.prototype;
+  const querySpy = vi.spyOn(UnitOfWork.prototype, 'query');
+  querySpy.mockImplementation(async function (this: UnitOfWork, spec) {
+    if (spec.collection !== 'requests') return query.call(this, spec);
+    querySpy.mockRestore();
+    throw new Error('Injected failure');
+  });
 }
 
 async function copyDocument(
@@ -102,6 +109,36 @@ test('the sweep resumes an interrupted suspension', async ({
   await server.runSweep();
   expect(await readDeal(dealId)).toMatchObject({ state: 'cancelled' });
   expect(await server.readCollection('requests')).toMatchObject([{ isHidden: true }]);
+});
+
+describe('while the job of a traveler’s suspension is unfinished', () => {
+  test('the buyer cannot start a payment', async ({ moderator, otherMember, buyer, traveler }) => {
+    const dealId = await playDeal(buyer, traveler, 'agreed');
+    failNextBatch();
+    await suspendMember(moderator, otherMember, traveler.id);
+
+    await expectRefusal(buyer.runCommand('startPayment', { dealId, method: 'bank' }), 'memberUnavailable');
+  });
+
+  test('an approved order is not captured', async ({ server, moderator, otherMember, buyer, traveler }) => {
+    const paymentId = await approvePayPalPayment(buyer, await playDeal(buyer, traveler, 'agreed'));
+    failNextBatch();
+    await suspendMember(moderator, otherMember, traveler.id);
+
+    await buyer.runCommand('refreshPayment', { paymentId });
+    expect(server.paypal.getRecords().captures).toEqual([]);
+  });
+
+  test('a transfer goes back to the buyer', async ({ server, moderator, otherMember, buyer, traveler }) => {
+    const transfer = await reportTransfer(buyer, await playDeal(buyer, traveler, 'agreed'));
+    failNextBatch();
+    await suspendMember(moderator, otherMember, traveler.id);
+
+    await moderator.runCommand('confirmTransfer', { ...transfer, amount: 12_000 });
+    expect(await server.readCollection('refunds')).toMatchObject([
+      { cause: 'late', status: 'credited', amount: 12_000 },
+    ]);
+  });
 });
 
 test('the sweep resumes an interrupted lift', async ({ server, moderator, otherMember, buyer }) => {

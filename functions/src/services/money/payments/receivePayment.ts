@@ -10,6 +10,7 @@ import {
 import { isDealPayable, syncDeal } from '@/functions/src/services/money/payments/syncDeal';
 import { startRefund } from '@/functions/src/services/money/refunds/settleRefund';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import { ESCROW_STATES } from '@/shared/deals/states';
 import { formatAmount } from '@/shared/money/amount';
 import type { Payment, RefundCause } from '@/shared/money/documents';
 import { REFUND_CAUSE_LABELS } from '@/shared/money/labels';
@@ -86,7 +87,7 @@ async function findReturnCause(
 ): Promise<RefundCause | null> {
   if (!(await isDealPayable(unit, payment.dealId))) {
     const { state } = await unit.require('deals', payment.dealId);
-    return state === 'cancelled' || state === 'refunded' ? 'late' : 'duplicate';
+    return state === 'delivered' || ESCROW_STATES.includes(state) ? 'duplicate' : 'late';
   }
   if (payment.method === 'paypal' && (currency !== payment.currency || surplus !== 0)) return 'mismatch';
   return surplus < 0 && payment.status !== 'pending' ? 'short' : null;

@@ -7,7 +7,7 @@ import { closePendingPayments } from '@/functions/src/services/money/escrow';
 import { parseAppUrl } from '@/functions/src/services/money/payments/appUrl';
 import { createPayment } from '@/functions/src/services/money/payments/createPayment';
 import { isOrderReusable, rejectOrder } from '@/functions/src/services/money/payments/settleOrder';
-import { syncDeal } from '@/functions/src/services/money/payments/syncDeal';
+import { arePartiesActive, syncDeal } from '@/functions/src/services/money/payments/syncDeal';
 import { ignoreOutage } from '@/functions/src/services/paypal/errors';
 import { readDocument } from '@/functions/src/store/read';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
@@ -42,7 +42,11 @@ async function recordAttempt(
   if (shownFee !== null && shownFee !== fee) throwRefusal('feeChanged');
   const returnUrl = method === 'paypal' ? resolveReturnUrl(appUrls, input.returnUrl) : null;
 
-  const current = deal.paymentId ? await unit.require('payments', deal.paymentId) : null;
+  const [current, hasActiveParties] = await Promise.all([
+    deal.paymentId ? unit.require('payments', deal.paymentId) : null,
+    arePartiesActive(unit, deal),
+  ]);
+  if (!hasActiveParties) throwRefusal('memberUnavailable');
   if (current && isUnderWay(current)) throwRefusal('paymentUnderWay');
   const isSameAttempt =
     current?.status === 'pending' && current.accountId === account.id && current.fee === fee;
