@@ -23,3 +23,7 @@ test.each([
 ])('localTimeSchema accepts "%s": %s', (text, expected) => {
   expect(localTimeSchema.safeParse(text).success).toBe(expected);
 });
+
+test('a day whose end is beyond the range of a Firestore Timestamp is refused', () => {
+  expect(daySchema.safeParse('9999-12-31').error?.issues[0]?.message).toBe('Choose an earlier date');
+});

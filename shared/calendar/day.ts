@@ -1,12 +1,17 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import { DAY_MS, HOUR_MS } from '../limits';
 
 /** The time zone in which a calendar day ends last is UTC-12. */
 const LAST_TIME_ZONE_OFFSET_MS = -12 * HOUR_MS;
 
+/** Keeps every instant that is derived from a day within the range of a Firestore Timestamp. */
+const LAST_DAY = '2999-12-31';
+
 /** A calendar day, "YYYY-MM-DD". Days compare correctly as strings. */
-export const daySchema = z.iso.date('Choose a date');
+export const daySchema = z.iso
+  .date('Choose a date')
+  .refine((day) => day <= LAST_DAY, 'Choose an earlier date');
 
 /** A wall-clock time without a zone, "YYYY-MM-DDTHH:mm". */
 export const localTimeSchema = z.iso

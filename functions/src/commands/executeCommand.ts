@@ -1,15 +1,16 @@
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { Backend } from '@/functions/src/backend';
 import { assertAccess, type Caller } from '@/functions/src/commands/access';
 import type { CommandHandler } from '@/functions/src/commands/handler';
 import { HANDLERS } from '@/functions/src/commands/handlerTable';
+import { parseInput } from '@/functions/src/commands/parseInput';
 import { consumeRateLimit, getRateLimitCounterId } from '@/functions/src/commands/rateLimit';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CommandDefinition } from '@/shared/commands/definition';
-import { COMMAND_NAMES, type CommandInput, type CommandName, COMMANDS } from '@/shared/commands/table';
+import { COMMAND_NAMES, type CommandName, COMMANDS } from '@/shared/commands/table';
 import { DURATIONS } from '@/shared/limits';
-import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
+import { throwRefusal } from '@/shared/refusals';
 import { idSchema } from '@/shared/store/id';
 
 const COLLECTION_BY_ID_FIELD = {
@@ -25,14 +26,6 @@ interface Envelope<Name extends CommandName> {
   name: Name;
   commandId: string;
   input: unknown;
-}
-
-function parseInput<Name extends CommandName>(name: Name, input: unknown): CommandInput<Name> {
-  const definition: CommandDefinition = COMMANDS[name];
-  const { data, error } = definition.input.safeParse(input, { error: () => 'This value is not valid' });
-  const issue = error?.issues[0];
-  if (issue) throwFieldRefusal(String(issue.path[0] ?? ''), 'invalidInput', issue.message);
-  return data as CommandInput<Name>;
 }
 
 function preloadInputDocuments(unit: UnitOfWork, input: Record<string, unknown>): Promise<unknown> {

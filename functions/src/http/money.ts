@@ -1,14 +1,16 @@
 import { pipeline } from 'node:stream/promises';
 
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
-import { z } from 'zod';
+import * as z from 'zod';
 
 import type { FunctionRuntime } from '@/functions/src/backend';
+import { isModerator } from '@/functions/src/commands/access';
 import { findDownloadGrant } from '@/functions/src/services/downloadLinks';
 import { generateLedgerCsv, LEDGER_EXPORT_FUNCTION } from '@/functions/src/services/money/books/ledgerExport';
 import { handleBuyerReturn } from '@/functions/src/services/money/payments/buyerReturn';
 import { handleWebhook } from '@/functions/src/services/money/webhooks';
 import { ignoreOutage } from '@/functions/src/services/paypal/errors';
+import { readDocument } from '@/functions/src/store/read';
 import { moneyCommands } from '@/shared/money/commands';
 import { REFUSALS } from '@/shared/refusals';
 import { idSchema } from '@/shared/store/id';
@@ -45,8 +47,10 @@ function createLedgerExportEndpoint({ secrets, getBackend }: FunctionRuntime): H
   return onRequest({ secrets, timeoutSeconds: 540 }, async (request, response) => {
     const backend = getBackend();
     const grant = await findDownloadGrant(backend, LEDGER_EXPORT_FUNCTION, request.query.token);
+    // The link outlives the command that made it, and its owner may since have lost the role.
+    const owner = grant && (await readDocument(backend.firestore, 'users', grant.ownerId));
     response.set('Cache-Control', 'no-store');
-    if (!grant) {
+    if (!grant || !isModerator({ hasModeratorClaim: true }, owner)) {
       response.status(404).type('text').send(REFUSALS.downloadLinkExpired);
       return;
     }
