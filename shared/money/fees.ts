@@ -1,5 +1,5 @@
 import type { PaymentMethod } from './documents';
-import { getAmountIncrement } from './methods';
+import { getAmountIncrement, listUsableMethods } from './methods';
 import type { OperatorSettings } from './operatorSettings';
 
 const BASIS_POINTS_PER_UNIT = 10_000;
@@ -47,4 +47,15 @@ export function quotePayout(
   const divisor = (BASIS_POINTS_PER_UNIT + basisPoints) * increment;
   const netAmount = Math.floor(dividend / divisor) * increment;
   return netAmount > 0 ? { amount: netAmount, fee: grossAmount - netAmount } : null;
+}
+
+/**
+ * True when `method` can move `balance`, but the fee of every method would take all of it.
+ * The operator then pays the fee, since the balance would otherwise block its account's deletion for good.
+ */
+export function isBelowEveryFee(settings: OperatorSettings, method: PaymentMethod, balance: Money): boolean {
+  const methods = listUsableMethods(settings, balance.currency, balance.amount);
+  return (
+    methods.includes(method) && methods.every((usableMethod) => !quotePayout(settings, usableMethod, balance))
+  );
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { buildPayToQrContent } from './payToDetails';
+import { buildPayToQrContent, getAmountTag, listPayToDetails } from './payToDetails';
 
 const request = { amount: 119_900, reference: 'VAL-7K3M-9QX2-PD4T' };
 const bankAccount = {
@@ -22,4 +22,20 @@ test('another bank account gets its details as text', () => {
   expect(buildPayToQrContent({ ...request, account: { ...bankAccount, currency: 'GBP' } })).toContain(
     'Exact amount: 1199.00 GBP\nReference: VAL-7K3M-9QX2-PD4T',
   );
+});
+
+test('a stablecoin amount ends in four decimals below the cent', () => {
+  const account = {
+    id: 'usdc',
+    method: 'crypto',
+    currency: 'USD',
+    asset: 'USDC',
+    network: 'Base',
+    address: '0x0',
+  } as const;
+  expect(listPayToDetails({ ...request, account })[0]?.value).toMatch(/^1199\.00[1-9]{4} USDC$/);
+});
+
+test('the amount tag depends on the reference', () => {
+  expect(getAmountTag('VAL-7K3M-9QX2-PD4V')).not.toBe(getAmountTag(request.reference));
 });

@@ -1,7 +1,12 @@
+import { sha256 } from '@noble/hashes/sha2.js';
+import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { friendlyFormatIBAN, isValidIBAN } from 'ibantools';
 
 import { formatDecimal } from './currency';
 import type { ReceivingAccount } from './operatorSettings';
+
+/** USDC, USDT and EURC have six decimals, of which the amount uses two. */
+const AMOUNT_TAG_LENGTH = 4;
 
 interface PayToRequest {
   account: ReceivingAccount;
@@ -14,11 +19,23 @@ interface PayToDetail {
   value: string;
 }
 
+/**
+ * A stablecoin transfer has no reference field, and anyone can report its public hash. Four decimals below the
+ * cent, derived from `reference`, show the moderator which Payment it was sent for. The ledger ignores them.
+ */
+export function getAmountTag(reference: string): string {
+  // Each digit is 1 to 9, because block explorers drop trailing zeros.
+  return Array.from(
+    sha256(utf8ToBytes(reference)).subarray(0, AMOUNT_TAG_LENGTH),
+    (byte) => 1 + (byte % 9),
+  ).join('');
+}
+
 export function listPayToDetails({ account, amount, reference }: PayToRequest): PayToDetail[] {
   const decimal = formatDecimal(amount, account.currency);
   if (account.method === 'crypto') {
     return [
-      { label: 'Exact amount', value: `${decimal} ${account.asset}` },
+      { label: 'Exact amount', value: `${decimal}${getAmountTag(reference)} ${account.asset}` },
       { label: 'Network', value: account.network },
       { label: 'Address', value: account.address },
       { label: 'Reference', value: reference },

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../limits';
 import { createRefusal, type Refusal } from '../refusals';
 import type { Payout, PayoutMethod } from './documents';
-import { quotePayout } from './fees';
+import { isBelowEveryFee, quotePayout } from './fees';
 import { findAccount } from './methods';
 import type { OperatorSettings } from './operatorSettings';
 
@@ -35,7 +35,8 @@ export function planWithdrawal(settings: OperatorSettings, request: WithdrawalRe
     };
   }
   if (releasable === 0 || amount > releasable) return { ok: false, refusal: createRefusal('balanceTooLow') };
-  const quote = quotePayout(settings, method, { amount, currency });
+  const isFeeWaived = amount === releasable && isBelowEveryFee(settings, method, { amount, currency });
+  const quote = isFeeWaived ? { amount, fee: 0 } : quotePayout(settings, method, { amount, currency });
   if (!quote) return { ok: false, refusal: createRefusal('payoutBelowFee') };
   const remainder = releasable - amount;
   if (remainder > 0 && !quotePayout(settings, method, { amount: remainder, currency })) {

@@ -13,7 +13,16 @@ import { formatAmount, readAmount } from '@/shared/money/amount';
 import { moneyCommands } from '@/shared/money/commands';
 import type { Payment } from '@/shared/money/documents';
 import { getAmountDue } from '@/shared/money/paymentProgress';
+import { getAmountTag } from '@/shared/money/payToDetails';
 import { readTransferRef } from '@/shared/money/transferRef';
+
+function getInstruction({ method, providerRef, createdAt }: Payment): string {
+  const source =
+    method === 'crypto'
+      ? `Copy both from the wallet’s own history, the amount to the cent. It is this buyer’s transfer if its decimals end in ${getAmountTag(providerRef ?? '')}. Otherwise ask them for proof that they sent it.`
+      : `Copy both from the account’s own statement, for ${providerRef}.`;
+  return `${source} It must have been sent after ${formatDateTime(createdAt)}. This cannot be undone.`;
+}
 
 function findAmountWarning(payment: Payment, amount: number): string | null {
   if (payment.status !== 'pending')
@@ -61,7 +70,7 @@ export function ConfirmTransferButton({ payment }: { payment: Payment }): ReactE
         title="What arrived?"
         footer={<CommandButton command={command} label="Book transfer" onPress={() => void submitForm()} />}
       >
-        <Text tone="secondary">{`Copy both from the account’s own statement, for ${payment.providerRef}. It must have been sent after ${formatDateTime(payment.createdAt)}. This cannot be undone.`}</Text>
+        <Text tone="secondary">{getInstruction(payment)}</Text>
         <FormTextField
           control={form.control}
           name="amount"

@@ -13,6 +13,7 @@ import { formatDateTime } from '@/shared/calendar/format';
 import { formatAmount } from '@/shared/money/amount';
 import type { Payment } from '@/shared/money/documents';
 import { getAmountDue } from '@/shared/money/paymentProgress';
+import { getAmountTag } from '@/shared/money/payToDetails';
 import { REFUSALS } from '@/shared/refusals';
 
 function getTag({ status, stage }: Payment): CaseTag {
@@ -32,6 +33,9 @@ export function TransferCard({ payment }: { payment: Payment }): ReactElement {
       <CaseHeader amount={getAmountDue(payment)} currency={currency} tag={getTag(payment)} />
       <Text numberOfLines={2}>{payment.dealTitle}</Text>
       <KeyValue label="Reference" value={payment.providerRef ?? ''} />
+      {payment.method === 'crypto' && (
+        <KeyValue label="Amount ends in" value={getAmountTag(payment.providerRef ?? '')} />
+      )}
       <KeyValue label="From" value={buyer.name} />
       <KeyValue label="To" value={accountName} />
       <KeyValue label="Started" value={formatDateTime(payment.createdAt)} />

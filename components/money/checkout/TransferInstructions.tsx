@@ -25,7 +25,7 @@ interface TransferInstructionsProps {
 function getInstruction(account: ReceivingAccount): string {
   return account.method === 'bank'
     ? 'Send the exact amount from your bank and include the reference, so that we can match it to your deal.'
-    : `Send only ${account.asset} on ${account.network}: anything else is lost. The network’s own fee comes on top.`;
+    : `Send only ${account.asset} on ${account.network}: anything else is lost. Keep every decimal of the amount, since the last four show that the transfer is yours. The network’s own fee comes on top.`;
 }
 
 export function TransferInstructions({
