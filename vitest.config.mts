@@ -25,6 +25,9 @@ export default defineConfig({
         test: {
           name,
           include: [`test/${name}/**/*.test.ts`],
+          // Each test has a project of its own, so files can share one import of the server and the SDKs.
+          isolate: false,
+          restoreMocks: true,
           setupFiles: ['test/support/emulatorEnvironment.ts'],
           testTimeout: EMULATOR_TIMEOUT_MS,
           hookTimeout: EMULATOR_TIMEOUT_MS,

@@ -1,17 +1,12 @@
-import { host, ports, PROJECT_ID } from '@/dev/stack/addresses';
+import { PROJECT_ID } from '@/dev/stack/addresses';
 import { startBackend } from '@/dev/stack/backend';
 import { checkPrerequisites } from '@/dev/stack/prerequisites';
 import { runProgram } from '@/scripts/runProgram';
 import { runScript, ScriptError } from '@/scripts/runScript';
 import { selectNames } from '@/scripts/selectNames';
 import { findChromium } from '@/test/browser/support/chromium';
+import { clearEmulatorProject } from '@/test/support/firestoreEmulator';
 import { serveWebExport } from '@/test/support/webExport';
-
-async function clearDatabase(): Promise<void> {
-  const url = `http://${host}:${ports.firestore}/emulator/v1/projects/${PROJECT_ID}/databases/(default)/documents`;
-  const response = await fetch(url, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`Clearing the Firestore emulator failed with status ${response.status}`);
-}
 
 const SUITES: Record<string, () => Promise<void>> = {
   unit: () => runProgram('vitest', ['run', '--project', 'unit']),
@@ -19,7 +14,7 @@ const SUITES: Record<string, () => Promise<void>> = {
   rules: () => runProgram('vitest', ['run', '--project', 'rules']),
   native: () => runProgram('jest', []),
   browser: async () => {
-    await clearDatabase();
+    await clearEmulatorProject(PROJECT_ID);
     await serveWebExport();
     await runProgram('playwright', ['test']);
   },

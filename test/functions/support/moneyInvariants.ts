@@ -9,6 +9,8 @@ import { type AccountType, type LedgerEntry, sumAmounts, sumCredits } from '@/sh
 import { PAYPAL_ACCOUNT_ID } from '@/shared/money/operatorSettings';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 
+type CollectionReader = Pick<TestBackend, 'readCollection'>;
+
 function getCredit(entries: LedgerEntry[], type: AccountType, holderId: string) {
   const lines = entries.flatMap((entry) => entry.lines).filter((line) => line.holderId === holderId);
   return sumCredits(lines, type);
@@ -41,7 +43,7 @@ function assertDealMoney(deal: Deal, payments: Payment[], entries: LedgerEntry[]
   );
 }
 
-async function assertWallets(server: TestBackend, deals: Deal[], entries: LedgerEntry[]) {
+async function assertWallets(server: CollectionReader, deals: Deal[], entries: LedgerEntry[]) {
   const [wallets, refunds, payouts] = await Promise.all([
     server.readCollection('wallets'),
     server.readCollection('refunds'),
@@ -79,7 +81,7 @@ async function assertWallets(server: TestBackend, deals: Deal[], entries: Ledger
 }
 
 /** Asserts what holds after every command, also while PayPal calls are unfinished. */
-export async function assertMoneyInvariants(server: TestBackend) {
+export async function assertMoneyInvariants(server: CollectionReader) {
   const [entries, deals, payments] = await Promise.all([
     server.readCollection('ledgerEntries'),
     server.readCollection('deals'),

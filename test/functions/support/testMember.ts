@@ -7,6 +7,7 @@ import type { CommandPayload } from '@/shared/commands/table';
 import type { CommandClient } from '@/test/support/commandClient';
 
 export interface TestMemberOptions extends Partial<CommandPayload<'saveProfile'>> {
+  id?: string;
   isModerator?: boolean;
 }
 
@@ -19,8 +20,7 @@ export async function createTestMember(
   backend: Backend,
   options: TestMemberOptions = {},
 ): Promise<TestMember> {
-  const { isModerator = false, ...profile } = options;
-  const id = randomBytes(14).toString('hex');
+  const { id = randomBytes(14).toString('hex'), isModerator = false, ...profile } = options;
   const caller = { memberId: id, hasModeratorClaim: isModerator, signInAge: 0 };
   const member: TestMember = {
     id,

@@ -84,7 +84,10 @@ export function setUpRulesEnvironment() {
       await seedDocument(`users/${id}`, { id, role, suspended: false, visibility: 'public' });
     }
   });
-  afterAll(() => environment.cleanup());
+  afterAll(async () => {
+    await environment.clearFirestore();
+    await environment.cleanup();
+  });
 
   return { seedDocument, isAllowed, findAllowedActors, findDocumentAccess };
 }
