@@ -69,6 +69,13 @@ export const dealCommands = {
     result: openedDealSchema,
     rateLimit: 'conversations',
   },
+  /** `dealId` is a cancelled deal, whose parties and listing the new deal has. */
+  repeatDeal: {
+    access: 'activeMember',
+    input: openingTermsSchema.extend(dealIdSchema.shape),
+    result: openedDealSchema,
+    rateLimit: 'conversations',
+  },
   proposeTerms: {
     access: 'activeMember',
     input: termsSchema.extend(dealIdSchema.shape),

@@ -8,7 +8,7 @@ export const dealRefusals = {
   wrongDealActor: 'This step of the deal is not yours to take.',
   dealWithSelf: 'You cannot make a deal with yourself.',
   dealListingChanged: 'This listing has just been edited. Close this and look at it again.',
-  dealTripUnavailable: 'This trip has been cancelled. Choose another one.',
+  dealTripUnavailable: 'This trip is over or cancelled. Choose another one.',
   termsNotPayable: (reason: string): string => reason,
   handoverTimePassed: (city: string): string =>
     `That time has already passed in ${city}. Propose a later one.`,

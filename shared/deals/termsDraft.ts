@@ -44,6 +44,11 @@ export function buildCounterDraft(deal: Deal): TermsDraft {
   return { ...terms, quantity: deal.quantity, tripId: deal.tripId };
 }
 
+/** Returns the quantity of a new deal on `listing` that repeats the cancelled `deal`. */
+export function getRepeatQuantity(deal: Deal, listing: Listing): number {
+  return listing.kind === 'offer' ? Math.min(deal.quantity, listing.qtyAvailable) : listing.quantity;
+}
+
 /** Repeats the terms of a cancelled deal, except those that the time or an edit of the listing has overtaken. */
 export function buildRepeatDraft(deal: Deal, listing: Listing, trip: Trip | null, now: number): TermsDraft {
   const draft = buildListingDraft(listing, trip, now);
@@ -52,7 +57,7 @@ export function buildRepeatDraft(deal: Deal, listing: Listing, trip: Trip | null
     ...draft,
     itemPrice,
     reward,
-    quantity: listing.kind === 'offer' ? Math.min(deal.quantity, listing.qtyAvailable) : draft.quantity,
+    quantity: getRepeatQuantity(deal, listing),
     handoverPlace: deal.handoverPlace,
     handoverLocalTime: deal.handoverAt > now ? deal.handoverLocalTime : draft.handoverLocalTime,
   };

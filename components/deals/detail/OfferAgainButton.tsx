@@ -2,14 +2,15 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { OpenDealButton } from '@/components/deals/terms/OpenDealButton';
+import { RepeatDealButton } from '@/components/deals/terms/RepeatDealButton';
 import { Button } from '@/components/ui';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useNow } from '@/hooks/useNow';
 import type { Deal, DealRole } from '@/shared/deals/documents';
 import { getPartyId } from '@/shared/deals/roles';
-import { getListingOwnerId, getListingPath, isListingAvailable } from '@/shared/listings/listing';
+import { getListingOwnerId, isListingAvailable } from '@/shared/listings/listing';
 
-/** The next step after a cancelled deal. Only the party who opened it can offer again, while the listing lasts. */
+/** The next step after a cancelled deal. Either party can offer again while the listing is available. */
 export function OfferAgainButton({ deal, role }: { deal: Deal; role: DealRole }): ReactElement {
   const now = useNow();
   const { data: listing, isLoading } = useLiveDocument(
@@ -28,13 +29,7 @@ export function OfferAgainButton({ deal, role }: { deal: Deal; role: DealRole })
     );
   }
   if (getListingOwnerId(listing) === getPartyId(deal, role)) {
-    return (
-      <Button
-        label="View your listing"
-        variant="secondary"
-        onPress={() => router.push(`/${getListingPath(listing)}`)}
-      />
-    );
+    return <RepeatDealButton deal={deal} listing={listing} />;
   }
   return <OpenDealButton label="Offer again" listing={listing} tripId={deal.tripId} previousDeal={deal} />;
 }

@@ -145,6 +145,15 @@ test('an offer cannot name another member’s trip', async ({ buyer, traveler, o
   );
 });
 
+test.for(['cancelled', 'completed'] as const)(
+  'an offer cannot name a %s trip',
+  async (state, { server, buyer, traveler }) => {
+    const tripId = await publishTrip(traveler);
+    await server.runUnit((unit) => unit.patch('trips', tripId, { state }));
+    await expectRefusal(makeOffer(traveler, await publishRequest(buyer), { tripId }), 'dealTripUnavailable');
+  },
+);
+
 test('a blocked member cannot start a deal', async ({ server, buyer, traveler }) => {
   await server.backend.firestore
     .doc(`blocks/${buyer.id}_${traveler.id}`)

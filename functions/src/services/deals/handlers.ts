@@ -15,11 +15,13 @@ import {
 import { acceptTerms, proposeTerms, rejectTerms } from '@/functions/src/services/deals/negotiation';
 import { buyItem, makeOffer } from '@/functions/src/services/deals/openDeal';
 import { rateDeal } from '@/functions/src/services/deals/rateDeal';
+import { repeatDeal } from '@/functions/src/services/deals/repeatDeal';
 import type { dealCommands } from '@/shared/deals/commands';
 
 export const dealHandlers: HandlerTable<typeof dealCommands> = {
   makeOffer,
   buyItem,
+  repeatDeal,
   proposeTerms,
   acceptTerms,
   rejectTerms,

@@ -7,21 +7,22 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
 import { buildNewDeal, copyListingItem, type DealOrigin } from '@/shared/deals/newDeal';
 import { buildOwnOfferDealQuery, buildOwnRequestDealQuery } from '@/shared/deals/queries';
-import { getOtherRole, getPartyId } from '@/shared/deals/roles';
 import type { Listing } from '@/shared/listings/documents';
+import { getListingOwnerId } from '@/shared/listings/listing';
 import { throwFieldRefusal, throwRefusal } from '@/shared/refusals';
+import { isTripOpen } from '@/shared/trips/states';
 
 interface DealOpening {
   listing: Listing;
   quantity: number;
   origin: DealOrigin;
-  input: CommandInput<'makeOffer' | 'buyItem'>;
+  input: CommandInput<'makeOffer' | 'buyItem' | 'repeatDeal'>;
 }
 
-async function openDeal(
+export async function openDeal(
   unit: UnitOfWork,
   { listing, quantity, origin, input }: DealOpening,
-): Promise<CommandResult<'makeOffer' | 'buyItem'>> {
+): Promise<CommandResult<'makeOffer' | 'buyItem' | 'repeatDeal'>> {
   if (origin.buyerId === origin.travelerId) throwRefusal('dealWithSelf');
   assertListingAvailable(listing, quantity, unit.now);
 
@@ -38,7 +39,7 @@ async function openDeal(
     addProposal(unit, deal, origin.lastProposedBy, terms),
     assertNotBlocked(unit, deal.buyerId, deal.travelerId),
     attachPhotos(unit, deal.photoId ? [deal.photoId] : [], {
-      ownerId: getPartyId(deal, getOtherRole(origin.lastProposedBy)),
+      ownerId: getListingOwnerId(listing),
       documentPath: `deals/${deal.id}`,
       audience: 'public',
     }),
@@ -57,7 +58,7 @@ export async function makeOffer(
   const [activeDeal] = await unit.query(buildOwnRequestDealQuery(travelerId, requestId));
   if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
   if (trip && trip.travelerId !== travelerId) throwRefusal('notFound');
-  if (trip?.state === 'cancelled') throwFieldRefusal('tripId', 'dealTripUnavailable');
+  if (trip && !isTripOpen(trip)) throwFieldRefusal('tripId', 'dealTripUnavailable');
 
   return openDeal(unit, {
     listing: request,

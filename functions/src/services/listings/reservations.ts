@@ -1,14 +1,15 @@
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Deal } from '@/shared/deals/documents';
 import { LIMITS } from '@/shared/limits';
-import type { Listing } from '@/shared/listings/documents';
+import type { ItemOffer, Listing } from '@/shared/listings/documents';
 import { isListingAvailable } from '@/shared/listings/listing';
 import { throwRefusal } from '@/shared/refusals';
+import { isTripOpen } from '@/shared/trips/states';
 
 type Reservation = Pick<Deal, 'id' | 'requestId' | 'offerId' | 'quantity'>;
 
 /** Returns null when the listing was erased with its owner's account. */
-async function getDealListing(
+export async function getDealListing(
   unit: UnitOfWork,
   { requestId, offerId }: Reservation,
 ): Promise<Listing | null> {
@@ -40,10 +41,16 @@ export async function reserveListing(unit: UnitOfWork, deal: Reservation): Promi
   else unit.update('requests', listing.id, { state: 'matched', matchedDealId: deal.id });
 }
 
+async function hasOfferEnded(unit: UnitOfWork, { state, tripId }: ItemOffer): Promise<boolean> {
+  if (state === 'removed') return true;
+  const trip = tripId ? await unit.get('trips', tripId) : null;
+  return trip !== null && !isTripOpen(trip);
+}
+
 /** Undoes `reserveListing`, so call it only for a deal that was agreed. It never revives an ended listing. */
 export async function restoreListing(unit: UnitOfWork, deal: Reservation): Promise<void> {
   const listing = await getDealListing(unit, deal);
-  if (listing?.kind === 'offer' && listing.state !== 'removed') {
+  if (listing?.kind === 'offer' && !(await hasOfferEnded(unit, listing))) {
     setOfferStock(unit, listing.id, listing.qtyAvailable + deal.quantity);
   }
   if (listing?.kind !== 'request' || listing.matchedDealId !== deal.id) return;

@@ -1,0 +1,53 @@
+import { openDeal } from '@/functions/src/services/deals/openDeal';
+import { requirePartyDeal } from '@/functions/src/services/deals/partyDeal';
+import { getDealListing } from '@/functions/src/services/listings/reservations';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { CommandInput, CommandResult } from '@/shared/commands/table';
+import type { Deal } from '@/shared/deals/documents';
+import { buildOwnOfferDealQuery, buildOwnRequestDealQuery } from '@/shared/deals/queries';
+import { getOtherPartyId } from '@/shared/deals/roles';
+import { getRepeatQuantity } from '@/shared/deals/termsDraft';
+import type { Listing } from '@/shared/listings/documents';
+import { throwRefusal } from '@/shared/refusals';
+import { isTripOpen } from '@/shared/trips/states';
+
+async function findOpenTripId(unit: UnitOfWork, deal: Deal, listing: Listing): Promise<string | null> {
+  const { tripId } = listing.kind === 'offer' ? listing : deal;
+  const trip = tripId ? await unit.get('trips', tripId) : null;
+  return trip && isTripOpen(trip) ? trip.id : null;
+}
+
+/** Opens a new deal with the parties and the listing of a cancelled one. The listing's owner may send it too. */
+export async function repeatDeal(
+  unit: UnitOfWork,
+  memberId: string,
+  input: CommandInput<'repeatDeal'>,
+): Promise<CommandResult<'repeatDeal'>> {
+  const { deal, role } = await requirePartyDeal(unit, input.dealId, memberId);
+  if (deal.state !== 'cancelled') throwRefusal('wrongDealState', deal.state);
+
+  const [listing, otherParty] = await Promise.all([
+    getDealListing(unit, deal),
+    unit.get('users', getOtherPartyId(deal, memberId)),
+  ]);
+  if (!listing) throwRefusal('listingUnavailable');
+  if (!otherParty || otherParty.suspended) throwRefusal('memberUnavailable');
+
+  const { buyerId, travelerId, requestId, offerId } = deal;
+  const activeDealQuery =
+    listing.kind === 'request'
+      ? buildOwnRequestDealQuery(travelerId, listing.id)
+      : buildOwnOfferDealQuery(buyerId, listing.id);
+  const [[activeDeal], tripId] = await Promise.all([
+    unit.query(activeDealQuery),
+    findOpenTripId(unit, deal, listing),
+  ]);
+  if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
+
+  return openDeal(unit, {
+    listing,
+    quantity: getRepeatQuantity(deal, listing),
+    origin: { buyerId, travelerId, requestId, offerId, tripId, lastProposedBy: role },
+    input,
+  });
+}
