@@ -26,9 +26,9 @@ export function useAdminSegments(): AdminSegment[] {
   return [
     { value: 'reports', label: 'Reports', count: reports.items.length, hasMore: reports.hasMore },
     { value: 'disputes', label: 'Disputes', count: disputes.items.length, hasMore: disputes.hasMore },
-    { value: 'moneyIn', label: 'Money in', count: moneyIn },
-    { value: 'moneyOut', label: 'Money out', count: moneyOut },
-    { value: 'books', label: 'Books', count: books },
+    { value: 'moneyIn', label: 'Money in', ...moneyIn },
+    { value: 'moneyOut', label: 'Money out', ...moneyOut },
+    { value: 'books', label: 'Books', ...books },
     { value: 'suspended', label: 'Suspended', count: suspensions.items.length, hasMore: suspensions.hasMore },
     { value: 'log', label: 'Log' },
   ];

@@ -1,4 +1,4 @@
-import { useLiveList } from '@/hooks/data/useLiveList';
+import { type LiveList, useLiveList } from '@/hooks/data/useLiveList';
 import {
   buildChargebacksQuery,
   buildDifferencesQuery,
@@ -7,16 +7,29 @@ import {
   buildReportedTransfersQuery,
 } from '@/shared/money/queries';
 
-/** Counts the cases that wait for a moderator. Each count stops at the pages that are loaded. */
-export function useMoneyQueueCounts(): { moneyIn: number; moneyOut: number; books: number } {
+interface QueueCount {
+  count: number;
+  /** True when `count` stops at the pages that are loaded. */
+  hasMore: boolean;
+}
+
+function countLoadedItems(...lists: LiveList<unknown>[]): QueueCount {
+  return {
+    count: lists.reduce((sum, { items }) => sum + items.length, 0),
+    hasMore: lists.some(({ hasMore }) => hasMore),
+  };
+}
+
+/** Counts the cases that wait for a moderator. */
+export function useMoneyQueueCounts(): Record<'moneyIn' | 'moneyOut' | 'books', QueueCount> {
   const transfers = useLiveList(buildReportedTransfersQuery());
   const payouts = useLiveList(buildQueuedPayoutsQuery());
   const refunds = useLiveList(buildQueuedRefundsQuery());
   const differences = useLiveList(buildDifferencesQuery());
   const chargebacks = useLiveList(buildChargebacksQuery(['open']));
   return {
-    moneyIn: transfers.items.length,
-    moneyOut: payouts.items.length + refunds.items.length,
-    books: differences.items.length + chargebacks.items.length,
+    moneyIn: countLoadedItems(transfers),
+    moneyOut: countLoadedItems(payouts, refunds),
+    books: countLoadedItems(differences, chargebacks),
   };
 }
