@@ -16,7 +16,7 @@ export function ResumeDraftSheet({ editor }: { editor: DraftResumeOffer }): Reac
       message={`You were writing “${draft.title}” on ${formatDateTime(draft.updatedAt)}. It stays in your drafts if you start a new one.`}
       confirmLabel="Resume draft"
       cancelLabel="Start a new one"
-      onConfirm={editor.resume}
+      onConfirm={editor.resumeDraft}
     />
   );
 }

@@ -16,8 +16,8 @@ interface PhotosFieldProps extends FieldProps {
 export function PhotosField({ value, onChange, maxCount, ...fieldProps }: PhotosFieldProps): ReactElement {
   const picker = usePhotoPicker();
 
-  async function addPhotos(origin: Parameters<PhotoPicker['pick']>[0]): Promise<void> {
-    const photoIds = await picker.pick(origin, maxCount - value.length);
+  async function addPhotos(origin: Parameters<PhotoPicker['selectPhotos']>[0]): Promise<void> {
+    const photoIds = await picker.selectPhotos(origin, maxCount - value.length);
     if (photoIds.length > 0) onChange([...value, ...photoIds]);
   }
 

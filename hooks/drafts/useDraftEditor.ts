@@ -24,7 +24,7 @@ interface DraftEditorOptions<Name extends DraftCommandName, Values extends Field
 
 export interface DraftResumeOffer {
   resumableDraft: Draft | undefined;
-  resume: () => void;
+  resumeDraft: () => void;
   declineResume: () => void;
 }
 
@@ -33,7 +33,7 @@ type SubmitOutcome<Name extends DraftCommandName> =
 
 interface DraftEditor<Name extends DraftCommandName> extends CommandStatus, DraftResumeOffer {
   /** Publishes now, or queues the draft when the server cannot be reached. Resolves to null when refused. */
-  submit: (input: CommandPayload<Name>) => Promise<SubmitOutcome<Name> | null>;
+  submitDraft: (input: CommandPayload<Name>) => Promise<SubmitOutcome<Name> | null>;
 }
 
 /** Saves a new listing or trip as a draft on every change, and publishes it exactly once. */
@@ -105,7 +105,7 @@ export function useDraftEditor<Name extends DraftCommandName, Values extends Fie
   }, [openedDraft, reset, getValues, subscribe]);
   useFieldRefusal(setError, status.refusal);
 
-  async function submit(input: CommandPayload<Name>): Promise<SubmitOutcome<Name> | null> {
+  async function submitDraft(input: CommandPayload<Name>): Promise<SubmitOutcome<Name> | null> {
     if (isLocked.current) return null;
     isLocked.current = true;
     setStatus({ isPending: true, refusal: null });
@@ -118,11 +118,17 @@ export function useDraftEditor<Name extends DraftCommandName, Values extends Fie
     return refusal ? null : { status: 'queued' };
   }
 
-  function resume(): void {
+  function resumeDraft(): void {
     setOpenedDraft(resumableDraft);
     setStatus({ isPending: false, refusal: resumableDraft?.refusal ?? null });
     setResumableDraft(undefined);
   }
 
-  return { ...status, submit, resumableDraft, resume, declineResume: () => setResumableDraft(undefined) };
+  return {
+    ...status,
+    submitDraft,
+    resumableDraft,
+    resumeDraft,
+    declineResume: () => setResumableDraft(undefined),
+  };
 }

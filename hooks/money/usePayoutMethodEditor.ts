@@ -19,7 +19,7 @@ export interface PayoutMethodEditor {
   /** True when the member may choose no method. */
   isOptional: boolean;
   /** Resolves to false when the form is invalid or the command is refused. */
-  save: () => Promise<boolean>;
+  saveMethod: () => Promise<boolean>;
 }
 
 const DEFAULT_VALUES: PayoutMethodValues = { method: null, accountId: null, reference: '', holderName: '' };
@@ -32,7 +32,7 @@ export function usePayoutMethodEditor({ isOptional = false } = {}): PayoutMethod
     refusal: command.refusal,
   });
 
-  async function save(): Promise<boolean> {
+  async function saveMethod(): Promise<boolean> {
     if (isOptional && form.getValues('method') === null) return true;
     let isSaved = false;
     await form.handleSubmit(async (input) => {
@@ -41,5 +41,5 @@ export function usePayoutMethodEditor({ isOptional = false } = {}): PayoutMethod
     return isSaved;
   }
 
-  return { form, command, isOptional, save };
+  return { form, command, isOptional, saveMethod };
 }

@@ -18,7 +18,7 @@ export interface PhotoPickerError {
 
 export interface PhotoPicker {
   /** Resolves to the ids of the chosen photos. A command whose input holds such an id uploads the photo first. */
-  pick: (origin: PhotoOrigin, maxCount?: number) => Promise<string[]>;
+  selectPhotos: (origin: PhotoOrigin, maxCount?: number) => Promise<string[]>;
   /** True from opening the picker until the chosen photos have been shrunk. */
   isPicking: boolean;
   error: PhotoPickerError | null;
@@ -29,7 +29,7 @@ export function usePhotoPicker(): PhotoPicker {
   const [error, setError] = useState<PhotoPickerError | null>(null);
   const [isPicking, setIsPicking] = useState(false);
 
-  async function pick(origin: PhotoOrigin, maxCount = 1): Promise<string[]> {
+  async function selectPhotos(origin: PhotoOrigin, maxCount = 1): Promise<string[]> {
     setError(null);
     setIsPicking(true);
     try {
@@ -45,5 +45,5 @@ export function usePhotoPicker(): PhotoPicker {
     }
   }
 
-  return { pick, isPicking, error };
+  return { selectPhotos, isPicking, error };
 }

@@ -9,7 +9,7 @@ const MAX_NEIGHBOR_DISTANCE_KM = 100;
 /** Districts of a city, and historical, abandoned or destroyed places. */
 const EXCLUDED_FEATURE_CODES = new Set(['PPLX', 'PPLH', 'PPLQ', 'PPLW']);
 
-function isNotable(city: GeoNamesCity): boolean {
+function meetsInclusionCriteria(city: GeoNamesCity): boolean {
   return (
     city.population >= MIN_POPULATION ||
     isCapital(city) ||
@@ -19,7 +19,7 @@ function isNotable(city: GeoNamesCity): boolean {
 }
 
 /**
- * Keeps the notable `cities`, and enough others that every town has a listed city nearby with its
+ * Keeps the qualifying `cities`, and enough others that every town has a listed city nearby with its
  * country and time zone. The order is preserved.
  */
 export function selectCities(cities: GeoNamesCity[]): GeoNamesCity[] {
@@ -29,7 +29,7 @@ export function selectCities(cities: GeoNamesCity[]): GeoNamesCity[] {
     const zoneKey = `${city.country}/${city.timeZone}`;
     const neighbors = selectedByZone.get(zoneKey) ?? [];
     const isSelected =
-      isNotable(city) ||
+      meetsInclusionCriteria(city) ||
       neighbors.every((neighbor) => computeDistanceKm(city, neighbor) > MAX_NEIGHBOR_DISTANCE_KM);
     if (isSelected) selectedByZone.set(zoneKey, [...neighbors, city]);
     return isSelected;

@@ -26,9 +26,9 @@ describe('computePaymentFee', () => {
 
   test('is the smallest fee that leaves the total after the processor takes its share', async () => {
     const property = fc.property(fc.integer({ min: 1, max: 100_000_000 }), (amount) => {
-      const leavesTotal = (fee: number) => BigInt(amount + fee) * 9501n >= BigInt(amount + 49) * 10_000n;
+      const isFeeSufficient = (fee: number) => BigInt(amount + fee) * 9501n >= BigInt(amount + 49) * 10_000n;
       const fee = computePaymentFee(settings, 'paypal', { amount, currency: 'USD' });
-      return leavesTotal(fee) && !leavesTotal(fee - 1);
+      return isFeeSufficient(fee) && !isFeeSufficient(fee - 1);
     });
     await fc.assert(property, { seed: 1 });
   });

@@ -41,11 +41,11 @@ function solveKnapsack(items: BagTotals[], constraints: BagConstraints, upperBou
   return searchBestSet(relaxConstraints(projectedItems, constraints), constraints, upperBound);
 }
 
-/** Tries the scarcer resource alone first: that search is far smaller, and its optimum often fits both. */
+/** Tries the tighter constraint alone first: that search is far smaller, and its optimum often fits both. */
 function findBestSet(items: BagTotals[], constraints: BagConstraints): SearchResult {
   const { sizePerGram } = relaxConstraints(items, constraints);
-  const isWeightScarcer = sizePerGram * constraints.maxWeightGrams > 0.5;
-  const singleConstraint = isWeightScarcer
+  const isWeightConstraintTighter = sizePerGram * constraints.maxWeightGrams > 0.5;
+  const singleConstraint = isWeightConstraintTighter
     ? { ...constraints, maxCost: Infinity }
     : { ...constraints, maxWeightGrams: Infinity };
   const result = solveKnapsack(items, singleConstraint, Infinity);

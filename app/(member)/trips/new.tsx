@@ -20,7 +20,7 @@ export default function NewTripRoute(): ReactElement {
   const editor = useDraftEditor({ commandName: 'publishTrip', form, draftId, getTitle: getDraftTitle });
 
   async function submitTrip(input: TripInput): Promise<void> {
-    const outcome = await editor.submit(input);
+    const outcome = await editor.submitDraft(input);
     if (outcome?.status === 'queued') router.dismissTo('/trips');
     if (outcome?.status === 'published') {
       showToast('Your trip is published', 'success');

@@ -19,7 +19,7 @@ export default function PayoutMethodRoute(): ReactElement {
   const editor = usePayoutMethodEditor();
 
   async function saveMethod(): Promise<void> {
-    if (!(await editor.save())) return;
+    if (!(await editor.saveMethod())) return;
     editor.form.reset();
     showToast('Payout method saved', 'success');
     router.dismissTo('/wallet');

@@ -17,8 +17,8 @@ export function AvatarField({ name, photoId, onChange }: AvatarFieldProps): Reac
   const picker = usePhotoPicker();
   const source = usePhotoSource(photoId, 'thumbnail');
 
-  async function pickAvatar(origin: Parameters<PhotoPicker['pick']>[0]): Promise<void> {
-    const [pickedId] = await picker.pick(origin);
+  async function pickAvatar(origin: Parameters<PhotoPicker['selectPhotos']>[0]): Promise<void> {
+    const [pickedId] = await picker.selectPhotos(origin);
     if (pickedId) onChange(pickedId);
   }
 

@@ -37,7 +37,7 @@ export function NewProfileScreen(): ReactElement {
   // The profile is saved last, because Home replaces this screen as soon as it exists.
   const submitForm = form.handleSubmit(async (profile) => {
     payout.command.clearRefusal();
-    if (await payout.save()) await command.run(profile);
+    if (await payout.saveMethod()) await command.run(profile);
   });
   const status = {
     isPending: payout.command.isPending || command.isPending,

@@ -30,7 +30,7 @@ function NewListingEditor({ kind, initialValues, draftId }: NewListingEditorProp
   const editor = useDraftEditor({ commandName, form, draftId, getTitle: ({ title }) => title });
 
   async function publishListing(input: ListingInput): Promise<void> {
-    const outcome = await editor.submit(input);
+    const outcome = await editor.submitDraft(input);
     if (outcome?.status === 'published') showToast(PUBLISHED_MESSAGES[kind], 'success');
     // The member may have left the editor during a slow upload.
     if (!outcome || !navigation.isFocused()) return;

@@ -93,7 +93,7 @@ export class UnitOfWork {
     const { docs } = await this.startRead(() =>
       this.transaction.get(buildQuery(this.backend.firestore, spec)),
     );
-    for (const snapshot of docs) this.rememberRead(snapshot.ref.path, decodeSnapshot(snapshot));
+    for (const snapshot of docs) this.cacheDocument(snapshot.ref.path, decodeSnapshot(snapshot));
     return docs.flatMap((snapshot) => this.documents.get(snapshot.ref.path) ?? []) as DocumentOf<Name>[];
   }
 
@@ -137,7 +137,7 @@ export class UnitOfWork {
   }
 
   private async getAtPath(path: string): Promise<DocumentData | null> {
-    if (!this.documents.has(path)) this.rememberRead(path, await this.loader.load(path));
+    if (!this.documents.has(path)) this.cacheDocument(path, await this.loader.load(path));
     return this.documents.get(path) ?? null;
   }
 
@@ -160,7 +160,7 @@ export class UnitOfWork {
     await Promise.allSettled(this.reads);
   }
 
-  private rememberRead(path: string, document: DocumentData | null): void {
+  private cacheDocument(path: string, document: DocumentData | null): void {
     if (!this.documents.has(path)) this.documents.set(path, document);
   }
 

@@ -38,7 +38,7 @@ test('Acceptance check 2: a reward of 0 shows its error and publishes nothing', 
   expect(await readRequests(id)).toEqual([]);
 });
 
-test('publishes a request with awkward photos and decimal commas, once on a double tap', async ({
+test('publishes a request with edge-case photos and decimal commas, once on a double tap', async ({
   openMember,
 }) => {
   const { page, id } = await openMember({ route: '/requests/new' });

@@ -20,7 +20,7 @@ import {
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import { approvePayPalPayment, payByPayPal, withdrawBalance } from '@/test/scenarios/money';
 
-/** The call fails before taking effect; it takes effect and its reply is lost; the function dies after the reply. */
+/** The call fails before taking effect; it takes effect and its reply is lost; the function crashes after the reply. */
 const FAULTS = ['server_error', 'lost_response', 'crash'] as const;
 
 function injectFault(server: TestBackend, operation: keyof PayPalClient, fault: (typeof FAULTS)[number]) {

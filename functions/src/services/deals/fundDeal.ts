@@ -8,14 +8,15 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Deal, DealPaymentSummary } from '@/shared/deals/documents';
 
 /** An offer is sold out for good only when no unpaid deal can return stock to it. */
-async function cancelSoldOutRivals(unit: UnitOfWork, offerId: string): Promise<void> {
+async function cancelDealsIfSoldOut(unit: UnitOfWork, offerId: string): Promise<void> {
   const offer = await unit.get('offers', offerId);
   if (offer?.state !== 'soldout') return;
-  const rivals = await findUnfundedDeals(unit, { offerId });
-  if (rivals.every(({ state }) => state === 'negotiating')) await cancelDeals(unit, rivals, 'soldOut');
+  const competingDeals = await findUnfundedDeals(unit, { offerId });
+  if (competingDeals.every(({ state }) => state === 'negotiating'))
+    await cancelDeals(unit, competingDeals, 'soldOut');
 }
 
-/** Moves an `agreed` deal to `funded`, and cancels the rival deals that can no longer be agreed. */
+/** Moves an `agreed` deal to `funded`, and cancels the competing deals that can no longer be agreed. */
 export async function fundDeal(
   unit: UnitOfWork,
   dealId: string,
@@ -24,6 +25,6 @@ export async function fundDeal(
 ): Promise<Deal> {
   const deal = await applyDealAction(unit, dealId, 'fund', actor, paymentChanges);
   if (deal.requestId) await cancelUnfundedDeals(unit, { requestId: deal.requestId }, 'rivalFunded');
-  if (deal.offerId) await cancelSoldOutRivals(unit, deal.offerId);
+  if (deal.offerId) await cancelDealsIfSoldOut(unit, deal.offerId);
   return deal;
 }

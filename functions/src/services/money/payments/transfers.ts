@@ -52,14 +52,14 @@ export async function reportTransfer(
   if (payment.buyerId !== memberId) throwRefusal('notFound');
   if (payment.status !== 'pending') throwRefusal('transferClosed');
   const { transferRef } = await identifyNewTransfer(unit, payment, input.transferRef);
-  const rivals = (await unit.query(buildTransfersByReportQuery(transferRef))).filter(
+  const duplicates = (await unit.query(buildTransfersByReportQuery(transferRef))).filter(
     ({ id }) => id !== payment.id,
   );
-  for (const rival of rivals) unit.update('transfers', rival.id, { isContested: true });
+  for (const duplicate of duplicates) unit.update('transfers', duplicate.id, { isContested: true });
   unit.update('transfers', payment.id, {
     ...NO_REPORT,
     reportedRef: transferRef,
-    isContested: rivals.length > 0,
+    isContested: duplicates.length > 0,
   });
   await syncDeal(unit, setPaymentStage(unit, payment, 'awaiting_moderator'));
   return {};
