@@ -52,6 +52,11 @@ export const LIMITS = {
   photoPixels: 100_000_000,
   wrongAttemptsPerCode: 5,
   wrongAttemptsPerDeal: 20,
+  /** firestore.rules enforces the same number. */
+  savedListingCount: 200,
+  blockedMemberCount: 1000,
+  /** firestore.rules enforces the same number. */
+  savedSearchCount: 20,
   nearbyDistanceKm: 75,
   pageSize: 20,
   /** The largest `limit` that firestore.rules accepts on a list query. */

@@ -4,7 +4,7 @@ import type { LoadStatus } from '@/hooks/data/useLiveSource';
 import { setListingSaved } from '@/services/listings/savedListings';
 import { getListingPath, type ListingReference } from '@/shared/listings/listing';
 import { buildSavedListingsQuery } from '@/shared/listings/queries';
-import { MAX_SAVED_LISTING_COUNT } from '@/shared/listings/savedListings';
+import { LIMITS } from '@/shared/limits';
 import { createRefusal, type Refusal } from '@/shared/refusals';
 
 interface SavedListings extends LoadStatus {
@@ -21,7 +21,8 @@ export function useSavedListings(): SavedListings {
   async function toggleSaved(listing: ListingReference): Promise<Refusal | null> {
     const path = getListingPath(listing);
     const isSaving = !listingPaths.includes(path);
-    if (isSaving && listingPaths.length >= MAX_SAVED_LISTING_COUNT) return createRefusal('savedListingsFull');
+    if (isSaving && listingPaths.length >= LIMITS.savedListingCount)
+      return createRefusal('savedListingsFull');
     return setListingSaved(memberId, path, isSaving);
   }
 

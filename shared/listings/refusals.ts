@@ -1,4 +1,4 @@
-import { MAX_SAVED_LISTING_COUNT } from './savedListings';
+import { LIMITS } from '../limits';
 
 export const listingRefusals = {
   listingUnavailable: 'This listing is no longer available.',
@@ -11,5 +11,5 @@ export const listingRefusals = {
   offerTripEnded: 'This trip is over or cancelled. Choose another one, or none',
   offerTripMismatch: (city: string): string =>
     `This trip goes to ${city}. Choose a city near it, or another trip`,
-  savedListingsFull: `You can save up to ${MAX_SAVED_LISTING_COUNT} listings. Remove one first.`,
+  savedListingsFull: `You can save up to ${LIMITS.savedListingCount} listings. Remove one first.`,
 };

@@ -1,8 +1,5 @@
 import { getListingPath, LISTING_KINDS, type ListingReference } from './listing';
 
-/** firestore.rules enforces the same number. */
-export const MAX_SAVED_LISTING_COUNT = 200;
-
 /** The inverse of `getListingPath`, for each of `listingPaths`. */
 export function parseListingPaths(listingPaths: string[]): ListingReference[] {
   return listingPaths.flatMap((path) => {

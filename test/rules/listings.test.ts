@@ -10,7 +10,7 @@ import {
 } from 'firebase/firestore';
 import { describe, expect, test } from 'vitest';
 
-import { MAX_SAVED_LISTING_COUNT } from '@/shared/listings/savedListings';
+import { LIMITS } from '@/shared/limits';
 import { buildReadOnlyAccess, MEMBERS, setUpRulesEnvironment } from '@/test/rules/support/rulesEnvironment';
 
 const rules = setUpRulesEnvironment();
@@ -87,7 +87,7 @@ describe('savedListings', () => {
     ]);
   });
 
-  test.each([0, MAX_SAVED_LISTING_COUNT])('accepts %i paths', async (pathCount) => {
+  test.each([0, LIMITS.savedListingCount])('accepts %i paths', async (pathCount) => {
     expect(await canOwnerWrite({ listingPaths: Array(pathCount).fill(listingPath) })).toBe(true);
   });
 
@@ -99,7 +99,7 @@ describe('savedListings', () => {
     ['a path of another collection', { listingPaths: ['deals/a1'] }],
     ['a path that is not text', { listingPaths: [{ path: listingPath }] }],
     ['an oversized path', { listingPaths: [`offers/${'a'.repeat(10_000)}`] }],
-    ['too many paths', { listingPaths: Array(MAX_SAVED_LISTING_COUNT + 1).fill(listingPath) }],
+    ['too many paths', { listingPaths: Array(LIMITS.savedListingCount + 1).fill(listingPath) }],
   ])('refuses %s', async (_, changes) => {
     expect(await canOwnerWrite(changes)).toBe(false);
   });
