@@ -58,6 +58,7 @@ export type CancelReason =
   | 'listingRemoved'
   | 'requestExpired'
   | 'tripCancelled'
+  | 'tripCompleted'
   | 'memberUnavailable';
 
 export interface DealEvent {

@@ -56,6 +56,7 @@ const CANCEL_REASON_TEXTS: Record<CancelReason, string> = {
   listingRemoved: 'the listing was removed',
   requestExpired: 'the request’s deadline passed',
   tripCancelled: 'the trip was cancelled',
+  tripCompleted: 'the trip ended before the terms were agreed',
   memberUnavailable: 'one of the two accounts is no longer available',
 };
 
