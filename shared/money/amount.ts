@@ -1,14 +1,17 @@
+import { INFORMAL_CURRENCY_LABELS } from '../../data/currencyLabels';
 import { getLocaleSeparators, readDecimal } from '../text/decimal';
 import { normalizeDigits } from '../text/digits';
 import type { ParseResult } from '../text/parseResult';
 import { currencySchema, formatDecimal, getMinorUnitDigits } from './currency';
 
 const MAX_TEXT_LENGTH = 60;
-/** A currency symbol, code or name at either end of the text. "Rs. 5" and "5 kr." end theirs with a point. */
-const LEADING_LABEL = /^[\p{L}\p{Sc}]+(?:\.(?=\s))?/u;
-const TRAILING_LABEL = /[\p{L}\p{Sc}]+\.?$/u;
-/** "12,-" is how a whole amount is written in much of Europe. */
-const WHOLE_AMOUNT_SUFFIX = /[.,][-–]$/;
+/** The point in "Rs.50" or "S/.50" ends the abbreviation, whereas the one in "$.50" starts the decimals. */
+const LEADING_ABBREVIATION = /^(?:\p{L}[\p{L}/]\.|\p{L}+\.(?=\s))/u;
+/** Currency symbols, codes or names at either end of the text, such as "US $" or "kr.". */
+const LEADING_LABEL = /^[\p{L}\p{Sc}]+(?:\s[\p{L}\p{Sc}]+)*\/?/u;
+const TRAILING_LABEL = /[\p{L}\p{Sc}]+(?:[\s.][\p{L}\p{Sc}]+)*\.?$/u;
+/** "12,-", "12:-" and "12/-" are whole amounts. */
+const WHOLE_AMOUNT_SUFFIX = /[.,:/][-–]$/;
 
 const formatterByCurrency = new Map<string, Intl.NumberFormat>();
 
@@ -20,11 +23,22 @@ function normalizeLabel(text: string): string {
 }
 
 function isCurrencyLabel(label: string, currency: string, locale: string): boolean {
+  const informalLabels = INFORMAL_CURRENCY_LABELS[currency] ?? [];
+  if (informalLabels.map(normalizeLabel).includes(normalizeLabel(label))) return true;
+
   return [locale, 'en', 'en-001'].some((labelLocale) =>
     (['code', 'symbol', 'narrowSymbol', 'name'] as const).some((currencyDisplay) => {
       const sample = (2).toLocaleString(labelLocale, { style: 'currency', currency, currencyDisplay });
       return normalizeLabel(sample) === normalizeLabel(label);
     }),
+  );
+}
+
+/** Accepts `text` as one label ("US $") or as several ("USD $"). */
+function areCurrencyLabels(text: string, currency: string, locale: string): boolean {
+  return (
+    isCurrencyLabel(text, currency, locale) ||
+    text.split(/\s/).every((word) => isCurrencyLabel(word, currency, locale))
   );
 }
 
@@ -37,9 +51,9 @@ export function readAmount(text: string, currency: string, locale: string): Pars
   let numberText = normalizeDigits(text).trim();
   if (!/\d/.test(numberText)) return { ok: false, message: 'Enter an amount in digits' };
 
-  for (const pattern of [LEADING_LABEL, TRAILING_LABEL]) {
+  for (const pattern of [LEADING_ABBREVIATION, LEADING_LABEL, TRAILING_LABEL]) {
     const label = pattern.exec(numberText)?.[0];
-    if (label && !isCurrencyLabel(label, currencyCode, locale)) {
+    if (label && !areCurrencyLabels(label, currencyCode, locale)) {
       return {
         ok: false,
         message: `This amount is in ${currencyCode}. Remove “${label}” or change the currency`,
