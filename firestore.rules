@@ -102,7 +102,7 @@ service cloud.firestore {
     }
 
     match /ratings/{ratingId} {
-      allow list: if isSignedIn() && hasBoundedLimit();
+      allow list: if isSignedIn() && hasBoundedLimit() && canReadProfile(resource.data.toId);
     }
 
     function hasAccount(memberId) {

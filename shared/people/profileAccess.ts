@@ -2,8 +2,8 @@ import type { User } from '../account/documents';
 import type { FollowStatus } from './documents';
 
 /**
- * What a member sees of a profile. `own` and `full` show everything, `restricted` omits the bio, interests
- * and follow counts, and `blocked` and `suspended` show only the member card.
+ * What a member sees of a profile. `own` and `full` show everything, `restricted` omits the bio, interests,
+ * reviews and follow counts, and `blocked` and `suspended` show only the member card.
  */
 export type ProfileAccess = 'own' | 'full' | 'restricted' | 'blocked' | 'suspended';
 

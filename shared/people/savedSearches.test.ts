@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { LIMITS } from '../limits';
 import { NO_FILTERS } from '../listings/filters';
-import { MAX_SAVED_SEARCH_COUNT } from './limits';
 import { findSavedSearch, findUnusedSearchId } from './savedSearches';
 
 const search = {
@@ -26,6 +26,6 @@ test('reuses the id of a removed search', () => {
 });
 
 test('has no id beyond the limit', () => {
-  const searches = Array.from({ length: MAX_SAVED_SEARCH_COUNT }, (_, index) => ({ id: `ana_${index}` }));
+  const searches = Array.from({ length: LIMITS.savedSearchCount }, (_, index) => ({ id: `ana_${index}` }));
   expect(findUnusedSearchId(searches, 'ana')).toBeUndefined();
 });

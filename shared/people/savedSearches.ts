@@ -1,7 +1,7 @@
+import { LIMITS } from '../limits';
 import { describeFilters } from '../listings/filters';
 import { foldText } from '../text/foldText';
 import type { SearchSubscription, SearchCriteria } from './documents';
-import { MAX_SAVED_SEARCH_COUNT } from './limits';
 
 /** Returns the display text of the query and of each filter that is set. */
 export function describeSearch({ query, filters }: SearchCriteria): string[] {
@@ -21,11 +21,11 @@ export function findSavedSearch(
   return searches.find((search) => normalizeSearch(search) === normalizeSearch(criteria));
 }
 
-/** Returns undefined when the member has reached `MAX_SAVED_SEARCH_COUNT`. */
+/** Returns undefined when the member has reached `LIMITS.savedSearchCount`. */
 export function findUnusedSearchId(
   searches: Pick<SearchSubscription, 'id'>[],
   ownerId: string,
 ): string | undefined {
-  const allowedIds = Array.from({ length: MAX_SAVED_SEARCH_COUNT }, (_, index) => `${ownerId}_${index}`);
+  const allowedIds = Array.from({ length: LIMITS.savedSearchCount }, (_, index) => `${ownerId}_${index}`);
   return allowedIds.find((id) => !searches.some((search) => search.id === id));
 }

@@ -3,7 +3,6 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 
 import { LIMITS } from '@/shared/limits';
 import { NO_FILTERS } from '@/shared/listings/filters';
-import { MAX_SAVED_SEARCH_COUNT } from '@/shared/people/limits';
 import { buildReadOnlyAccess, MEMBERS, setUpRulesEnvironment } from '@/test/rules/support/rulesEnvironment';
 
 const { findAllowedActors, findDocumentAccess, isAllowed, seedDocument } = setUpRulesEnvironment();
@@ -48,6 +47,12 @@ test.for([
   { path: 'feedEntries/owner_trip1', fields: { ownerId: 'owner' }, readers: [] },
 ] as const)('$readers get $path, and no client writes it', async ({ path, fields, readers }) => {
   expect(await findDocumentAccess(path, fields)).toEqual(buildReadOnlyAccess(readers));
+});
+
+test('only approved followers list the ratings of a followers-only member', async () => {
+  await seedOwnerUser({ visibility: 'followers' });
+  await seedDocument('follows/otherParty_owner', { ...FOLLOW, status: 'approved' });
+  expect(await findListReaders('ratings', 'toId', 'owner')).toEqual(['owner', 'otherParty']);
 });
 
 test('a member gets their follow before it exists', async () => {
@@ -114,8 +119,8 @@ describe('savedSearches', () => {
   });
 
   test('limits their number', async () => {
-    expect(await canCreate({ id: `owner_${MAX_SAVED_SEARCH_COUNT - 1}` })).toBe(true);
-    expect(await canCreate({ id: `owner_${MAX_SAVED_SEARCH_COUNT}` })).toBe(false);
+    expect(await canCreate({ id: `owner_${LIMITS.savedSearchCount - 1}` })).toBe(true);
+    expect(await canCreate({ id: `owner_${LIMITS.savedSearchCount}` })).toBe(false);
   });
 
   test('denies a deleted account', async () => {

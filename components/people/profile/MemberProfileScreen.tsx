@@ -17,7 +17,7 @@ const ACCESS_NOTICES = {
   restricted: {
     icon: 'lock-closed-outline',
     title: 'Followers only',
-    message: 'Their bio and interests show once they approve you as a follower.',
+    message: 'Their bio, interests and reviews show once they approve you as a follower.',
   },
   blocked: {
     icon: 'ban-outline',
@@ -34,27 +34,27 @@ const ACCESS_NOTICES = {
 
 export function MemberProfileScreen({ user }: { user: User }): ReactElement {
   const access = useProfileAccess(user);
+  const showsDetails = access === 'own' || access === 'full';
   const showsActivity = access !== 'blocked' && access !== 'suspended';
   const footer = access === 'suspended' ? undefined : <ProfileActions memberId={user.id} access={access} />;
 
   return (
     <Screen title={access === 'own' ? 'Your profile' : 'Member'} footer={footer}>
       <MemberSummary user={user} />
-      {access === 'own' || access === 'full' ? (
-        <MemberAbout memberId={user.id} />
-      ) : (
-        <Notice {...ACCESS_NOTICES[access]} />
-      )}
+      {showsDetails ? <MemberAbout memberId={user.id} /> : <Notice {...ACCESS_NOTICES[access]} />}
       {access === 'own' && user.visibility === 'followers' && (
-        <Notice icon="lock-closed-outline" message="Only followers you approve see your bio and interests." />
+        <Notice
+          icon="lock-closed-outline"
+          message="Only followers you approve see your bio, interests and reviews."
+        />
       )}
       {showsActivity && (
         <>
           <MemberTrips memberId={user.id} />
           <MemberListings memberId={user.id} />
-          {user.ratingCount > 0 && <MemberReviews memberId={user.id} />}
         </>
       )}
+      {showsDetails && user.ratingCount > 0 && <MemberReviews memberId={user.id} />}
       {access !== 'own' && (
         <View className="flex-row flex-wrap justify-center gap-2">
           <ReportButton targetType="user" targetId={user.id} />

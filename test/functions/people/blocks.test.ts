@@ -1,6 +1,6 @@
 import { describe, expect } from 'vitest';
 
-import { MAX_BLOCKED_MEMBER_COUNT } from '@/shared/people/limits';
+import { LIMITS } from '@/shared/limits';
 import { markSuspended, readCounts, readFollow, test } from '@/test/functions/people/fixtures';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import { sendText } from '@/test/scenarios/chat';
@@ -74,7 +74,7 @@ describe('a block', () => {
   });
 
   test('is refused at the limit', async ({ server, ana, kenji }) => {
-    const blockedIds = Array.from({ length: MAX_BLOCKED_MEMBER_COUNT }, (_, index) => `member${index}`);
+    const blockedIds = Array.from({ length: LIMITS.blockedMemberCount }, (_, index) => `member${index}`);
     await server.runUnit((unit) => unit.set('blockLists', { id: ana.id, blockedIds }));
     await expectRefusal(blockMember(ana, kenji), 'blockListFull');
   });

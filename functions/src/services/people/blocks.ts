@@ -3,7 +3,7 @@ import { deleteFollow } from '@/functions/src/services/people/followRecords';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput } from '@/shared/commands/table';
-import { MAX_BLOCKED_MEMBER_COUNT } from '@/shared/people/limits';
+import { LIMITS } from '@/shared/limits';
 import { getRelationId } from '@/shared/people/relationId';
 import { throwRefusal } from '@/shared/refusals';
 
@@ -20,7 +20,7 @@ export async function blockMember(
   if (!isMember) throwRefusal('notFound');
   const blockedIds = blockList?.blockedIds ?? [];
   if (blockedIds.includes(blockedId)) return {};
-  if (blockedIds.length >= MAX_BLOCKED_MEMBER_COUNT) throwRefusal('blockListFull');
+  if (blockedIds.length >= LIMITS.blockedMemberCount) throwRefusal('blockListFull');
 
   unit.set('blocks', { id: getRelationId(ownerId, blockedId), ownerId, blockedId, createdAt: unit.now });
   unit.set('blockLists', { id: ownerId, blockedIds: [...blockedIds, blockedId] });
