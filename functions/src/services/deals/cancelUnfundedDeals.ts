@@ -34,13 +34,16 @@ export async function findUnfundedDeals(unit: UnitOfWork, selector: DealSelector
   }
 }
 
-/** Cancels one deal at a time, since several may return stock to one offer or weight to one trip. */
+/** Cancels `agreed` deals one at a time, since several may return stock to one offer or weight to one trip. */
 export async function cancelDeals(
   unit: UnitOfWork,
   deals: Deal[],
   cancelReason: CancelReason,
 ): Promise<void> {
-  for (const deal of deals) await applyDealAction(unit, deal.id, 'cancel', 'system', { cancelReason });
+  const cancelDeal = ({ id }: Deal): Promise<Deal> =>
+    applyDealAction(unit, id, 'cancel', 'system', { cancelReason });
+  await Promise.all(deals.filter(({ state }) => state === 'negotiating').map(cancelDeal));
+  for (const deal of deals.filter(({ state }) => state !== 'negotiating')) await cancelDeal(deal);
 }
 
 /** Cancels the unfunded deals of a listing, trip or member. `requestExpired` spares a deal that is being paid. */

@@ -11,7 +11,9 @@ export async function takeDownListing(unit: UnitOfWork, kind: ListingKind, id: s
     kind === 'request'
       ? unit.update('requests', id, { state: 'deleted', photos: [], keywords: [], timerAt: null })
       : unit.update('offers', id, { state: 'removed', photos: [], keywords: [] });
-  await cancelUnfundedDeals(unit, kind === 'request' ? { requestId: id } : { offerId: id }, 'listingRemoved');
-  await syncListingPhotos(unit, listing, photos);
+  await Promise.all([
+    cancelUnfundedDeals(unit, kind === 'request' ? { requestId: id } : { offerId: id }, 'listingRemoved'),
+    syncListingPhotos(unit, listing, photos),
+  ]);
   return listing;
 }

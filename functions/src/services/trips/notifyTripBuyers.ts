@@ -6,26 +6,26 @@ import { buildTripDealsQuery } from '@/shared/deals/queries';
 import type { NotificationEvent } from '@/shared/inbox/notifier';
 import type { Trip } from '@/shared/trips/documents';
 
+type TripNotice = Pick<NotificationEvent, 'title' | 'body'>;
+
+async function notifyBuyer(unit: UnitOfWork, dealId: string, { title, body }: TripNotice): Promise<void> {
+  const deal = await unit.require('deals', dealId);
+  if (!deal.isActive) return;
+
+  appendMessage(unit, `deals/${dealId}`, deal.travelerId, { kind: 'event', text: body });
+  await notifyMember(unit, deal.buyerId, {
+    topic: 'deals',
+    actorId: deal.travelerId,
+    title,
+    body: `${deal.title}: ${body}`,
+    link: `/deals/${dealId}`,
+  });
+}
+
 /** Writes a chat line and an inbox item for the buyer of each deal on `trip` that is still active in `unit`. */
-export async function notifyTripBuyers(
-  unit: UnitOfWork,
-  trip: Trip,
-  { title, body }: Pick<NotificationEvent, 'title' | 'body'>,
-): Promise<void> {
-  for await (const page of iteratePages(
-    unit.backend.firestore,
-    buildTripDealsQuery(trip.travelerId, trip.id),
-  )) {
-    const deals = await Promise.all(page.map(({ id }) => unit.require('deals', id)));
-    for (const deal of deals.filter(({ isActive }) => isActive)) {
-      appendMessage(unit, `deals/${deal.id}`, trip.travelerId, { kind: 'event', text: body });
-      await notifyMember(unit, deal.buyerId, {
-        topic: 'deals',
-        actorId: trip.travelerId,
-        title,
-        body: `${deal.title}: ${body}`,
-        link: `/deals/${deal.id}`,
-      });
-    }
+export async function notifyTripBuyers(unit: UnitOfWork, trip: Trip, notice: TripNotice): Promise<void> {
+  const query = buildTripDealsQuery(trip.travelerId, trip.id);
+  for await (const deals of iteratePages(unit.backend.firestore, query)) {
+    await Promise.all(deals.map(({ id }) => notifyBuyer(unit, id, notice)));
   }
 }
