@@ -7,17 +7,11 @@ import { planExploreQueries } from '@/shared/listings/exploreQueries';
 import { selectExploreResults } from '@/shared/listings/exploreResults';
 import { getListingPath } from '@/shared/listings/listing';
 import { SeenListings, summarizeListing } from '@/shared/listings/seenListings';
+import { writeDocuments } from '@/test/support/writeDocuments';
 
-const WRITE_BATCH_SIZE = 500;
-
-export async function writeListings(firestore: Firestore, listings: Listing[]) {
-  for (let start = 0; start < listings.length; start += WRITE_BATCH_SIZE) {
-    const batch = firestore.batch();
-    for (const listing of listings.slice(start, start + WRITE_BATCH_SIZE)) {
-      batch.set(firestore.doc(getListingPath(listing)), listing);
-    }
-    await batch.commit();
-  }
+export function writeListings(firestore: Firestore, listings: Listing[]) {
+  const entries = listings.map((listing) => [getListingPath(listing), listing] as const);
+  return writeDocuments(firestore, Object.fromEntries(entries));
 }
 
 /** Runs Explore's own query plan and merge against `firestore`, from an empty cache. */
