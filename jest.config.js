@@ -2,7 +2,6 @@
 const TRANSPILED_PACKAGES = [
   '@?react-native',
   '@?expo',
-  '@?firebase',
   '@gorhom',
   '@noble',
   '@scure',
@@ -20,10 +19,19 @@ module.exports = {
     roots: ['<rootDir>/test/native'],
     testMatch: ['**/*.test.{ts,tsx}'],
     resolver: 'react-native-reanimated/jest/resolver',
-    setupFiles: ['react-native-gesture-handler/jestSetup'],
-    // Metro bundles this source too. In the CommonJS build, a worklet captures all of react-native.
-    moduleNameMapper: { '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src' },
-    setupFilesAfterEnv: ['<rootDir>/test/native/support/nativeModules.ts'],
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    // The files that Metro bundles for these packages.
+    moduleNameMapper: {
+      // In the CommonJS build, a worklet captures all of react-native.
+      '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
+      // Jest would select the Node build, which has no `getReactNativePersistence`.
+      '^@firebase/auth$': '<rootDir>/node_modules/@firebase/auth/dist/rn',
+    },
+    setupFilesAfterEnv: [
+      '<rootDir>/test/native/support/nativeModules.ts',
+      '<rootDir>/test/native/support/fakeSecureStore.ts',
+      '<rootDir>/test/native/support/fakeFirebase.ts',
+    ],
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
