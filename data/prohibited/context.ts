@@ -16,19 +16,20 @@ export const DEPICTIONS: PhraseList = `
 
 /** Words that say nothing about what an item is: "2 used guns for sale" is only about "guns". */
 export const NEUTRAL_WORDS: PhraseList = `
-  a, an, the, some, one, two, three, pair, of, and, new, brand new, used, cheap, small, large, young,
-  cute, good, baby, adult, male, female, pet, talking, albino, dwarf, pygmy, teacup, singing, fancy, bird,
-  chick, big, mini, miniature, compact, giant, rare, exotic, tropical, healthy, friendly, strong, fresh,
-  organic, medical, antique, vintage, black, white, red, blue, green, yellow, grey, gray, gold, golden,
-  african, american, australian, british, english, french, german, indian, italian, japanese, russian,
-  syrian, thai, colombian, box, bag of, best, premium, quality, pure, need, want, wanted, buy, i, please,
-  g, gram, kg, oz, un, una, um, uma, une, ein, eine, vendo, busco, compro, usada, nueva, satılık, продам,
-  куплю`;
+  a, an, the, some, one, two, three, pair, of, and, new, brand new, used, cheap, small, large, young, cute,
+  good, baby, adult, male, female, pet, talking, albino, dwarf, pygmy, teacup, singing, fancy, bird, chick,
+  big, mini, miniature, compact, giant, rare, exotic, tropical, healthy, friendly, strong, fresh, organic,
+  medical, antique, vintage, black, white, red, blue, green, yellow, grey, gray, gold, golden, african,
+  american, australian, british, english, french, german, indian, italian, japanese, russian, syrian, thai,
+  colombian, box, bag of, best, premium, quality, pure, need, want, wanted, buy, i, please, g, gram, kg,
+  oz, un, una, um, uma, une, ein, eine, vendo, busco, compro, usada, nueva, satılık, продам, куплю,
+  arabian, hunting, bebé, enano, africano, cantor, macho, hembra, fêmea, asian, cub, juvenile, f 1,
+  pareja de, casal de, de, amazónico`;
 
 /** Words that introduce an extra or a purpose. What follows them does not change what the item is. */
 export const ADJUNCT_MARKERS: PhraseList = 'with, for, plus, including, includes, con, com, mit, avec';
 
-export const HEAD_PHRASE_TERMINATORS: PhraseList = `${ADJUNCT_MARKERS}, from`;
+export const HEAD_PHRASE_TERMINATORS: PhraseList = `${ADJUNCT_MARKERS}, from, that`;
 
 /** Marks a term as absent or unwanted: "no fakes", "without codeine". */
 export const NEGATIONS: PhraseList = `
@@ -47,4 +48,6 @@ export const IGNORED_PHRASES: PhraseList = `
   without prescription, sin receta, sem receita, no license, no licence, no questions, no serial, live at,
   live from, live album, hush puppies, ammo can, ammo pouch, fusil à aiguiser, looking for,
   looks authentic, looks genuine, looks original, like authentic, like genuine, like original,
-  like the original, as original, as the original, igual al original, igual ao original`;
+  like the original, as original, as the original, igual al original, igual ao original, water resistant,
+  white rabbit, white horse, red horse, black dog, fake leather, fake fur, fake suede, fake pearl,
+  not real leather, not real fur, not genuine leather`;

@@ -35,6 +35,10 @@ describe('findProhibited', () => {
     'Tufting gun kit',
     'Water pistol 2 pack',
     'Shotgun microphone',
+    'MacBook Air M4',
+    'DMT diamond whetstone',
+    'White Rabbit, 2 bags',
+    'Fake leather passport holder',
     'Weed killer 500 g',
     'THC-free hemp balm',
     'Labrador puppy calendar',
@@ -56,6 +60,20 @@ describe('findProhibited', () => {
     'Any frame will do. Tortoise, if they have it.',
   ])('accepts the description "%s"', (description) => {
     expect(findProhibited(description)).toBeNull();
+  });
+
+  it.each([
+    ['Conejo enano', 'live animals'],
+    ['Beagle, 4 months', 'live animals'],
+    ['Toy poodle, 9 weeks old', 'live animals'],
+    ['Ball python hatchling', 'live animals'],
+    ['Forged driving licence', 'counterfeit'],
+    ['Fake Chanel leather bag', 'counterfeit'],
+    ['Papagaio filhote', 'live animals'],
+    ['LSD stamps', 'drugs'],
+    ['MP5 full auto', 'weapons'],
+  ])('classifies "%s" by its context as %s', (title, expectedKind) => {
+    expect(findProhibited(title)).toBe(expectedKind);
   });
 
   it('does not exempt an item because of its extras', () => {
