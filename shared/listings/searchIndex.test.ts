@@ -19,6 +19,7 @@ describe('search', () => {
     ['a word inside unspaced text', '抹茶', 'matcha'],
     ['a single Han character', '茶', 'matcha'],
     ['half-width katakana', 'ｶﾒﾗ', 'camera'],
+    ['hiragana for katakana', 'かめら', 'camera'],
     ['a model number without its hyphen', 'wh1000xm5', 'headphones'],
     ['a model number with spaces', 'wh 1000 xm5', 'headphones'],
     ['a unit typed apart from its number', '20000 mah', 'battery'],
@@ -44,6 +45,10 @@ describe('search', () => {
     ['a different model number', '502'],
   ])('returns nothing for %s', (_, query) => {
     expect(indexListings(ROWS).search(query)).toEqual([]);
+  });
+
+  it('finds a plural that ends in "ies"', () => {
+    expect(indexListings([{ id: 'cells', title: 'AA batteries' }]).search('battery')).toEqual(['cells']);
   });
 
   it('omits a one-word match when another title has both words', () => {

@@ -16,7 +16,9 @@ const MIN_STEM_LENGTH = 3;
 /** Returns the regular singular and plural candidates of `term`. */
 function listInflections(term: string): string[] {
   if (term.length < MIN_STEM_LENGTH) return [];
-  return [`${term}s`, `${term}es`, term.replace(/s$/, ''), term.replace(/es$/, '')].filter(
+  const plurals = [`${term}s`, `${term}es`, term.replace(/y$/, 'ies')];
+  const singulars = [term.replace(/s$/, ''), term.replace(/es$/, ''), term.replace(/ies$/, 'y')];
+  return [...plurals, ...singulars].filter(
     (inflection) => inflection !== term && inflection.length >= MIN_STEM_LENGTH,
   );
 }

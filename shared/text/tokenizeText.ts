@@ -15,9 +15,16 @@ const UNSPACED_RUN = new RegExp(`([${UNSPACED_SCRIPT_RANGES}]+)`);
 const WORD = /[\p{L}\p{M}\p{N}]+(?:[-‐–.&'][\p{L}\p{M}\p{N}]+)*/gu;
 const LETTER_OR_DIGIT_RUN = /[\p{L}\p{M}]+|\p{N}+(?:\.\p{N}+)?/gu;
 const DECIMAL_COMMA = /(\d),(\d)/g;
+const HIRAGANA = /[\u3041-\u3096]/g;
+const KATAKANA_OFFSET = 0x60;
 
 export function isUnspacedScript(text: string): boolean {
   return UNSPACED_RUN.test(text);
+}
+
+/** A Japanese keyboard produces hiragana first, so "かめら" must find "カメラ". */
+function convertToKatakana(hiragana: string): string {
+  return String.fromCharCode(hiragana.charCodeAt(0) + KATAKANA_OFFSET);
 }
 
 /** Scripts without word separators are tokenized as overlapping character bigrams. */
@@ -40,6 +47,7 @@ function tokenizeWords(text: string): Token[] {
 export function tokenizeText(text: string): Token[] {
   return foldText(text)
     .replace(DECIMAL_COMMA, '$1.$2')
+    .replace(HIRAGANA, convertToKatakana)
     .split(UNSPACED_RUN)
     .flatMap((segment) =>
       isUnspacedScript(segment) ? tokenizeUnspacedRun(segment) : tokenizeWords(segment),
