@@ -40,6 +40,13 @@ describe('confirming a transfer', () => {
     expect(await readDealMoney(server, dealId)).toMatchObject({ state: 'funded' });
   });
 
+  test('a confirmed transfer cannot be reported again', async ({ server }) => {
+    const { buyer, moderator, dealId } = await setUpDeal(server, 'agreed');
+    const transfer = await reportTransfer(buyer, dealId);
+    await moderator.runCommand('confirmTransfer', { ...transfer, amount: TOTAL });
+    await expectRefusal(buyer.runCommand('reportTransfer', transfer), 'transferClosed');
+  });
+
   test('a member cannot confirm', async ({ server }) => {
     const { buyer, dealId } = await setUpDeal(server, 'agreed');
     const transfer = await reportTransfer(buyer, dealId);
@@ -131,6 +138,17 @@ describe('refusing a transfer', () => {
     expect(await readDealMoney(server, dealId)).toMatchObject({ state: 'agreed', status: 'failed' });
     await payByPayPal(buyer, dealId);
     expect(await readDealMoney(server, dealId)).toMatchObject({ state: 'funded', method: 'paypal' });
+  });
+
+  test('is refused for a transfer that is already confirmed', async ({ server }) => {
+    const { buyer, moderator, dealId } = await setUpDeal(server, 'agreed');
+    const transfer = await reportTransfer(buyer, dealId);
+    await moderator.runCommand('confirmTransfer', { ...transfer, amount: TOTAL });
+    const rejection = moderator.runCommand('rejectTransfer', {
+      paymentId: transfer.paymentId,
+      reason: 'Not found',
+    });
+    await expectRefusal(rejection, 'transferNotReported');
   });
 
   test('keeps a part payment pending', async ({ server }) => {
