@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Notice, Text } from '@/components/ui';
 import { useOperatorSettings } from '@/hooks/money/useOperatorSettings';
 import {
-  findMethodObstacle,
+  findMethodRestriction,
   findUnpayableTermsMessage,
   formatMethodList,
   listUsableMethods,
@@ -25,11 +25,11 @@ export function CurrencyNotice({ currency, amount }: CurrencyNoticeProps): React
   if (unpayableMessage) return <Notice tone="warning" message={unpayableMessage} />;
 
   const summary = `${currency} is paid in and out by ${formatMethodList(listUsableMethods(settings, currency, total))}.`;
-  const amountObstacle = listUsableMethods(settings, currency)
-    .map((method) => findMethodObstacle(settings, method, currency, total))
-    .find((obstacle) => obstacle !== null);
-  if (amountObstacle)
-    return <Notice tone="warning" message={`${amountObstacle} At this total, ${summary}`} />;
+  const amountRestriction = listUsableMethods(settings, currency)
+    .map((method) => findMethodRestriction(settings, method, currency, total))
+    .find((restriction) => restriction !== null);
+  if (amountRestriction)
+    return <Notice tone="warning" message={`${amountRestriction} At this total, ${summary}`} />;
 
   return (
     <Text variant="caption" tone="secondary">

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import {
-  findMethodObstacle,
+  findMethodRestriction,
   findUnpayableTermsMessage,
   formatMethodList,
   listOfferedMethods,
@@ -40,12 +40,12 @@ test('a method that is not set up is not offered', () => {
 
 test('a method carries only the currencies of its accounts', () => {
   expect(listUsableMethods(settings, 'USD')).toEqual(['paypal']);
-  expect(findMethodObstacle(settings, 'bank', 'USD')).toBe('Bank transfer is not available in USD.');
+  expect(findMethodRestriction(settings, 'bank', 'USD')).toBe('Bank transfer is not available in USD.');
 });
 
 test.for(['TWD', 'HUF'])('PayPal carries 990 %s but not 990.50', (currency) => {
-  expect(findMethodObstacle(settings, 'paypal', currency, 99_000)).toBeNull();
-  expect(findMethodObstacle(settings, 'paypal', currency, 99_050)).toMatch(/whole amounts/);
+  expect(findMethodRestriction(settings, 'paypal', currency, 99_000)).toBeNull();
+  expect(findMethodRestriction(settings, 'paypal', currency, 99_050)).toMatch(/whole amounts/);
 });
 
 test('terms that no method carries get a message that names the cause', () => {

@@ -70,7 +70,7 @@ export function getAmountIncrement(method: PaymentMethod, currency: string): num
 }
 
 /** Returns why `method` cannot carry `amount` of `currency`, in or out, or null when it can. */
-export function findMethodObstacle(
+export function findMethodRestriction(
   settings: OperatorSettings,
   method: PaymentMethod,
   currency: string,
@@ -86,7 +86,7 @@ export function findMethodObstacle(
 }
 
 export function listUsableMethods(settings: OperatorSettings, currency: string, amount = 0): PaymentMethod[] {
-  return PAYMENT_METHODS.filter((method) => !findMethodObstacle(settings, method, currency, amount));
+  return PAYMENT_METHODS.filter((method) => !findMethodRestriction(settings, method, currency, amount));
 }
 
 /** Returns why no method can pay `total` in and out, or null when one can. */

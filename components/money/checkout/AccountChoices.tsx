@@ -7,7 +7,7 @@ import { formatAmount } from '@/shared/money/amount';
 import type { PaymentMethod } from '@/shared/money/documents';
 import { computePaymentFee } from '@/shared/money/fees';
 import {
-  findMethodObstacle,
+  findMethodRestriction,
   listCurrencyAccounts,
   listOfferedMethods,
   METHOD_LABELS,
@@ -34,13 +34,15 @@ export function AccountChoices({
   const accounts = listCurrencyAccounts(settings, currency);
   const methods = listOfferedMethods(settings);
   // Shown below the rows, because a disabled row is too faint to carry its reason.
-  const obstacles = methods.flatMap((method) => findMethodObstacle(settings, method, currency, total) ?? []);
+  const restrictions = methods.flatMap(
+    (method) => findMethodRestriction(settings, method, currency, total) ?? [],
+  );
   const sameMethodAccounts = accounts.filter(({ method }) => method === selectedAccount?.method);
 
   function renderMethodRow(method: PaymentMethod): ReactElement {
     const methodAccounts = accounts.filter((candidate) => candidate.method === method);
     const [account] = methodAccounts;
-    const obstacle = findMethodObstacle(settings, method, currency, total);
+    const restriction = findMethodRestriction(settings, method, currency, total);
     const fee = computePaymentFee(settings, method, { amount: total, currency });
     const description =
       method === 'crypto' ? methodAccounts.map(({ name }) => name).join(', ') : SPEED_LABELS[method];
@@ -50,8 +52,8 @@ export function AccountChoices({
         key={method}
         icon={METHOD_ICONS[method]}
         title={METHOD_LABELS[method]}
-        subtitle={obstacle ? 'Not available' : `${description} · ${feeLabel}`}
-        isDisabled={obstacle !== null}
+        subtitle={restriction ? 'Not available' : `${description} · ${feeLabel}`}
+        isDisabled={restriction !== null}
         isSelected={selectedAccount?.method === method}
         onPress={() => account && onSelect(account.id)}
       />
@@ -60,7 +62,7 @@ export function AccountChoices({
 
   return (
     <>
-      <RowGroup title="Pay with" role="radiogroup" footnote={obstacles.join(' ')}>
+      <RowGroup title="Pay with" role="radiogroup" footnote={restrictions.join(' ')}>
         {methods.map(renderMethodRow)}
       </RowGroup>
       {sameMethodAccounts.length > 1 && (

@@ -13,7 +13,7 @@ import { readDocument } from '@/functions/src/store/read';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
 import { computePaymentFee } from '@/shared/money/fees';
-import { findAccount, findMethodObstacle } from '@/shared/money/methods';
+import { findAccount, findMethodRestriction } from '@/shared/money/methods';
 import { isUnderWay } from '@/shared/money/paymentProgress';
 import { throwRefusal } from '@/shared/refusals';
 
@@ -35,8 +35,8 @@ async function recordAttempt(
   const { deal, role } = await requirePartyDeal(unit, input.dealId, memberId);
   assertActionAllowed(unit, deal, 'startPayment', role);
 
-  const obstacle = findMethodObstacle(operator, method, deal.currency, deal.total);
-  if (obstacle) throwRefusal('methodUnavailable', obstacle);
+  const restriction = findMethodRestriction(operator, method, deal.currency, deal.total);
+  if (restriction) throwRefusal('methodUnavailable', restriction);
   const account = findAccount(operator, input, deal.currency) ?? throwRefusal('accountUnavailable');
   const fee = computePaymentFee(operator, method, { amount: deal.total, currency: deal.currency });
   if (shownFee !== null && shownFee !== fee) throwRefusal('feeChanged');
