@@ -13,8 +13,6 @@ interface TripFieldProps extends FieldProps {
   /** The id of the selected trip. */
   value: string | null;
   onChange: (trip: Trip | null) => void;
-  /** Limits the options to the trips for which it returns true. */
-  filterTrip?: (trip: Trip) => boolean;
 }
 
 interface TripOption extends SheetOption {
@@ -29,12 +27,7 @@ function buildTripOption(trip: Trip): TripOption {
 }
 
 /** Selects one of the member's planned or active trips, or none. */
-export function TripField({
-  value,
-  onChange,
-  filterTrip = () => true,
-  ...field
-}: TripFieldProps): ReactElement {
+export function TripField({ value, onChange, ...field }: TripFieldProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const trips = useLiveList(buildOpenTripsQuery(useMemberId()));
   const { data: selectedTrip } = useLiveDocument('trips', value);
@@ -51,7 +44,7 @@ export function TripField({
         isOpen={isOpen}
         onClose={() => setIsOpen(false)}
         title={field.label}
-        options={[...trips.items.filter(filterTrip).map(buildTripOption), NO_TRIP_OPTION]}
+        options={[...trips.items.map(buildTripOption), NO_TRIP_OPTION]}
         selectedValue={value ?? NO_TRIP_OPTION.value}
         onSelect={({ trip }) => onChange(trip)}
         footer={

@@ -3,8 +3,9 @@ import { useDebounce } from 'use-debounce';
 
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import type { ItemRequest } from '@/shared/listings/documents';
+import { rankCurrencies } from '@/shared/listings/selectCurrency';
 import { readAmount } from '@/shared/money/amount';
-import { type BagPlan, type CurrencyBudget, planBag, rankCurrencies } from '@/shared/trips/bagPlan';
+import { type BagPlan, type CurrencyBudget, planBag } from '@/shared/trips/bagPlan';
 import type { Trip } from '@/shared/trips/documents';
 import { getRemainingGrams } from '@/shared/trips/weight';
 

@@ -1,3 +1,4 @@
+import { listPrefixes } from '../text/listPrefixes';
 import { extractIndexTerms, tokenizeText } from '../text/tokenizeText';
 
 const MAX_PREFIX_LENGTH = 12;
@@ -6,11 +7,6 @@ const MAX_PAIRED_TERM_COUNT = 5;
 
 function truncateTerm(term: string): string {
   return [...term].slice(0, MAX_PREFIX_LENGTH).join('');
-}
-
-function listPrefixes(term: string): string[] {
-  const characters = [...truncateTerm(term)];
-  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
 }
 
 /**
@@ -23,10 +19,11 @@ export function buildNameKeywords(displayName: string): string[] {
   const pairs = pairedTerms.flatMap((term) =>
     pairedTerms
       .filter((otherTerm) => otherTerm !== term)
+      .map(truncateTerm)
       .flatMap(listPrefixes)
       .map((prefix) => `${term} ${prefix}`),
   );
-  return [...new Set([...terms.flatMap(listPrefixes), ...pairs])];
+  return [...new Set([...terms.map(truncateTerm).flatMap(listPrefixes), ...pairs])];
 }
 
 /** Returns the entry of `nameKeywords` that the first two words of `query` select, or null without a word. */

@@ -1,4 +1,5 @@
 import { STOP_WORDS } from '../../data/searchStopWords';
+import { listPrefixes } from '../text/listPrefixes';
 import { extractIndexTerms, tokenizeText } from '../text/tokenizeText';
 
 export const MAX_KEYWORD_COUNT = 200;
@@ -11,11 +12,6 @@ const MAX_PAIRED_TERM_COUNT = 12;
 
 export function getStem(term: string): string {
   return [...term].slice(0, STEM_LENGTH).join('');
-}
-
-function listPrefixes(stem: string): string[] {
-  const characters = [...stem];
-  return characters.map((_, index) => characters.slice(0, index + 1).join(''));
 }
 
 /** Returns the distinct terms of `text` without stop words, unless it consists of stop words only. */

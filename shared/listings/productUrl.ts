@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { LIMITS } from '../limits';
+import { unwrapParseResult } from '../money/unwrapParseResult';
 import type { ParseResult } from '../text/parseResult';
 import { createOptionalTextSchema } from '../text/schemas';
 
@@ -37,12 +38,7 @@ export function readProductUrl(text: string): ParseResult<string | null> {
 }
 
 export const productUrlSchema = createOptionalTextSchema('A link', LIMITS.productUrlLength).transform(
-  (text, context) => {
-    const result = readProductUrl(text);
-    if (result.ok) return result.value;
-    context.addIssue(result.message);
-    return z.NEVER;
-  },
+  (text, context) => unwrapParseResult(readProductUrl(text), context),
 );
 
 export function getProductHost(productUrl: string): string {

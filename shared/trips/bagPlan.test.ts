@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 
 import { buildRequest } from '../../test/samples/tripDocuments';
-import { type BagPlan, planBag, rankCurrencies } from './bagPlan';
+import { rankCurrencies } from '../listings/selectCurrency';
+import { type BagPlan, planBag } from './bagPlan';
 
 const UNLIMITED_EUR = { currency: 'EUR', cash: null };
 const UNLIMITED_USD = { currency: 'USD', cash: null };

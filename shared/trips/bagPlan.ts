@@ -25,17 +25,6 @@ function buildCandidate(request: ItemRequest): BagCandidate & { request: ItemReq
   return { id, request, reward, cost: computeGoodsPrice(request), weightGrams: getRequestGrams(request) };
 }
 
-/** Returns the currencies of `requests`: `firstCurrency`, then the others from most to least frequent. */
-export function rankCurrencies(requests: readonly ItemRequest[], firstCurrency?: string): string[] {
-  const countByCurrency = new Map<string, number>();
-  for (const { currency } of requests)
-    countByCurrency.set(currency, (countByCurrency.get(currency) ?? 0) + 1);
-  if (firstCurrency && countByCurrency.has(firstCurrency)) countByCurrency.set(firstCurrency, Infinity);
-  return [...countByCurrency]
-    .sort(([, leftCount], [, rightCount]) => rightCount - leftCount)
-    .map(([currency]) => currency);
-}
-
 /**
  * Chooses requests that fit `capacityGrams` together. Rewards in different currencies cannot be compared
  * without exchange rates, so each of `budgets` in turn takes its best-paying set from the space that is left.

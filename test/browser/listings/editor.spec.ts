@@ -1,8 +1,7 @@
 import sharp from 'sharp';
 
-import { buildQuery, readDocument } from '@/functions/src/store/read';
+import { readDocument, readFirstPage } from '@/functions/src/store/read';
 import { buildRequestsByOwnerQuery } from '@/shared/listings/queries';
-import { decodeSnapshot } from '@/shared/store/decodeSnapshot';
 import {
   completeItemStep,
   completeRequestDeliveryStep,
@@ -10,14 +9,14 @@ import {
   fillPrices,
 } from '@/test/browser/listings/editorSteps';
 import { expect, test } from '@/test/browser/support/fixtures';
-import { choosePhoto, generateJpeg } from '@/test/browser/support/photos';
+import { choosePhoto } from '@/test/browser/support/photos';
+import { createJpeg } from '@/test/scenarios/photos';
 import { adminFirestore } from '@/test/support/admin';
 
 const EXIF_ROTATE_90 = 6;
 
-async function readRequests(memberId: string) {
-  const { docs } = await buildQuery(adminFirestore, buildRequestsByOwnerQuery(memberId)).get();
-  return docs.map((snapshot) => decodeSnapshot<'requests'>(snapshot));
+function readRequests(memberId: string) {
+  return readFirstPage(adminFirestore, buildRequestsByOwnerQuery(memberId));
 }
 
 async function inspectPhoto(photoId: string) {
@@ -43,7 +42,7 @@ test('publishes a request with edge-case photos and decimal commas, once on a do
 }) => {
   const { page, id } = await openMember({ route: '/requests/new' });
   const photosButton = page.getByRole('button', { name: 'Choose photos' });
-  const sidewaysJpeg = sharp(await generateJpeg({ width: 400, height: 200 })).withMetadata({
+  const sidewaysJpeg = sharp(await createJpeg(400, 200)).withMetadata({
     orientation: EXIF_ROTATE_90,
   });
   const transparentPng = sharp({

@@ -1,11 +1,7 @@
 import { isEmptyBalance } from '@/functions/src/services/money/ledger/wallets';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import type { DeletionBlocker } from '@/shared/account/commands';
 import { buildPendingPaymentQuery } from '@/shared/money/queries';
-
-interface DeletionBlocker {
-  message: string;
-  link: string;
-}
 
 /** False once the member's account is deleted. Their money then goes before a moderator. */
 export async function canHoldBalance(unit: UnitOfWork, memberId: string): Promise<boolean> {
