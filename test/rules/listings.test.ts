@@ -87,6 +87,11 @@ describe('savedListings', () => {
     ]);
   });
 
+  test('nobody lists them above the query limit', async () => {
+    const constraints = [where('ownerId', '==', 'owner'), limit(LIMITS.queryLimit + 1)];
+    expect(await findListAccess('savedListings', ...constraints)).toEqual([]);
+  });
+
   test.each([0, LIMITS.savedListingCount])('accepts %i paths', async (pathCount) => {
     expect(await canOwnerWrite({ listingPaths: Array(pathCount).fill(listingPath) })).toBe(true);
   });

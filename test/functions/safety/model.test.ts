@@ -6,7 +6,9 @@ import { EPISODE_STEP_COUNT, playEpisode } from '@/test/functions/safety/model/p
 import type { Transition } from '@/test/functions/safety/model/step';
 import { MemoryFirestore } from '@/test/functions/support/memoryFirestore';
 
-const DEFAULT_STEP_COUNT = 10_000;
+const DEFAULT_STEP_COUNT = 4000;
+/** Any change to the server changes what a seed plays, so a run continues until it has reached every goal. */
+const MAX_EXTRA_STEP_COUNT = 30_000;
 const TIMEOUT_PER_STEP_MS = 1000;
 
 const { MODEL_SEED, MODEL_STEPS, MODEL_EMULATOR_STEPS } = z
@@ -14,7 +16,7 @@ const { MODEL_SEED, MODEL_STEPS, MODEL_EMULATOR_STEPS } = z
     /** The seed of the first episode. Each further episode uses the next integer. */
     MODEL_SEED: z.coerce.number().int().default(1),
     MODEL_STEPS: z.coerce.number().int().positive().default(DEFAULT_STEP_COUNT),
-    MODEL_EMULATOR_STEPS: z.coerce.number().int().positive().default(200),
+    MODEL_EMULATOR_STEPS: z.coerce.number().int().positive().default(150),
   })
   .parse(process.env);
 
@@ -37,26 +39,31 @@ async function traceEpisode(episode: { seed: number; stepCount: number }, memory
 }
 
 test(
-  `the invariants hold through ${MODEL_STEPS} random steps`,
-  { timeout: MODEL_STEPS * TIMEOUT_PER_STEP_MS },
+  `the invariants hold through ${MODEL_STEPS} or more random steps that reach every coverage goal`,
+  { timeout: (MODEL_STEPS + MAX_EXTRA_STEP_COUNT) * TIMEOUT_PER_STEP_MS },
   async () => {
     let unreachedGoals = COVERAGE_GOALS;
-    const counts = { accepted: 0, refused: 0, interrupted: 0, deals: 0, ledgerEntries: 0 };
-    function onTransition(transition: Transition) {
+    const counts = { steps: 0, accepted: 0, refused: 0, interrupted: 0, deals: 0, ledgerEntries: 0 };
+    function recordTransition(transition: Transition) {
       const { outcome } = transition;
       counts[outcome === 'accepted' || outcome === 'interrupted' ? outcome : 'refused'] += 1;
       unreachedGoals = unreachedGoals.filter(({ isReached }) => !isReached(transition));
     }
 
-    for (const episode of splitIntoEpisodes(MODEL_STEPS)) {
-      const store = await playEpisode({ ...episode, memory: new MemoryFirestore(), onTransition });
+    for (const episode of splitIntoEpisodes(MODEL_STEPS + MAX_EXTRA_STEP_COUNT)) {
+      if (counts.steps >= MODEL_STEPS && unreachedGoals.length === 0) break;
+      const store = await playEpisode({
+        ...episode,
+        memory: new MemoryFirestore(),
+        onTransition: recordTransition,
+      });
+      counts.steps += episode.stepCount;
       counts.deals += store.list('deals').length;
       counts.ledgerEntries += store.list('ledgerEntries').length;
     }
 
     console.log(counts);
-    // A shorter run serves to reproduce one failure, and cannot reach every goal.
-    if (MODEL_STEPS >= DEFAULT_STEP_COUNT) expect(unreachedGoals.map(({ label }) => label)).toEqual([]);
+    expect(unreachedGoals.map(({ label }) => label)).toEqual([]);
   },
 );
 

@@ -60,10 +60,10 @@ export class MemoryFirestore {
     return new MemoryQuery(this.documents, { matchesPath: (path) => pattern.test(path), filters: [] });
   }
 
-  runTransaction<Result>(work: (transaction: ReturnType<typeof this.createTransaction>) => Promise<Result>) {
+  runTransaction<Result>(work: (transaction: ReturnType<typeof this.beginTransaction>) => Promise<Result>) {
     const result = this.lastTransaction.then(async () => {
       const writes = new Map<string, DocumentData | null>();
-      const workResult = await work(this.createTransaction(writes));
+      const workResult = await work(this.beginTransaction(writes));
       for (const [path, fields] of writes) {
         if (fields) this.documents.set(path, fields);
         else this.documents.delete(path);
@@ -83,7 +83,7 @@ export class MemoryFirestore {
     return createSnapshot(path, this.documents.get(path));
   }
 
-  private createTransaction(writes: Map<string, DocumentData | null>) {
+  private beginTransaction(writes: Map<string, DocumentData | null>) {
     const set = ({ path }: Reference, fields: DocumentData) =>
       void writes.set(path, encodeValue(fields) as DocumentData);
     return {

@@ -7,7 +7,7 @@ import type { Mutant } from '@/test/rules/mutation/listMutants';
 
 /** Returns the test files that name `collection`, starting with the one that names it most often. */
 function listTestFiles(collection: string) {
-  const pattern = new RegExp(`['\`/]${collection}['/\`]`, 'g');
+  const pattern = new RegExp(`\\b${collection}\\b`, 'g');
   return globSync('test/rules/*.test.ts')
     .map((filePath) => ({ filePath, matchCount: readFileSync(filePath, 'utf8').match(pattern)?.length ?? 0 }))
     .filter(({ matchCount }) => matchCount > 0)

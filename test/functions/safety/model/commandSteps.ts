@@ -82,7 +82,7 @@ export const commandSteps: StepGenerator[] = [
   },
   {
     name: 'guessCodes',
-    weight: 2,
+    weight: 5,
     generateStep(world) {
       const deal = world.random.pickItem(
         world.store.list('deals').filter(({ state }) => state === 'in_transit'),

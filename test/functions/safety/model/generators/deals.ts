@@ -27,6 +27,7 @@ export const targetFundedDeal = defineDealTarget('funded');
 const targetPurchasedDeal = defineDealTarget('purchased');
 const targetInTransitDeal = defineDealTarget('in_transit');
 const targetDeliveredDeal = defineDealTarget('delivered');
+const targetCancelledDeal = defineDealTarget('cancelled');
 export const targetDealInDelivery = defineDealTarget(...DELIVERY_STATES);
 const targetPendingMeeting = defineTarget('deals', ({ pendingMeeting }) => pendingMeeting !== null);
 const targetLockedDeal = defineTarget('deals', (deal) => deal.isActive && areCodesLocked(deal));
@@ -64,6 +65,10 @@ export const dealGenerators: GeneratorTable<typeof dealCommands> = {
     pickMemberId(world),
     { ...generateTerms(world), offerId: id, quantity: world.random.pickInteger(1, 2) },
   ]),
+  repeatDeal: targetCancelledDeal(2, (deal, world) => [
+    pickPartyId(world, deal),
+    { ...generateTerms(world), dealId: deal.id },
+  ]),
   proposeTerms: targetNegotiatingDeal(3, (deal, world) => [
     pickPartyId(world, deal),
     { ...generateTerms(world), dealId: deal.id },
@@ -79,11 +84,11 @@ export const dealGenerators: GeneratorTable<typeof dealCommands> = {
     return photo && [travelerId, { dealId: id, photoId: photo.id }];
   }),
   markInTransit: targetPurchasedDeal(20, ({ id, travelerId }) => [travelerId, { dealId: id }]),
-  proposeMeeting: targetDealInDelivery(2, (deal, world) => [
+  proposeMeeting: targetDealInDelivery(3, (deal, world) => [
     pickPartyId(world, deal),
     { dealId: deal.id, localTime: pickLocalTime(world) },
   ]),
-  answerMeeting: targetPendingMeeting(6, (deal, world) => [
+  answerMeeting: targetPendingMeeting(12, (deal, world) => [
     pickPartyId(world, deal),
     {
       dealId: deal.id,
@@ -92,7 +97,7 @@ export const dealGenerators: GeneratorTable<typeof dealCommands> = {
     },
   ]),
   issueHandoverCode: targetInTransitDeal(14, ({ id, buyerId }) => [buyerId, { dealId: id }]),
-  allowHandoverCodes: targetLockedDeal(12, ({ id, buyerId }) => [buyerId, { dealId: id }]),
+  allowHandoverCodes: targetLockedDeal(30, ({ id, buyerId }) => [buyerId, { dealId: id }]),
   confirmHandoverByToken: targetInTransitDeal(12, (deal, world) => {
     const issuedCode = pickIssuedCode(world, deal);
     return issuedCode && [deal.travelerId, { dealId: deal.id, token: issuedCode.token }];

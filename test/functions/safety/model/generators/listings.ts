@@ -70,9 +70,9 @@ export const listingGenerators: GeneratorTable<typeof listingCommands & typeof t
     travelerId,
     { ...generateTrip(world), tripId: id },
   ]),
-  cancelTrip: targetOpenTrip(1, ({ id, travelerId }) => [travelerId, { tripId: id }]),
+  cancelTrip: targetOpenTrip(2, ({ id, travelerId }) => [travelerId, { tripId: id }]),
   deleteTrip: targetOpenTrip(1, ({ id, travelerId }) => [travelerId, { tripId: id }]),
-  inviteTraveler: targetOpenRequest(1, ({ id, buyerId }, { random, store }) => {
+  inviteTraveler: targetOpenRequest(2, ({ id, buyerId }, { random, store }) => {
     const trip = random.pickItem(store.list('trips'));
     return trip && [buyerId, { requestId: id, tripId: trip.id }];
   }),

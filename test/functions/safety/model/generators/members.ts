@@ -1,3 +1,4 @@
+import { isEmptyBalance } from '@/functions/src/services/money/ledger/wallets';
 import type { accountCommands } from '@/shared/account/commands';
 import type { chatCommands } from '@/shared/chat/commands';
 import type { peopleCommands } from '@/shared/people/commands';
@@ -16,13 +17,20 @@ type MemberCommands = typeof accountCommands &
   typeof peopleCommands &
   typeof photoCommands;
 
-const targetOrdinaryMember = defineTarget('users', ({ role }) => role === 'member');
+/** Mostly a member whose money is settled but can still arrive or come back. */
+const targetLeavingMember = defineTarget('users', ({ id, role }, { store, random }) => {
+  const isSettled = Object.values(store.find('wallets', id)?.balances ?? {}).every(isEmptyBalance);
+  const hasMoneyHistory = [...store.list('payouts'), ...store.list('transfers')].some(
+    ({ ownerId }) => ownerId === id,
+  );
+  return role === 'member' && random.pickBoolean(isSettled && hasMoneyHistory ? 0.5 : 0.02);
+});
 const targetFollow = defineTarget('follows');
 const targetBlock = defineTarget('blocks');
 
 const emptyInputGenerator = targetMember(1, ({ id }) => [id, {}]);
 const otherMemberGenerator = targetMember(1, ({ id }, world) => [id, { memberId: pickMemberId(world) }]);
-const followerGenerator = targetFollow(1, ({ followeeId, followerId }) => [
+const followerGenerator = targetFollow(2, ({ followeeId, followerId }) => [
   followeeId,
   { memberId: followerId },
 ]);
@@ -38,7 +46,7 @@ export const memberGenerators: GeneratorTable<MemberCommands> = {
   ]),
   createDataExport: emptyInputGenerator,
   checkAccountDeletion: emptyInputGenerator,
-  deleteAccount: targetOrdinaryMember(2, ({ id }) => [id, {}]),
+  deleteAccount: targetLeavingMember(12, ({ id }) => [id, {}]),
   uploadPhoto: targetFundedDeal(16, ({ travelerId }, world) =>
     findUnattachedPhoto(world, travelerId)
       ? undefined
@@ -48,7 +56,7 @@ export const memberGenerators: GeneratorTable<MemberCommands> = {
     id,
     { thread: { recipientId: pickMemberId(world) }, messageId: world.random.createHex(), text: 'Hello' },
   ]),
-  sendPhotoMessage: targetFundedDeal(2, ({ id, travelerId }, world) => {
+  sendPhotoMessage: targetFundedDeal(6, ({ id, travelerId }, world) => {
     const photo = findUnattachedPhoto(world, travelerId);
     return (
       photo && [

@@ -24,13 +24,13 @@ function buildPartyCall(dispute: Dispute, world: World): [string, { disputeId: s
   return [pickPartyId(world, dispute), { disputeId: dispute.id }];
 }
 
-const caseDecisionGenerator = targetOpenCase(1, ({ id }, world) => [
+const caseDecisionGenerator = targetOpenCase(3, ({ id }, world) => [
   pickModeratorId(world),
   { caseId: id, reason: REASON },
 ]);
 
 export const moderationGenerators: GeneratorTable<typeof moderationCommands> = {
-  openDispute: targetDealInDelivery(5, (deal, world) => [
+  openDispute: targetDealInDelivery(6, (deal, world) => [
     pickPartyId(world, deal),
     { dealId: deal.id, reason: REASON },
   ]),
@@ -41,12 +41,12 @@ export const moderationGenerators: GeneratorTable<typeof moderationCommands> = {
   concedeDispute: targetOpenDispute(3, buildPartyCall),
   proposeDisputeWithdrawal: targetOpenDispute(6, buildPartyCall),
   acceptDisputeWithdrawal: targetProposedWithdrawal(14, buildPartyCall),
-  dismissDisputeWithdrawal: targetProposedWithdrawal(4, buildPartyCall),
+  dismissDisputeWithdrawal: targetProposedWithdrawal(8, buildPartyCall),
   decideDispute: targetOpenDispute(7, ({ id }, world) => [
     pickModeratorId(world),
     { disputeId: id, decision: world.random.pickItem(DISPUTE_DECISIONS), reason: REASON },
   ]),
-  submitReport: targetMember(3, ({ id }, { random, store }) => {
+  submitReport: targetMember(6, ({ id }, { random, store }) => {
     const targetType = random.pickItem(REPORT_TARGET_TYPES);
     const target = random.pickItem(store.list(`${targetType}s`));
     return target && [id, { targetType, targetId: target.id, category: 'scam' }];

@@ -24,7 +24,7 @@ function pickCurrency({ random }: World, wallet: Wallet) {
 /** Exact, short or in excess. */
 function pickTransferAmount({ random }: World, payment: Payment) {
   const amountDue = getAmountDue(payment);
-  return random.pickBoolean(0.6) ? amountDue : random.pickInteger(1, Math.ceil(1.5 * amountDue));
+  return random.pickBoolean(0.3) ? amountDue : random.pickInteger(1, 2 * amountDue);
 }
 
 /** A moderator looks a PayPal payout up before reporting it as failed. */
@@ -41,12 +41,16 @@ const targetPendingOrder = defineTarget(
   'payments',
   ({ method, status }) => method === 'paypal' && status === 'pending',
 );
-const targetAwaitedTransfer = defineTarget('payments', ({ stage }) => stage === 'awaiting_transfer');
+const targetAwaitedTransfer = defineTarget(
+  'payments',
+  ({ stage, receivedAmount }, { random }) =>
+    stage === 'awaiting_transfer' && (receivedAmount === 0 || random.pickBoolean(0.2)),
+);
 const targetReportedTransfer = defineTarget('payments', ({ stage }) => stage === 'awaiting_moderator');
 /** Money also arrives unreported, twice, after its deal has ended, and from a deleted account. */
 const targetArrivingTransfer = defineTarget('payments', ({ method, stage, buyerId }, { random, store }) => {
   if (method === 'paypal') return false;
-  return stage === 'awaiting_moderator' || random.pickBoolean(store.find('users', buyerId) ? 0.02 : 0.1);
+  return stage === 'awaiting_moderator' || random.pickBoolean(store.find('users', buyerId) ? 0.04 : 0.3);
 });
 const targetFundedWallet = defineTarget('wallets', (wallet) => listReleasableCurrencies(wallet).length > 0);
 const targetWalletWithoutMethod = defineTarget(
@@ -87,7 +91,7 @@ export const moneyGenerators: GeneratorTable<typeof moneyCommands> = {
       transferRef: world.store.find('transfers', payment.id)?.reportedRef ?? world.random.createHex(),
     },
   ]),
-  rejectTransfer: targetReportedTransfer(3, ({ id }, world) => [
+  rejectTransfer: targetReportedTransfer(5, ({ id }, world) => [
     pickModeratorId(world),
     { paymentId: id, reason: REASON },
   ]),
@@ -102,7 +106,7 @@ export const moneyGenerators: GeneratorTable<typeof moneyCommands> = {
       amount: world.random.pickBoolean() ? null : world.random.pickInteger(1, 5000),
     },
   ]),
-  payOutBalance: targetSuspendedWallet(12, (wallet, world) => [
+  payOutBalance: targetSuspendedWallet(40, (wallet, world) => [
     pickModeratorId(world),
     { memberId: wallet.id, currency: pickCurrency(world, wallet), reason: REASON },
   ]),
@@ -118,7 +122,7 @@ export const moneyGenerators: GeneratorTable<typeof moneyCommands> = {
       ? undefined
       : [pickModeratorId(world), { payoutId: payout.id, reason: REASON }],
   ),
-  markRefundReturned: targetQueuedRefund(6, ({ id, method }, world) =>
+  markRefundReturned: targetQueuedRefund(30, ({ id, method }, world) =>
     method === 'paypal'
       ? undefined
       : [pickModeratorId(world), { refundId: id, transferRef: world.random.createHex() }],
