@@ -2,7 +2,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 
 import { origins, ports } from '@/dev/stack/addresses';
 
-const BACKEND_PORTS = [ports.auth, ports.firestore, ports.functions, ports.standIns];
+export const BACKEND_PORTS = [ports.auth, ports.firestore, ports.functions, ports.standIns];
 const OFFLINE_STORAGE_KEY = 'isDeviceOffline';
 
 function isBackendUrl(url: URL): boolean {
