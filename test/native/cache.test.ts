@@ -16,7 +16,7 @@ import { firestoreState } from '@/test/native/support/fakeFirestore';
 import { buildRequest, buildTrip } from '@/test/samples/tripDocuments';
 
 const MEMBER_ID = 'traveler';
-const DRAFT_KEY = `draft:${MEMBER_ID}:1`;
+const SAMPLE_DRAFT_STORAGE_KEY = `draft:${MEMBER_ID}:1`;
 const MEGABYTE = 1024 * 1024;
 const TRIP = buildTrip();
 
@@ -60,7 +60,7 @@ beforeEach(async () => {
   connectFirebase(TEST_APP_SETTINGS, signInStorage);
   Object.assign(firestoreState, { collections: { trips: [TRIP] }, isReachable: true });
   await cache.clearCache(MEMBER_ID);
-  await AsyncStorage.setItem(DRAFT_KEY, 'draft');
+  await AsyncStorage.setItem(SAMPLE_DRAFT_STORAGE_KEY, 'draft');
 });
 
 afterEach(closeLiveSources);
@@ -82,7 +82,7 @@ describe('with 5,000 listings', () => {
     await storeManyListings();
     unpin();
     expect(await cache.readCache(MEMBER_ID, 'deals/active')).toBe('deal');
-    expect(await AsyncStorage.getItem(DRAFT_KEY)).toBe('draft');
+    expect(await AsyncStorage.getItem(SAMPLE_DRAFT_STORAGE_KEY)).toBe('draft');
   });
 });
 
@@ -99,7 +99,7 @@ test.each([
 ])('$description is dropped, and drafts stay', async ({ text }) => {
   await AsyncStorage.setItem(`cache:${MEMBER_ID}:entry`, text);
   expect(await cache.readCache(MEMBER_ID, 'entry')).toBeUndefined();
-  expect(new Set(await AsyncStorage.getAllKeys())).toEqual(new Set(['cacheIndex', DRAFT_KEY]));
+  expect(new Set(await AsyncStorage.getAllKeys())).toEqual(new Set(['cacheIndex', SAMPLE_DRAFT_STORAGE_KEY]));
 });
 
 test('writes succeed again after a full disk', async () => {
@@ -143,7 +143,9 @@ describe('sign-out', () => {
     cache.writeCache(MEMBER_ID, 'unflushed', 'private');
     setAuthUser(null);
     await flushWrites();
-    expect(new Set(await AsyncStorage.getAllKeys())).toEqual(new Set(['cacheIndex', DRAFT_KEY]));
+    expect(new Set(await AsyncStorage.getAllKeys())).toEqual(
+      new Set(['cacheIndex', SAMPLE_DRAFT_STORAGE_KEY]),
+    );
   });
 
   test('clears the cache at the next start when the app was terminated first', async () => {
@@ -162,6 +164,6 @@ test('a damaged index is dropped with its entries, and drafts stay', async () =>
   reloadCacheModule().writeCache(MEMBER_ID, 'new', 2);
   await flushWrites();
   expect(new Set(await AsyncStorage.getAllKeys())).toEqual(
-    new Set(['cacheIndex', DRAFT_KEY, `cache:${MEMBER_ID}:new`]),
+    new Set(['cacheIndex', SAMPLE_DRAFT_STORAGE_KEY, `cache:${MEMBER_ID}:new`]),
   );
 });
