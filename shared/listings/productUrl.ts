@@ -1,5 +1,3 @@
-import * as z from 'zod';
-
 import { LIMITS } from '../limits';
 import { unwrapParseResult } from '../money/unwrapParseResult';
 import type { ParseResult } from '../text/parseResult';

@@ -1,23 +1,13 @@
-import { collection, getDocs, limit, query, where } from 'firebase/firestore';
 import { expect, test } from 'vitest';
 
 import * as queries from '@/shared/deals/queries';
 import { LIMITS } from '@/shared/limits';
-import type { CollectionName } from '@/shared/store/collections';
-import type { QuerySpec } from '@/shared/store/query';
 import { buildReadOnlyAccess, MEMBERS, setUpRulesEnvironment } from '@/test/rules/support/rulesEnvironment';
 
-const { findAllowedActors, findDocumentAccess } = setUpRulesEnvironment();
+const { findQueryReaders, findDocumentAccess } = setUpRulesEnvironment();
 
 const PARTIES = ['owner', 'otherParty'] as const;
 const PARTY_FIELDS = { ownerId: 'owner', buyerId: 'owner', travelerId: 'otherParty', memberIds: PARTIES };
-
-function findQueryReaders<Name extends CollectionName>(spec: QuerySpec<Name>) {
-  const constraints = [...spec.where.map((filter) => where(...filter)), limit(spec.limit)];
-  return findAllowedActors((firestore) =>
-    getDocs(query(collection(firestore, spec.collection), ...constraints)),
-  );
-}
 
 test.each(['deals', 'termProposals'])(
   'only the two parties read a document in %s, and nobody writes it',

@@ -1,4 +1,4 @@
-import { collection, doc, getDoc, getDocs, limit, query, where } from 'firebase/firestore';
+import { doc, getDoc } from 'firebase/firestore';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 
 import { LIMITS } from '@/shared/limits';
@@ -17,7 +17,7 @@ import {
 } from '@/shared/moderation/queries';
 import { buildReadOnlyAccess, setUpRulesEnvironment } from '@/test/rules/support/rulesEnvironment';
 
-const { seedDocument, findAllowedActors, findDocumentAccess } = setUpRulesEnvironment();
+const { seedDocument, findAllowedActors, findQueryReaders, findDocumentAccess } = setUpRulesEnvironment();
 
 const PARTIES = ['owner', 'otherParty'] as const;
 
@@ -34,16 +34,6 @@ const QUERY_READERS = [
   ['the audit log', buildAuditLogQuery(), ['moderator']],
   ['moderation jobs', buildModerationJobsQuery(), []],
 ] as const;
-
-function findQueryReaders(spec: (typeof QUERY_READERS)[number][1]) {
-  const constraints = [
-    ...spec.where.map(([field, operator, value]) => where(field, operator, value)),
-    limit(spec.limit),
-  ];
-  return findAllowedActors((firestore) =>
-    getDocs(query(collection(firestore, spec.collection), ...constraints)),
-  );
-}
 
 beforeAll(async () => {
   await seedDocument('disputes/dispute1', { memberIds: PARTIES });

@@ -2,8 +2,23 @@ import { randomBytes } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { deleteDoc, doc, type Firestore, getDoc, setDoc, setLogLevel } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  type Firestore,
+  getDoc,
+  getDocs,
+  limit,
+  query,
+  setDoc,
+  setLogLevel,
+  where,
+} from 'firebase/firestore';
 import { afterAll, beforeAll } from 'vitest';
+
+import type { CollectionName } from '@/shared/store/collections';
+import type { QuerySpec } from '@/shared/store/query';
 
 /** Each actor's uid is its name. `formerModerator` still holds the claim but no longer has the role. */
 export const MEMBERS = ['owner', 'otherParty', 'stranger', 'moderator', 'formerModerator'] as const;
@@ -51,9 +66,16 @@ export function setUpRulesEnvironment() {
     return allowedActors;
   }
 
+  function findQueryReaders<Name extends CollectionName>(spec: QuerySpec<Name>) {
+    const constraints = [...spec.where.map((filter) => where(...filter)), limit(spec.limit)];
+    return findAllowedActors((firestore) =>
+      getDocs(query(collection(firestore, spec.collection), ...constraints)),
+    );
+  }
+
   /** Returns who may create, get, update and delete the document at `path`, which exists afterwards. */
   async function findDocumentAccess(path: string, fields: object) {
-    async function tryFromState(initialFields: object | null, operation: Operation) {
+    async function findAllowedActorsFromState(initialFields: object | null, operation: Operation) {
       await seedDocument(path, initialFields);
       return findAllowedActors(async (firestore, actor) => {
         await operation(firestore, actor);
@@ -61,14 +83,18 @@ export function setUpRulesEnvironment() {
       });
     }
 
-    const create = await tryFromState(null, (firestore) => setDoc(doc(firestore, path), fields));
-    const update = await tryFromState(fields, (firestore) => setDoc(doc(firestore, path), fields));
+    const create = await findAllowedActorsFromState(null, (firestore) =>
+      setDoc(doc(firestore, path), fields),
+    );
+    const update = await findAllowedActorsFromState(fields, (firestore) =>
+      setDoc(doc(firestore, path), fields),
+    );
     const get = await findAllowedActors((firestore) => getDoc(doc(firestore, path)));
     return {
       create,
       get,
       update,
-      delete: await tryFromState(fields, (firestore) => deleteDoc(doc(firestore, path))),
+      delete: await findAllowedActorsFromState(fields, (firestore) => deleteDoc(doc(firestore, path))),
     };
   }
 
@@ -89,7 +115,7 @@ export function setUpRulesEnvironment() {
     await environment.cleanup();
   });
 
-  return { seedDocument, isAllowed, findAllowedActors, findDocumentAccess };
+  return { seedDocument, isAllowed, findAllowedActors, findQueryReaders, findDocumentAccess };
 }
 
 /** The expected access to a document that only the server writes. */
