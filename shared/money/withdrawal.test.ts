@@ -14,7 +14,7 @@ const BANK_ACCOUNT = {
 
 /** Plans a bank withdrawal whose fee is 1.00. PayPal, where it is offered, has no fee. */
 function planBankWithdrawal(
-  request: { amount: number; releasable: number },
+  request: { amount: number; releasable: number; currency?: string },
   paypalCurrencies: string[] = [],
 ) {
   const settings = operatorSettingsSchema.parse({
@@ -29,7 +29,7 @@ function planBankWithdrawal(
     maskedRef: '0154',
     usableAt: null,
   } as const;
-  return planWithdrawal(settings, { ...request, payoutMethod, currency: 'EUR', now: 0 });
+  return planWithdrawal(settings, { currency: 'EUR', ...request, payoutMethod, now: 0 });
 }
 
 test('a whole balance that is below the fee of every method is paid out without a fee', () => {
@@ -47,5 +47,11 @@ test('a part of a balance gets no fee waiver', () => {
 test('a balance that another method can pay out gets no fee waiver', () => {
   expect(planBankWithdrawal({ amount: 30, releasable: 30 }, ['EUR'])).toMatchObject({
     refusal: { code: 'payoutBelowFee' },
+  });
+});
+
+test('a currency that the payout method does not carry is refused', () => {
+  expect(planBankWithdrawal({ amount: 5000, releasable: 5000, currency: 'USD' })).toMatchObject({
+    refusal: { code: 'payoutCurrencyUnavailable' },
   });
 });
