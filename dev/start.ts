@@ -7,6 +7,7 @@ import { watchFunctions } from '@/dev/stack/functionsBundle';
 import { startMetro } from '@/dev/stack/metro';
 import { checkPrerequisites } from '@/dev/stack/prerequisites';
 import { triggerSweep } from '@/dev/stack/triggerSweep';
+import { warmUpFunctions } from '@/dev/stack/warmUpFunctions';
 import { runScript } from '@/scripts/runScript';
 
 const SWEEP_INTERVAL_MS = 60_000;
@@ -30,6 +31,7 @@ void runScript(async (resources) => {
   // The stack outlives a failed seed or sweep, so that the cause can be debugged against it.
   console.log('Adding sample data…');
   await seedSampleData().catch((error: unknown) => console.error('The sample data is incomplete:', error));
+  await warmUpFunctions();
   resources.use(setInterval(() => void triggerSweep().catch(console.error), SWEEP_INTERVAL_MS));
 
   watchRules();

@@ -1,7 +1,7 @@
 import { mapSequentially } from '@/dev/seed/mapSequentially';
 import type { SeedClock } from '@/dev/seed/seedClock';
 import { seedDeal } from '@/dev/seed/seedDeal';
-import { seedRequest, seedTrip } from '@/dev/seed/seedListings';
+import { seedRequests, seedTrip } from '@/dev/seed/seedListings';
 import type { SeededMembers } from '@/dev/seed/seedMembers';
 import { DAY_MS } from '@/shared/limits';
 import { PAST_DEALS, PAST_REQUESTS, PAST_TRIPS } from '@/test/samples/marketplace/history';
@@ -15,9 +15,7 @@ export type PastDealIds = Record<keyof typeof PAST_DEALS, string>;
 /** Adds the completed trips and delivered deals that give members their ratings and balances. */
 export async function seedHistory(members: SeededMembers, clock: SeedClock): Promise<PastDealIds> {
   const trips = await mapSequentially(PAST_TRIPS, (trip) => seedTrip(members, trip));
-  const requests = await mapSequentially(PAST_REQUESTS, (request, name) =>
-    seedRequest(members, request, name),
-  );
+  const requests = await seedRequests(members, PAST_REQUESTS);
   const dealIds = await mapSequentially(PAST_DEALS, ({ request, trip }) =>
     seedDeal(members, requests[request], trips[trip], { state: 'in_transit' }),
   );

@@ -1,3 +1,4 @@
+import { mapSequentially } from '@/dev/seed/mapSequentially';
 import { renderPicture } from '@/dev/seed/renderPictures';
 import type { SeededMembers } from '@/dev/seed/seedMembers';
 import { addDays, getUtcDay } from '@/shared/calendar/day';
@@ -34,16 +35,17 @@ export async function seedTrip(members: SeededMembers, trip: SampleTrip): Promis
   return { ...trip, id };
 }
 
-export async function seedRequest(
+export function seedRequests<PictureName extends string>(
   members: SeededMembers,
-  request: SampleRequest,
-  pictureName: string,
-): Promise<Seeded<SampleRequest>> {
-  const { buyer, route, ...item } = request;
-  const photoId = await uploadPhoto(members[buyer], await renderPicture(pictureName));
-  const deadline = getDayFromToday(DEADLINE_DAY_OFFSET);
-  const id = await publishRequest(members[buyer], { ...item, ...route, deadline, photos: [photoId] });
-  return { ...request, id };
+  requests: Record<PictureName, SampleRequest>,
+): Promise<Record<PictureName, Seeded<SampleRequest>>> {
+  return mapSequentially(requests, async (request, pictureName) => {
+    const { buyer, route, ...item } = request;
+    const photoId = await uploadPhoto(members[buyer], await renderPicture(pictureName));
+    const deadline = getDayFromToday(DEADLINE_DAY_OFFSET);
+    const id = await publishRequest(members[buyer], { ...item, ...route, deadline, photos: [photoId] });
+    return { ...request, id };
+  });
 }
 
 export async function seedOffer(

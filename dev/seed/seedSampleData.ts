@@ -9,9 +9,11 @@ import { DAY_MS, HOUR_MS } from '@/shared/limits';
 import { sendText } from '@/test/scenarios/chat';
 import { SAMPLE_PAYOUT_METHODS } from '@/test/scenarios/money';
 import { followMember, requestFollow } from '@/test/scenarios/people';
+import { adminFirestore } from '@/test/support/admin';
 
 const HISTORY_LAG_MS = 28 * DAY_MS;
 const MARKETPLACE_LAG_MS = 19 * HOUR_MS;
+const UNREAD_MAX_AGE_MS = 5 * HOUR_MS;
 
 async function seedPayoutMethods({ kenji, amara }: SeededMembers): Promise<void> {
   await kenji.runCommand('setPayoutMethod', SAMPLE_PAYOUT_METHODS.paypal);
@@ -33,6 +35,17 @@ async function seedDirectChat({ lucia, kenji }: SeededMembers): Promise<void> {
   await sendText(lucia, { recipientId: kenji.id }, 'Try the fair at Parque Centenario, and go early.');
 }
 
+/** The app writes read marks directly, so no command does this. */
+async function markOldInboxItemsRead(): Promise<void> {
+  const oldItems = await adminFirestore
+    .collection('inboxItems')
+    .where('createdAt', '<', Date.now() - UNREAD_MAX_AGE_MS)
+    .get();
+  const batch = adminFirestore.batch();
+  for (const { ref } of oldItems.docs) batch.update(ref, { isRead: true });
+  await batch.commit();
+}
+
 /** Fills the empty emulators through the same commands that the app sends. */
 export async function seedSampleData(): Promise<void> {
   const clock = new SeedClock();
@@ -50,6 +63,7 @@ export async function seedSampleData(): Promise<void> {
     await seedDirectChat(members);
     const marketplace = await seedMarketplace(members);
     const cases = await seedAdminQueues(members, marketplace);
+    await markOldInboxItemsRead();
     writeSampleIds({ ...marketplace, ...cases, pastDealIds });
   } finally {
     await clock.setLag(0);

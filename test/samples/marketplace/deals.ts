@@ -1,5 +1,5 @@
 import type { DealRole } from '@/shared/deals/documents';
-import type { SAMPLE_REQUESTS } from '@/test/samples/marketplace/requests';
+import type { SampleRequestName } from '@/test/samples/marketplace/requests';
 import type { SAMPLE_TRIPS } from '@/test/samples/marketplace/trips';
 import type { PlayableState } from '@/test/scenarios/deals';
 
@@ -12,7 +12,7 @@ export interface SampleDealProgress {
 }
 
 interface SampleDeal extends SampleDealProgress {
-  request: keyof typeof SAMPLE_REQUESTS;
+  request: SampleRequestName;
   trip: keyof typeof SAMPLE_TRIPS;
 }
 

@@ -17,7 +17,7 @@ export interface SampleRequest extends Omit<
 }
 
 /** Oldest first. Each key is the name of a file in test/samples/pictures. */
-export const SAMPLE_REQUESTS = {
+export const EARLIER_REQUESTS = {
   fountainPen: {
     buyer: 'lucia',
     route: JAPAN_TO_BUENOS_AIRES,
@@ -174,6 +174,10 @@ export const SAMPLE_REQUESTS = {
     itemPrice: 5500,
     reward: 1800,
   },
+} satisfies Record<string, SampleRequest>;
+
+/** Published after the offered items, so that Explore's first screen shows both kinds. */
+export const NEWEST_REQUESTS = {
   gameConsole: {
     buyer: 'mateo',
     route: JAPAN_TO_BUENOS_AIRES,
@@ -204,3 +208,5 @@ export const SAMPLE_REQUESTS = {
     unitWeightGrams: 900,
   },
 } satisfies Record<string, SampleRequest>;
+
+export type SampleRequestName = keyof typeof EARLIER_REQUESTS | keyof typeof NEWEST_REQUESTS;
