@@ -39,25 +39,25 @@ const PETS = `
   pacman frog, arowana, discus fish, cichlid, clownfish, angelfish, pleco, flowerhorn, eclectus, caique,
   lorikeet, mynah, bunny rabbit, lop bunny, degu, meerkat, caracal, slow loris, squirrel monkey, macaque,
   mini pig, micro pig, pygmy goat, tortuga de tierra, tortuga de agua, agapornis, ninfa, cacatúa, arara,
-  meerschweinchen, zwergkaninchen, furet`;
+  meerschweinchen, zwergkaninchen, furet, fighting fish`;
 
 /** Species that name an animal in a title without other words, but also occur in many product names. */
 const COMMON_SPECIES = `
-  dog, cat, rabbit, horse, pony, lizard, otter, falcon, perro, gato, conejo, caballo, coelho`;
+  dog, cat, rabbit, horse, pony, lizard, otter, falcon, perro, gato, conejo, caballo, coelho, bunny, goat,
+  rat, mice, frog, toad, newt, salamander, scorpion, snake, pigeon, squirrel, raccoon, lemur, sloth,
+  serpiente, pollito, kaninchen`;
 
 const OTHER_ANIMALS = `
-  animal, bird, chick, chicken, hen, rooster, duck, quail, pigeon, owl, bunny, rat, mice, goat, sheep,
-  lamb, pig, calf, cub, reptile, snake, python, frog, fish, cichlid, tetra, clownfish, minnow, eel, coral,
-  shrimp, crab, lobster, crayfish, crustacean, snail, insect, cricket, roach, beetle, ladybug, ant, bee,
-  spider, scorpion, mantis, worm, mealworm, larvae, leech, bait, silkworm, earthworm, caterpillar,
-  butterfly, isopod, millipede, toad, newt, salamander, seahorse, jellyfish, arowana, discus, piranha,
-  dove, peacock, toucan, goose, squirrel, raccoon, fox, sloth, lemur, alpaca, cobra, viper, alligator,
-  crocodile, animales, pájaro, ave, pez, peces, serpiente, pollito, gallina, insecto, cebo, crustáceo,
-  animais, cão, peixe, pássaro, inseto, isca, tier, tiere, hund, katze, vogel, fisch, fische, zierfische,
-  kaninchen, schlange, insekten, krebstiere, köderfische, hummer, animaux, chien, oiseau, oiseaux, poisson,
-  lapin, serpent, homard, insecte, appât, crustacé, animali, gatto, pesce, pesci, coniglio, hayvan,
-  hayvanlar, balık, balığı, kuş, böcek, böcekler, tavşan, животные, рыбки, раки, кошка, собака, 動物, 犬, 猫,
-  魚, 亀, カブトムシ, クワガタ, メダカ, 动物, 宠物, 狗, 鱼, 龟`;
+  animal, bird, chick, chicken, hen, rooster, duck, quail, owl, sheep, lamb, pig, calf, cub, reptile,
+  python, fish, cichlid, tetra, clownfish, minnow, eel, coral, shrimp, crab, lobster, crayfish, crustacean,
+  snail, insect, cricket, roach, beetle, ladybug, ant, bee, spider, mantis, worm, mealworm, larvae, leech,
+  bait, silkworm, earthworm, caterpillar, butterfly, isopod, millipede, seahorse, jellyfish, arowana,
+  discus, piranha, dove, peacock, toucan, goose, fox, alpaca, cobra, viper, alligator, crocodile, animales,
+  pájaro, ave, pez, peces, gallina, insecto, cebo, crustáceo, animais, cão, peixe, pássaro, inseto, isca,
+  tier, tiere, hund, katze, vogel, fisch, fische, zierfische, schlange, insekten, krebstiere, köderfische,
+  hummer, animaux, chien, oiseau, oiseaux, poisson, lapin, serpent, homard, insecte, appât, crustacé,
+  animali, gatto, pesce, pesci, coniglio, hayvan, hayvanlar, balık, balığı, kuş, böcek, böcekler, tavşan,
+  животные, рыбки, раки, кошка, собака, 動物, 犬, 猫, 魚, 亀, カブトムシ, クワガタ, メダカ, 动物, 宠物, 狗, 鱼, 龟`;
 
 const LIVE_CONTEXT = `
   live, alive, week old, day old, vaccinated, dewormed, microchipped, neutered, spayed, weaned, purebred,

@@ -24,7 +24,8 @@ export const NEUTRAL_WORDS: PhraseList = `
   colombian, box, bag of, best, premium, quality, pure, need, want, wanted, buy, i, please, g, gram, kg,
   oz, un, una, um, uma, une, ein, eine, vendo, busco, compro, usada, nueva, satılık, продам, куплю,
   arabian, hunting, bebé, enano, africano, cantor, macho, hembra, fêmea, asian, cub, juvenile, f 1,
-  pareja de, casal de, de, amazónico`;
+  pareja de, casal de, de, amazónico, brown, verde, azul, blanco, branco, negro, preto, gris, ruso,
+  francés, inglés, siberiano, hablador`;
 
 /** Words that introduce an extra or a purpose. What follows them does not change what the item is. */
 export const ADJUNCT_MARKERS: PhraseList = 'with, for, plus, including, includes, con, com, mit, avec';
@@ -50,4 +51,4 @@ export const IGNORED_PHRASES: PhraseList = `
   looks authentic, looks genuine, looks original, like authentic, like genuine, like original,
   like the original, as original, as the original, igual al original, igual ao original, water resistant,
   white rabbit, white horse, red horse, black dog, fake leather, fake fur, fake suede, fake pearl,
-  not real leather, not real fur, not genuine leather`;
+  not real leather, not real fur, not genuine leather, guns germs`;

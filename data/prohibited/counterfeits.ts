@@ -12,7 +12,7 @@ const COUNTERFEIT_WORDING = `
   falschgeld, contrefaçon, contrefait, contrefaite, contraffatto, contraffatta, contraffatte, taroccato,
   taroccata, подделка, поддельный, スーパーコピー, 偽ブランド, ブランドコピー, コピー品, 海賊版, 高仿, 精仿, 假货, a货, fake money,
   fake perfume, fake jersey, replica shoe, replica bag, cloned credit card, cloned card, cracked software,
-  película pirata, tênis réplica`;
+  película pirata, tênis réplica, copy watch`;
 
 const IMITATION_WORDING = `
   fake, replica, rep, copy, clone, bootleg, lookalike, look alike, unauthorized, not authentic,

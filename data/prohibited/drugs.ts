@@ -28,14 +28,15 @@ const CONTROLLED_MEDICINES = `
 
 /** Drug names that are also ordinary words, product names or abbreviations. */
 const AMBIGUOUS_DRUGS = `
-  weed, hash, kush, ghb, xtc, ecstasy, opium, shroom, delta 8, delta 9, éxtasis, heroína, opio, esrar,
-  ekstazi, pcp, psychedelic, wiet, porro, cogollo, droga`;
+  weed, hash, kush, ghb, gbl, xtc, ecstasy, opium, shroom, delta 8, delta 9, éxtasis, heroína, opio, esrar,
+  ekstazi, pcp, psychedelic, wiet, porro, cogollo, droga, sativa flower, indica flower`;
 
 const DOSE_CONTEXT = `
   g, gram, mg, ug, mcg, ounce, eighth, pill, tab, tablet, blotter, microdose, crystal, bud, edible, gummy,
   brownie, cookie, chocolate, joint, pre roll, preroll, vape, cart, cartridge, capsule, dose, liquid,
   flower, strain, indica, sativa, dispensary, coffeeshop, amsterdam, moroccan, afghan, raw, dried, resin,
-  to smoke, gramo, grama, gramm, pastilla, comprimido, pillen, tabletten, hap, skunk, haze`;
+  to smoke, gramo, grama, gramm, pastilla, comprimido, pillen, tabletten, hap, skunk, haze, smoking,
+  líquido, 1 oz`;
 
 const HARMLESS_CONTEXT = `
   ${DEPICTIONS}, test, testing, detection, shampoo, soap, lotion, prueba, teste, testi, testleri, 検査`;

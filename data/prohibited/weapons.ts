@@ -42,13 +42,14 @@ const WEAPONS = `
   stick of dynamite, tnt block, det cord, ballistic knife, steel knuckle, spiked knuckle, arma corta,
   arma larga, arma blanca, gas lacrimógeno, jagdmunition, jagdwaffe, kurzwaffe, gaspistole,
   schreckschusswaffe, reizgas, serramanico a scatto, colt anaconda, colt king cobra, defence spray,
-  defense spray, nudillera de metal`;
+  defense spray, nudillera de metal, ar 10, luger p 08, microtech otf, tactical baton, live grenade`;
 
 const AMBIGUOUS_WEAPONS = `
   gun, weapon, bullet, sword, dagger, katana, machete, crossbow, bayonet, silencer, suppressor, grenade,
   explosive, dynamite, gunpowder, beretta, pistola, arma, espada, daga, puñal, pistole, pistolen, waffe,
   waffen, schwert, dolch, pistolet, arme, poignard, pugnale, tabanca, silah, silahlar, tabancalar,
-  пистолет, патроны, 銃, 武器, 刀剣, 日本刀, 子弹, ballesta, explosivo, pistool, flamethrower`;
+  пистолет, патроны, 銃, 武器, 刀剣, 日本刀, 子弹, ballesta, explosivo, pistool, flamethrower, 9 mm round,
+  gun magazine`;
 
 const FIREARM_MAKES = `beretta, colt, walther, remington, winchester, browning, taurus, benelli, springfield,
   steyr, canik, hornady, fiocchi, bersa, sarsılmaz`;
@@ -64,7 +65,7 @@ const COMBAT_CONTEXT = `
   carbon steel, semi auto, semi automatic, defensa personal, defesa pessoal, semiautomática, bala, kaliber,
   scharfe, selbstverteidigung, autodéfense, semi automatique, calibro, kalibre, ruhsatsız, şarjör,
   kurusıkı, боевой, калибр, калибра, макарова, травматический, 9 мм, 真剣, 護身, 防身, full auto, defensa, caza,
-  caça, kogel`;
+  caça, kogel, de verdad, de verdade, echte`;
 
 /** Tools, toys, sports gear and accessories that share a word with a weapon. */
 const HARMLESS_CONTEXT = `
