@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { DayField, TimeField } from '@/components/ui';
+import { DayField, FieldRow, TimeField } from '@/components/ui';
 import { useNow } from '@/hooks/useNow';
 import { getEarliestCurrentDay } from '@/shared/calendar/day';
 import { formatDay } from '@/shared/calendar/format';
@@ -18,7 +18,7 @@ export function LocalTimeField({ value, onChange, city, error }: LocalTimeFieldP
   const now = useNow();
   const [day = '', time = ''] = value.split('T');
   return (
-    <>
+    <FieldRow>
       <DayField
         label="Handover day"
         value={day}
@@ -33,6 +33,6 @@ export function LocalTimeField({ value, onChange, city, error }: LocalTimeFieldP
         value={time}
         onChange={(nextTime) => onChange(`${day}T${nextTime}`)}
       />
-    </>
+    </FieldRow>
   );
 }

@@ -26,6 +26,7 @@ export { BareInput } from '@/components/ui/fields/BareInput';
 export { DayField } from '@/components/ui/fields/DayField';
 export { FieldFrame, type FieldProps } from '@/components/ui/fields/FieldFrame';
 export { FieldMessage } from '@/components/ui/fields/FieldMessage';
+export { FieldRow } from '@/components/ui/fields/FieldRow';
 export { SearchField } from '@/components/ui/fields/SearchField';
 export { SelectField } from '@/components/ui/fields/SelectField';
 export { Stepper } from '@/components/ui/fields/Stepper';

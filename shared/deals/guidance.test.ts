@@ -73,3 +73,13 @@ test('a deal that the system cancelled says why', () => {
     'Valisa cancelled the deal: the buyer chose another traveler.',
   );
 });
+
+test('a proposed meeting time asks the other party for an answer', () => {
+  const pendingMeeting = {
+    localTime: SAMPLE_TERMS.handoverLocalTime,
+    at: HANDOVER_AT,
+    proposedBy: 'traveler',
+  } as const;
+  const deal = buildSampleDeal({ state: 'funded', pendingMeeting });
+  expect(getGuidance(deal, 'buyer', OPENED_AT).headline).toBe('Your turn: answer the new meeting time');
+});

@@ -75,6 +75,11 @@ const PAYMENT_CHECK_GUIDANCE: Guidance = {
   advice: 'Nothing should be bought yet. We will tell you both when the money is in escrow.',
 };
 
+const MEETING_GUIDANCE: Guidance = {
+  headline: 'Your turn: answer the new meeting time',
+  advice: 'The time you agreed on stands unless you accept.',
+};
+
 function getNegotiationGuidance(deal: Deal, role: DealRole, now: number): Guidance {
   const otherRole = getOtherRole(role);
   const isProposer = deal.lastProposedBy === role;
@@ -122,6 +127,7 @@ function getOutcomeGuidance(deal: Deal): Guidance {
 
 export function getGuidance(deal: Deal, role: DealRole, now: number): Guidance {
   if (deal.isActive && deal.hasOpenChargeback) return CHARGEBACK_GUIDANCE;
+  if (deal.pendingMeeting?.proposedBy === getOtherRole(role)) return MEETING_GUIDANCE;
   if (deal.state === 'negotiating') return getNegotiationGuidance(deal, role, now);
   if (deal.state === 'agreed' && isPaymentBeingConfirmed(deal)) return PAYMENT_CHECK_GUIDANCE;
   if (deal.state === 'disputed') return getDisputeGuidance(deal, role);

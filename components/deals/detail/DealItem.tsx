@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DealStateTag } from '@/components/deals/DealStateTag';
+import { DealSubtitle } from '@/components/deals/DealSubtitle';
 import { ListingPicture } from '@/components/listings/ListingPicture';
 import { ProductLinkRow } from '@/components/listings/ProductLinkRow';
 import { RowGroup, Section, Text } from '@/components/ui';
@@ -11,8 +12,9 @@ export function DealItemHeader({ deal }: { deal: Deal }): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
       <ListingPicture photoId={deal.photoId} category={deal.category} />
-      <View className="flex-1 items-start gap-1">
-        <Text variant="subheading">{deal.title}</Text>
+      <View className="flex-1 gap-1">
+        <Text variant="heading">{deal.title}</Text>
+        <DealSubtitle deal={deal} />
         <DealStateTag state={deal.state} />
       </View>
     </View>

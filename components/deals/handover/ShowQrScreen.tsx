@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CommandButton } from '@/components/commands/CommandButton';
+import { DealItemHeader } from '@/components/deals/detail/DealItem';
 import { WrongCodesNotice } from '@/components/deals/handover/WrongCodesNotice';
-import { EmptyState, Notice, QrCode, Screen, Skeleton, SkeletonGroup, Text } from '@/components/ui';
+import { Card, EmptyState, Notice, QrCode, Screen, Skeleton, SkeletonGroup, Text } from '@/components/ui';
 import { type IssuedCode, useHandoverCode } from '@/hooks/deals/useHandoverCode';
 import { useNow } from '@/hooks/useNow';
 import type { Deal } from '@/shared/deals/documents';
@@ -67,6 +68,9 @@ export function ShowQrScreen({ deal }: { deal: Deal }): ReactElement {
       )}
       {!command.isPending && issuedCode && <HandoverCode deal={deal} issuedCode={issuedCode} />}
       <WrongCodesNotice deal={deal} />
+      <Card>
+        <DealItemHeader deal={deal} />
+      </Card>
     </Screen>
   );
 }

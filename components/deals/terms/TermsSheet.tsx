@@ -6,7 +6,7 @@ import { FormTextField } from '@/components/commands/FormTextField';
 import { LocalTimeField } from '@/components/deals/LocalTimeField';
 import { TravelerEarnings } from '@/components/deals/terms/TravelerEarnings';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
-import { ConfirmSheet, FieldMessage, KeyValue, Sheet } from '@/components/ui';
+import { ConfirmSheet, FieldMessage, FieldRow, KeyValue, Sheet } from '@/components/ui';
 import type { CommandStatus } from '@/hooks/commands/useCommand';
 import type { TermsForm } from '@/hooks/deals/useTermsForm';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
@@ -84,19 +84,28 @@ export function TermsSheet({
         onClose={isDirty ? () => setIsConfirmingDiscard(true) : onClose}
       >
         {children}
-        <FormTextField
-          control={control}
-          name="itemPrice"
-          label="Item price"
-          hint={quantity > 1 ? 'For one' : undefined}
-          inputMode="decimal"
-          suffix={currency}
-        />
-        <FormTextField control={control} name="reward" label="Reward" inputMode="decimal" suffix={currency} />
+        <FieldRow>
+          <FormTextField
+            control={control}
+            name="itemPrice"
+            label="Item price"
+            hint={quantity > 1 ? 'For one' : undefined}
+            inputMode="decimal"
+            suffix={currency}
+          />
+          <FormTextField
+            control={control}
+            name="reward"
+            label="Reward"
+            inputMode="decimal"
+            suffix={currency}
+          />
+        </FieldRow>
         <FormTextField
           control={control}
           name="handoverPlace"
           label="Handover place"
+          placeholder="A café, a station, a hotel lobby…"
           hint={`Somewhere public in ${destCity}. Only the two of you see it.`}
           characterLimit={LIMITS.handoverPlaceLength}
         />
@@ -112,10 +121,10 @@ export function TermsSheet({
             />
           )}
         />
-        <CurrencyNotice currency={currency} amount={total} />
         {role === 'traveler' && (
           <TravelerEarnings reward={reward.ok ? reward.value : null} currency={currency} />
         )}
+        <CurrencyNotice currency={currency} amount={total} />
       </Sheet>
       <ConfirmSheet
         isOpen={isConfirmingDiscard}

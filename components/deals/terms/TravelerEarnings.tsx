@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import { Card, KeyValue, Text, TextField } from '@/components/ui';
+import { Card, FieldRow, KeyValue, Text, TextField } from '@/components/ui';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import { formatAmount, readAmount } from '@/shared/money/amount';
 
@@ -24,17 +24,6 @@ export function TravelerEarnings({
 
   return (
     <Card>
-      {costs.map(({ label, text, amount }) => (
-        <TextField
-          key={label}
-          label={`${label} (optional)`}
-          value={text}
-          onChangeText={(nextText) => setTextByLabel({ ...textByLabel, [label]: nextText })}
-          error={amount.ok ? undefined : amount.message}
-          inputMode="decimal"
-          suffix={currency}
-        />
-      ))}
       {reward !== null && costs.every(({ amount }) => amount.ok) && (
         <KeyValue
           label="You keep"
@@ -43,6 +32,20 @@ export function TravelerEarnings({
           isTotal
         />
       )}
+      <FieldRow>
+        {costs.map(({ label, text, amount }) => (
+          <TextField
+            key={label}
+            label={label}
+            placeholder="Optional"
+            value={text}
+            onChangeText={(nextText) => setTextByLabel({ ...textByLabel, [label]: nextText })}
+            error={amount.ok ? undefined : amount.message}
+            inputMode="decimal"
+            suffix={currency}
+          />
+        ))}
+      </FieldRow>
       <Text variant="caption" tone="secondary">
         You pay tax and duty out of your reward. Only you see these figures, and they do not change the total.
       </Text>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CommandButton } from '@/components/commands/CommandButton';
+import { DealItemHeader } from '@/components/deals/detail/DealItem';
 import { AccountChoices } from '@/components/money/checkout/AccountChoices';
 import { PaymentNotice } from '@/components/money/PaymentNotice';
 import { Card, Divider, KeyValue, Notice, Screen, Text } from '@/components/ui';
@@ -58,7 +59,7 @@ export function MethodSelection({
           message="Already sent the transfer? Keep the same method, so that you do not pay twice."
         />
       )}
-      <Text variant="heading">{deal.title}</Text>
+      <DealItemHeader deal={deal} />
       <AccountChoices
         deal={deal}
         settings={settings}

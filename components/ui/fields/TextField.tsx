@@ -44,7 +44,7 @@ export function TextField({
   const hasError = Boolean(error);
 
   const counter = characterLimit !== undefined && (
-    <Text variant="caption" tone={characterCount > characterLimit ? 'danger' : 'quiet'}>
+    <Text variant="caption" tone={characterCount > characterLimit ? 'danger' : 'quiet'} className="shrink-0">
       {characterCount}/{characterLimit}
     </Text>
   );
