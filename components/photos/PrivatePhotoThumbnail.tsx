@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { Photo } from '@/components/photos/Photo';
-import { Sheet, Touchable } from '@/components/ui';
+import { PhotoSheet } from '@/components/photos/PhotoSheet';
+import { Touchable } from '@/components/ui';
 
 interface PrivatePhotoThumbnailProps {
   photoId: string;
@@ -22,16 +23,13 @@ export function PrivatePhotoThumbnail({
       <Touchable aria-label={`View ${label}`} onPress={() => setIsOpen(true)} className="self-start">
         <Photo photoId={photoId} isPrivate className={className} />
       </Touchable>
-      <Sheet isOpen={isOpen} onClose={() => setIsOpen(false)} title={label}>
-        <Photo
-          photoId={photoId}
-          size="full"
-          isPrivate
-          label={label}
-          fit="contain"
-          className="aspect-[2/3] w-full"
-        />
-      </Sheet>
+      <PhotoSheet
+        isOpen={isOpen}
+        onClose={() => setIsOpen(false)}
+        photoId={photoId}
+        label={label}
+        isPrivate
+      />
     </>
   );
 }

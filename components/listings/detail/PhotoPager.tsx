@@ -2,7 +2,21 @@ import { type ReactElement, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, View } from 'react-native';
 
 import { Photo } from '@/components/photos/Photo';
-import { IconButton, Tag } from '@/components/ui';
+import { PhotoSheet } from '@/components/photos/PhotoSheet';
+import { IconButton, Tag, Touchable } from '@/components/ui';
+
+/** Fills its parent, and opens uncropped when pressed. */
+function PhotoPage({ photoId, label }: { photoId: string; label: string }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Touchable onPress={() => setIsOpen(true)} className="flex-1">
+        <Photo photoId={photoId} size="full" label={label} className="flex-1" />
+      </Touchable>
+      <PhotoSheet isOpen={isOpen} onClose={() => setIsOpen(false)} photoId={photoId} label={label} />
+    </>
+  );
+}
 
 /** Full-width photos that page by swipe or by button. */
 export function PhotoPager({ photoIds }: { photoIds: string[] }): ReactElement {
@@ -33,13 +47,7 @@ export function PhotoPager({ photoIds }: { photoIds: string[] }): ReactElement {
       >
         {photoIds.map((photoId, index) => (
           <View key={photoId} style={{ width, height: width }}>
-            <Photo
-              photoId={photoId}
-              size="full"
-              fit="contain"
-              label={`Photo ${index + 1} of ${pageCount}`}
-              className="flex-1"
-            />
+            <PhotoPage photoId={photoId} label={`Photo ${index + 1} of ${pageCount}`} />
           </View>
         ))}
       </ScrollView>
