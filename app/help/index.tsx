@@ -6,6 +6,9 @@ import { composeEmail, openLegalPage } from '@/components/account/operatorLinks'
 import { ListRow, RowGroup, Screen } from '@/components/ui';
 import { useDependencies } from '@/contexts/DependenciesContext';
 
+const CREDITS =
+  'City data adapted from GeoNames (geonames.org), under CC BY 4.0. Cormorant Garamond and DM Sans are under the SIL Open Font License.';
+
 export default function HelpRoute(): ReactElement {
   const { contactEmail, termsUrl, privacyPolicyUrl } = useDependencies().settings;
   return (
@@ -15,7 +18,7 @@ export default function HelpRoute(): ReactElement {
           <LinkRow key={topic} href={`/help/${topic}`} icon={icon} title={title} subtitle={summary} />
         ))}
       </RowGroup>
-      <RowGroup title="About Valisa">
+      <RowGroup title="About Valisa" footnote={CREDITS}>
         <ListRow
           icon="mail-outline"
           title="Contact us"

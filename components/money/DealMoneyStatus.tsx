@@ -36,7 +36,7 @@ export function DealMoneyStatus({ deal }: { deal: Deal }): ReactElement | null {
         />
       )}
       {refunds.items.length > 0 && (
-        <RowGroup title="Money owed back to you">
+        <RowGroup title="Your refunds">
           {refunds.items.map((refund) => (
             <RefundRow
               key={refund.id}

@@ -13,7 +13,7 @@ import { formatAge } from '@/shared/calendar/format';
 import type { FeedEntry } from '@/shared/people/documents';
 import { isFeedItemVisible, isOffer } from '@/shared/people/feedItem';
 
-const ENTRY_LABELS = { trips: 'New trip', offers: 'New offer' };
+const ENTRY_LABELS = { trips: 'New trip', offers: 'New item for sale' };
 
 /** Reads its item live, so an edit or a removal shows before the trigger has reached this feed. */
 export function FeedCard({ entry }: { entry: FeedEntry }): ReactElement | null {

@@ -13,13 +13,8 @@ export default function TripsRoute(): ReactElement {
       body="fixed"
       actions={
         <>
+          <IconButton icon="add" label="New trip" onPress={() => router.push('/trips/new')} />
           <InboxBell />
-          <IconButton
-            icon="add"
-            label="New trip"
-            variant="filled"
-            onPress={() => router.push('/trips/new')}
-          />
         </>
       }
     >

@@ -37,7 +37,7 @@ export default function PayoutMethodRoute(): ReactElement {
       }
     >
       {currentMethod && (
-        <RowGroup title="Now" footnote={DELAY_NOTE}>
+        <RowGroup title="Current method" footnote={DELAY_NOTE}>
           <PayoutMethodRow payoutMethod={currentMethod} />
         </RowGroup>
       )}

@@ -48,8 +48,8 @@ export function PartyDisputeScreen({ deal, dispute, statementDraft }: PartyDispu
       <DisputedItem item={deal} />
       {deal.hasOpenChargeback && <Notice tone="warning" message={REFUSALS.dealLockedByChargeback} />}
       {deal.disputeWithdrawalBy && <WithdrawalProposalCard deal={deal} disputeId={dispute.id} />}
-      <DisputeSteps dispute={dispute} />
       <DisputeStatements dispute={dispute} />
+      <DisputeSteps dispute={dispute} />
       <SettlementSection deal={deal} disputeId={dispute.id} />
     </Screen>
   );
