@@ -1,4 +1,4 @@
-import { cutBackend, goOffline, restoreConnection } from '@/test/browser/support/connection';
+import { disconnectBackend, goOffline, restoreConnection } from '@/test/browser/support/connection';
 import { expect, test } from '@/test/browser/support/fixtures';
 
 test('a signed-out visitor lands on Welcome', async ({ page }) => {
@@ -27,7 +27,7 @@ test('an unreachable server counts as offline', async ({ openMember }) => {
   const { page } = await openMember();
   await expect(page.getByRole('tab', { name: 'Explore' })).toBeVisible();
 
-  await cutBackend(page);
+  await disconnectBackend(page);
 
   await expect(page.getByRole('alert').getByText('Offline', { exact: true })).toBeVisible();
 });

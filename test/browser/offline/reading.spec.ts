@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { REFUSALS } from '@/shared/refusals';
-import { cutBackend, restoreConnection } from '@/test/browser/support/connection';
+import { disconnectBackend, restoreConnection } from '@/test/browser/support/connection';
 import { expect, test } from '@/test/browser/support/fixtures';
 import { findText, pressButton } from '@/test/browser/support/locators';
 import { sendText } from '@/test/scenarios/chat';
@@ -34,7 +34,7 @@ test('after a reload without the back end, a traveler reads a deal that they nev
   await waitUntilCached(page, OLDER_MESSAGE);
   await waitUntilCached(page, 'termProposals/');
 
-  await cutBackend(page);
+  await disconnectBackend(page);
   await page.goto(`/deals/${dealId}`);
 
   await test.step('the deal shows its handover place, and Scan QR is disabled', async () => {
@@ -59,7 +59,7 @@ test('Pay into escrow is disabled, with the reason, until the back end is reacha
   const page = await openPage(buyer, { route: `/deals/${dealId}` });
   await waitUntilCached(page, `:deals/${dealId}`);
 
-  await cutBackend(page);
+  await disconnectBackend(page);
   await page.reload();
   await expectDisabledWithReason(page, 'Pay into escrow');
 

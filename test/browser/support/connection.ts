@@ -39,7 +39,7 @@ async function setNetworkState(page: Page, state: 'online' | 'offline'): Promise
 }
 
 /** Makes the back end unreachable from `page` while the device still reports a connection. */
-export async function cutBackend(page: Page): Promise<void> {
+export async function disconnectBackend(page: Page): Promise<void> {
   await page.route(isBackendUrl, (route) => route.abort('internetdisconnected'));
   // A route applies only to new requests. This aborts Firestore's open stream too.
   await page.evaluate(() => window.stop());
@@ -47,7 +47,7 @@ export async function cutBackend(page: Page): Promise<void> {
 
 /** Takes the device offline. The app's own files still load, as they do on a phone. */
 export async function goOffline(page: Page): Promise<void> {
-  await cutBackend(page);
+  await disconnectBackend(page);
   await setNetworkState(page, 'offline');
 }
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { buildQuery } from '@/functions/src/store/read';
 import { buildTravelerTripsQuery } from '@/shared/trips/queries';
-import { cutBackend, goOffline, restoreConnection } from '@/test/browser/support/connection';
+import { disconnectBackend, goOffline, restoreConnection } from '@/test/browser/support/connection';
 import { type BrowserMember, expect, test } from '@/test/browser/support/fixtures';
 import { fillTripEditor } from '@/test/browser/trips/tripEditor';
 import { LISBON, TOKYO } from '@/test/scenarios/places';
@@ -61,7 +61,7 @@ test('Acceptance check 10: a lost reply still gives exactly one trip', async ({ 
     '**/command',
     async (route) => {
       await route.fetch();
-      await cutBackend(page);
+      await disconnectBackend(page);
       await route.abort('internetdisconnected');
     },
     { times: 1 },

@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -14,6 +12,7 @@ import { advanceTime, finishLoading, startApp, stopApp } from '@/test/native/rou
 import { callableMock } from '@/test/native/support/fakeFirebase';
 import { firestoreState } from '@/test/native/support/fakeFirestore';
 import { OPENED_AT } from '@/test/samples/deal';
+import { listUncoveredRouteFiles } from '@/test/support/routeFiles';
 
 jest.mock('expo-camera', () => ({ useCameraPermissions: () => [{ granted: false }] }));
 
@@ -32,16 +31,6 @@ const APP_FILES = readdirSync('app', { recursive: true, encoding: 'utf8' }).filt
 for (const file of APP_FILES) jest.requireActual(`@/app/${file}`);
 
 const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
-
-/** Converts "(member)/deals/[id]/index.tsx" to a pattern that matches "/deals/abc". */
-function buildUrlPattern(routeFile: string): RegExp {
-  const path = routeFile
-    .replace(/\(\w+\)\//g, '')
-    .replace(/\/?(index)?\.tsx$/, '')
-    .replace(/\[\w+\]/g, '[^/]+')
-    .replace('+not-found', 'no-such-route');
-  return new RegExp(`^/${path}$`);
-}
 
 function expectText(text: RegExp | string) {
   expect(consoleErrorSpy.mock.calls).toEqual([]);
@@ -65,10 +54,7 @@ afterEach(stopApp);
 
 test('every route file has a case in routeCases.ts', () => {
   const urls = [...CACHED_ROUTE_CASES, ...OTHER_ROUTE_CASES].map(([url]) => url);
-  const uncoveredFiles = APP_FILES.filter((file) => !file.endsWith('_layout.tsx')).filter(
-    (file) => !urls.some((url) => buildUrlPattern(file).test(url)),
-  );
-  expect(uncoveredFiles).toEqual([]);
+  expect(listUncoveredRouteFiles(urls)).toEqual([]);
 });
 
 test.each(OTHER_ROUTE_CASES)('%s renders for %s', async (url, memberId, expectedText) => {
