@@ -16,10 +16,12 @@ export async function cancelTrip(
   const trip = unit.update('trips', tripId, { state: 'cancelled', timerAt: null });
 
   await cancelUnfundedDeals(unit, { tripId }, 'tripCancelled');
-  await takeDownTripOffers(unit, trip);
-  await notifyTripBuyers(unit, trip, {
-    title: 'Trip cancelled',
-    body: 'The trip was cancelled. The money stays in escrow. Agree on a new meeting time or on a refund.',
-  });
+  await Promise.all([
+    takeDownTripOffers(unit, trip),
+    notifyTripBuyers(unit, trip, {
+      title: 'Trip cancelled',
+      body: 'The trip was cancelled. The money stays in escrow. Agree on a new meeting time or on a refund.',
+    }),
+  ]);
   return {};
 }
