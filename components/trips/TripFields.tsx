@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 
 import { FormTextField } from '@/components/commands/FormTextField';
 import { CityField } from '@/components/places/CityField';
-import { Card, DayField, RouteLine } from '@/components/ui';
+import { Card, DayField, FieldRow, RouteLine } from '@/components/ui';
 import type { TripForm } from '@/hooks/trips/useTripForm';
 import { useNow } from '@/hooks/useNow';
 import { addDays, getEarliestCurrentDay } from '@/shared/calendar/day';
@@ -51,22 +51,24 @@ export function TripFields({ form }: { form: TripForm }): ReactElement {
         onChange={to.field.onChange}
         error={to.fieldState.error?.message}
       />
-      <DayField
-        label="Departure"
-        value={departAt.field.value}
-        onChange={changeDeparture}
-        formatDay={formatDay}
-        minDay={earliestDay}
-        error={departAt.fieldState.error?.message}
-      />
-      <DayField
-        label="Arrival"
-        value={arriveAt.field.value}
-        onChange={arriveAt.field.onChange}
-        formatDay={formatDay}
-        minDay={earliestArrivalDay}
-        error={arriveAt.fieldState.error?.message}
-      />
+      <FieldRow>
+        <DayField
+          label="Departure"
+          value={departAt.field.value}
+          onChange={changeDeparture}
+          formatDay={formatDay}
+          minDay={earliestDay}
+          error={departAt.fieldState.error?.message}
+        />
+        <DayField
+          label="Arrival"
+          value={arriveAt.field.value}
+          onChange={arriveAt.field.onChange}
+          formatDay={formatDay}
+          minDay={earliestArrivalDay}
+          error={arriveAt.fieldState.error?.message}
+        />
+      </FieldRow>
       <FormTextField
         control={control}
         name="capacityKg"

@@ -15,6 +15,7 @@ export function CategoryField({ value, onChange, ...field }: CategoryFieldProps)
   return (
     <>
       <SelectField
+        placeholder="Choose a category"
         {...field}
         value={category && category.label}
         icon={category?.icon}

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { FormTextField } from '@/components/commands/FormTextField';
 import { CurrencyField } from '@/components/money/CurrencyField';
-import { Button, Sheet } from '@/components/ui';
+import { Button, FieldRow, Sheet } from '@/components/ui';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import { type PriceRange, priceRangeSchema } from '@/shared/listings/filters';
@@ -45,10 +45,10 @@ function PriceRangeForm({ initialRange, onApply }: PriceRangeFormProps): ReactEl
         value={currency}
         onChange={setCurrency}
       />
-      <View className="flex-row gap-3">
-        <FormTextField control={control} name="min" label="Minimum" inputMode="decimal" className="flex-1" />
-        <FormTextField control={control} name="max" label="Maximum" inputMode="decimal" className="flex-1" />
-      </View>
+      <FieldRow>
+        <FormTextField control={control} name="min" label="Minimum" inputMode="decimal" />
+        <FormTextField control={control} name="max" label="Maximum" inputMode="decimal" />
+      </FieldRow>
       <View className="flex-row gap-3">
         <Button label="Any price" variant="secondary" className="flex-1" onPress={() => onApply(null)} />
         <Button

@@ -19,8 +19,8 @@ function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
   const [collection = '', id = ''] = entry.subjectPath.split('/');
   return (
     <Card>
-      <View className="flex-row items-start gap-2">
-        <View className="flex-1 gap-0.5">
+      <View className="flex-row flex-wrap items-start gap-x-2">
+        <View className="shrink grow gap-0.5">
           <Text variant="bodyStrong">{AUDIT_ACTION_LABELS[entry.action]}</Text>
           <Text variant="caption" tone="secondary">
             {entry.moderatorId ? moderator.name : 'The operator'} · {formatDateTime(entry.createdAt)}
