@@ -15,7 +15,6 @@ export function CategoryField({ value, onChange, ...field }: CategoryFieldProps)
   return (
     <>
       <SelectField
-        placeholder="Choose a category"
         {...field}
         value={category && category.label}
         icon={category?.icon}
