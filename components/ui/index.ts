@@ -46,7 +46,7 @@ export { Icon, type IconName } from '@/components/ui/primitives/Icon';
 export { joinClasses } from '@/components/ui/primitives/joinClasses';
 export { Picture } from '@/components/ui/primitives/Picture';
 export type { StatusTone } from '@/components/ui/primitives/statusTones';
-export { Text, type TextTone } from '@/components/ui/primitives/Text';
+export { Text } from '@/components/ui/primitives/Text';
 export { Touchable } from '@/components/ui/primitives/Touchable';
 export { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
 export { OptionSheet, type SheetOption } from '@/components/ui/sheets/OptionSheet';

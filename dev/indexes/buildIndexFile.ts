@@ -1,5 +1,6 @@
 import type { AnyQuerySpec } from '@/dev/indexes/querySpecs';
 import type { CollectionName, DocumentOf } from '@/shared/store/collections';
+import type { QuerySpec } from '@/shared/store/query';
 
 type IndexField = { fieldPath: string; order: string } | { fieldPath: string; arrayConfig: 'CONTAINS' };
 
@@ -25,7 +26,10 @@ const UNINDEXED_FIELDS: [CollectionName, string][] = [
 ];
 
 /** Returns the fields of the composite index that `spec` needs, or null when the automatic indexes serve it. */
-export function findCompositeFields({ where, orderBy }: AnyQuerySpec): IndexField[] | null {
+export function findCompositeFields<Name extends CollectionName>({
+  where,
+  orderBy,
+}: QuerySpec<Name>): IndexField[] | null {
   const rangeFields = where.filter(([, operator]) => /[<>]/.test(operator)).map(([field]) => field);
   const sortFields = [...new Set([...(orderBy ? [orderBy[0]] : []), ...rangeFields.sort()])];
   const filterFields = where

@@ -24,7 +24,7 @@ export function useCommand<Name extends CommandName>(name: Name): Command<Name> 
   const isRunning = useRef(false);
   const lastAttempt = useRef<{ commandId: string; serializedInput: string } | null>(null);
 
-  const run = useCallback(
+  const runCommand = useCallback(
     async (input: CommandPayload<Name>): Promise<CommandResult<Name> | null> => {
       if (isRunning.current) return null;
       const serializedInput = JSON.stringify(input);
@@ -45,5 +45,5 @@ export function useCommand<Name extends CommandName>(name: Name): Command<Name> 
   );
   const clearRefusal = useCallback(() => setStatus((current) => ({ ...current, refusal: null })), []);
 
-  return { ...status, run, clearRefusal };
+  return { ...status, run: runCommand, clearRefusal };
 }

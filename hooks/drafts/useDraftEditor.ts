@@ -77,7 +77,7 @@ export function useDraftEditor<Name extends DraftCommandName, Values extends Fie
     };
   }
 
-  const autosave = useEffectEvent(() => {
+  const autosaveDraft = useEffectEvent(() => {
     if (isLocked.current) return;
     storeDraft(buildDraft()).then(
       () =>
@@ -98,7 +98,7 @@ export function useDraftEditor<Name extends DraftCommandName, Values extends Fie
       formState: { values: true },
       callback() {
         const currentValues = JSON.stringify(getValues());
-        if (currentValues !== savedValues) autosave();
+        if (currentValues !== savedValues) autosaveDraft();
         savedValues = currentValues;
       },
     });

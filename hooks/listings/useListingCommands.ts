@@ -11,7 +11,7 @@ interface ListingCommand<Arguments extends unknown[]> extends CommandStatus {
 export function useEditListing(listing: Listing): ListingCommand<[ListingInput]> {
   const command = useCommand(listing.kind === 'request' ? 'editRequest' : 'editOffer');
 
-  async function run(input: ListingInput): Promise<boolean> {
+  async function saveListing(input: ListingInput): Promise<boolean> {
     const previousQtyAvailable = listing.kind === 'offer' ? listing.qtyAvailable : 0;
     const payload =
       'deadline' in input
@@ -20,7 +20,7 @@ export function useEditListing(listing: Listing): ListingCommand<[ListingInput]>
     return (await command.run(payload)) !== null;
   }
 
-  return { ...command, run };
+  return { ...command, run: saveListing };
 }
 
 export function useDeleteListing({ kind, id }: Listing): ListingCommand<[]> {

@@ -35,16 +35,16 @@ export function getLiveSource<State>(
   const store = createStore<State>(() => initialState);
   let connection: LiveConnection | undefined;
   let subscriberCount = 0;
-  let closeTimer = setTimeout(close, IDLE_CLOSE_DELAY_MS);
+  let closeTimer = setTimeout(closeSource, IDLE_CLOSE_DELAY_MS);
 
-  function close(): void {
+  function closeSource(): void {
     clearTimeout(closeTimer);
     connection?.close();
     connection = undefined;
     if (sources.get(key) === source) sources.delete(key);
   }
 
-  function subscribe(listener: () => void): () => void {
+  function addSubscriber(listener: () => void): () => void {
     const unsubscribe = store.subscribe(listener);
     subscriberCount += 1;
     clearTimeout(closeTimer);
@@ -53,11 +53,11 @@ export function getLiveSource<State>(
     return () => {
       unsubscribe();
       subscriberCount -= 1;
-      if (subscriberCount === 0) closeTimer = setTimeout(close, IDLE_CLOSE_DELAY_MS);
+      if (subscriberCount === 0) closeTimer = setTimeout(closeSource, IDLE_CLOSE_DELAY_MS);
     };
   }
 
-  function retry(): void {
+  function reopenConnection(): void {
     connection?.close();
     store.setState(initialState, true);
     connection = connect(store);
@@ -65,9 +65,9 @@ export function getLiveSource<State>(
 
   const source = {
     getState: store.getState,
-    subscribe,
-    retry,
-    close,
+    subscribe: addSubscriber,
+    retry: reopenConnection,
+    close: closeSource,
     loadMore: () => connection?.loadMore?.(),
   };
   sources.set(key, source);

@@ -8,7 +8,7 @@ export interface Token {
 }
 
 /** Regular expression ranges of Thai, Lao, Myanmar, Khmer, kana, Han and Hangul. */
-export const UNSPACED_SCRIPT_RANGES =
+const UNSPACED_SCRIPT_RANGES =
   '\\u0e01-\\u0eff\\u1000-\\u109f\\u1780-\\u17ff\\u3005\\u3041-\\u30fa\\u30fc\\u3400-\\u9fff\\uac00-\\ud7a3';
 
 const UNSPACED_RUN = new RegExp(`([${UNSPACED_SCRIPT_RANGES}]+)`);
@@ -18,7 +18,7 @@ const DECIMAL_COMMA = /(\d),(\d)/g;
 const HIRAGANA = /[\u3041-\u3096]/g;
 const KATAKANA_OFFSET = 0x60;
 
-export function isUnspacedScript(text: string): boolean {
+function isUnspacedScript(text: string): boolean {
   return UNSPACED_RUN.test(text);
 }
 
