@@ -54,7 +54,7 @@ test('any other invalid argument fails without a rerun', async ({ server }) => {
 
 test('a refusal waits for a read in flight before the transaction ends', async ({ server }) => {
   const events: string[] = [];
-  using _slowRead = vi.spyOn(Transaction.prototype, 'get').mockImplementation(async () => {
+  vi.spyOn(Transaction.prototype, 'get').mockImplementation(async () => {
     await sleep(50);
     events.push('read finished');
     return { docs: [] } as never;

@@ -60,7 +60,8 @@ function limitTransactions(transactionLimit: number) {
 /** The sweep and the after-commit effects log their errors instead of throwing, so the log is checked too. */
 async function runStep(world: World, step: Step): Promise<Transition['outcome']> {
   const { random } = world;
-  using _crash = random.pickBoolean(CRASH_PROBABILITY) ? limitTransactions(random.pickInteger(1, 2)) : null;
+  using spies = new DisposableStack();
+  if (random.pickBoolean(CRASH_PROBABILITY)) spies.use(limitTransactions(random.pickInteger(1, 2)));
   const outcome = await getOutcome(Promise.resolve().then(step.run)).catch((error: unknown) => {
     if (!isInjectedError(error)) throw error;
     return 'interrupted' as const;
@@ -93,11 +94,12 @@ export async function playEpisode({
   memory,
   onTransition,
 }: EpisodeOptions) {
+  using spies = new DisposableStack();
   // Ids order the results of queries, so they are sequential to make an episode reproducible.
   let nextId = 1_000_000;
-  using _ids = vi.spyOn(UnitOfWork.prototype, 'createId').mockImplementation(() => `id${nextId++}`);
-  using _errorLog = vi.spyOn(logger, 'error').mockReturnValue();
-  using _warningLog = vi.spyOn(logger, 'warn').mockReturnValue();
+  spies.use(vi.spyOn(UnitOfWork.prototype, 'createId').mockImplementation(() => `id${nextId++}`));
+  spies.use(vi.spyOn(logger, 'error').mockReturnValue());
+  spies.use(vi.spyOn(logger, 'warn').mockReturnValue());
   const server = await createTestBackend({ memory, startTime: START_TIME });
   let position = 'setup';
   try {

@@ -70,7 +70,7 @@ const targetClaimedPayout = defineTarget(
   'payouts',
   ({ claimedBy, status }) => claimedBy !== null && status !== 'failed',
 );
-const targetQueuedRefund = defineTarget('refunds', ({ status, method }) => status === 'awaiting_moderator');
+const targetQueuedRefund = defineTarget('refunds', ({ status }) => status === 'awaiting_moderator');
 const targetModerator = defineTarget('users', ({ role }) => role === 'moderator');
 
 export const moneyGenerators: GeneratorTable<typeof moneyCommands> = {
