@@ -18,7 +18,7 @@ export function CategoryField({ value, onChange, ...field }: CategoryFieldProps)
         {...field}
         value={category && category.label}
         icon={category?.icon}
-        placeholder="Select"
+        placeholder="Choose a category"
         onPress={() => setIsOpen(true)}
       />
       <OptionSheet
