@@ -9,6 +9,10 @@ function createMetroConfig(projectRoot) {
   config.watchFolders = [__dirname];
   // The web build serves its own QR decoder, which expo-camera would otherwise fetch from a CDN.
   config.resolver.assetExts.push('wasm');
+  // With inline requires, a module is evaluated on first use rather than at startup.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
 
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),

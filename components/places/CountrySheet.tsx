@@ -33,7 +33,10 @@ export function CountrySheet({
   ...sheet
 }: CountrySheetProps): ReactElement {
   const [query, setQuery] = useState('');
-  const options = useMemo(() => buildOptions(query, allowsAnywhere), [query, allowsAnywhere]);
+  const options = useMemo(
+    () => (sheet.isOpen ? buildOptions(query, allowsAnywhere) : []),
+    [sheet.isOpen, query, allowsAnywhere],
+  );
   return (
     <OptionSheet
       {...sheet}

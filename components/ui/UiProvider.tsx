@@ -24,8 +24,6 @@ const FONT_SOURCES = {
   ...Ionicons.font,
 };
 
-void SplashScreen.preventAutoHideAsync();
-
 /** The root of the kit. Mount it once, below every context that sheet content reads. */
 export function UiProvider({ children }: { children: ReactNode }): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);

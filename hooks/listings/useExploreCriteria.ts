@@ -1,5 +1,5 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import * as z from 'zod';
 
 import { parseStoredJson } from '@/services/storage/parseStoredJson';
@@ -38,11 +38,14 @@ export function useExploreCriteria(): ExploreControls {
     setCriteria((current) => ({ ...current, filters: { ...current.filters, ...changes } }));
   }, []);
 
-  return {
-    criteria,
-    updateFilters,
-    setQuery: (query) => setCriteria((current) => ({ ...current, query })),
-    setSort: (sort) => setCriteria((current) => ({ ...current, sort })),
-    resetCriteria: () => setCriteria(DEFAULT_CRITERIA),
-  };
+  return useMemo(
+    () => ({
+      criteria,
+      updateFilters,
+      setQuery: (query) => setCriteria((current) => ({ ...current, query })),
+      setSort: (sort) => setCriteria((current) => ({ ...current, sort })),
+      resetCriteria: () => setCriteria(DEFAULT_CRITERIA),
+    }),
+    [criteria, updateFilters],
+  );
 }

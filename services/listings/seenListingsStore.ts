@@ -11,6 +11,8 @@ import { type SeenListing, SeenListings, summarizeListing } from '@/shared/listi
 const CHUNK_SIZE = 100;
 const CHUNK_KEYS = Array.from({ length: 10 }, (_, index) => `seenListings/${index}`);
 const SAVE_DELAY_MS = SECOND_MS;
+/** Explore first paints from the saved copies of its queries, which indexing would delay. */
+const RESTORE_DELAY_MS = SECOND_MS / 2;
 
 /** `seenListings` is mutable. The state object around it is replaced after each change. */
 type SeenListingsStore = StoreApi<{ seenListings: SeenListings }>;
@@ -19,6 +21,7 @@ const storesByMemberId = new Map<string, SeenListingsStore>();
 
 async function restoreChunks(memberId: string, store: SeenListingsStore): Promise<void> {
   const { seenListings } = store.getState();
+  await new Promise((resolve) => setTimeout(resolve, RESTORE_DELAY_MS));
   for (const key of CHUNK_KEYS) {
     const chunk = await readCache<SeenListing[]>(memberId, key);
     if (!chunk?.length) continue;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CategoryRail } from '@/components/listings/explore/CategoryRail';
@@ -6,24 +6,23 @@ import { FilterBar } from '@/components/listings/explore/FilterBar';
 import { SearchAlertButton } from '@/components/people/SearchAlertButton';
 import { Button, SegmentedControl } from '@/components/ui';
 import type { ExploreControls } from '@/hooks/listings/useExploreCriteria';
-import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import { getSearchText, isNarrowed } from '@/shared/listings/exploreCriteria';
 import { KIND_OPTIONS } from '@/shared/listings/filters';
-import type { ListingSummary } from '@/shared/listings/listing';
-import { selectCurrency } from '@/shared/listings/selectCurrency';
 
 const KIND_SEGMENTS = [{ value: 'all', label: 'All' } as const, ...KIND_OPTIONS];
 
 interface ExploreFiltersProps {
   controls: ExploreControls;
-  /** The current results. */
-  listings: ListingSummary[];
+  defaultCurrency: string;
 }
 
-export function ExploreFilters({ controls, listings }: ExploreFiltersProps): ReactElement {
+/** Memoised, because the list around it renders again for every loaded page. */
+export const ExploreFilters = memo(function ExploreFilters({
+  controls,
+  defaultCurrency,
+}: ExploreFiltersProps): ReactElement {
   const { criteria, updateFilters, resetCriteria } = controls;
   const { filters } = criteria;
-  const { currency } = useDeviceRegion();
   // Without the rail, the first search results fit above the keyboard.
   const showsCategories = getSearchText(criteria) === '';
 
@@ -37,7 +36,7 @@ export function ExploreFilters({ controls, listings }: ExploreFiltersProps): Rea
         onChange={(kind) => updateFilters({ kind: kind === 'all' ? null : kind })}
         className="mx-4 mb-1"
       />
-      <FilterBar controls={controls} defaultCurrency={selectCurrency(listings, currency)} />
+      <FilterBar controls={controls} defaultCurrency={defaultCurrency} />
       {isNarrowed(criteria) && (
         <View className="flex-row flex-wrap items-start justify-between px-1">
           <SearchAlertButton criteria={criteria} />
@@ -46,4 +45,4 @@ export function ExploreFilters({ controls, listings }: ExploreFiltersProps): Rea
       )}
     </View>
   );
-}
+});

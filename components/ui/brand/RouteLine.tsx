@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Circle, Path, Svg } from 'react-native-svg';
 import { PLANE_PATH } from '@/constants/brandMark';
@@ -27,14 +27,15 @@ function FullArc(): ReactElement {
   );
 }
 
-function CompactArc(): ReactElement {
+/** Memoised, so that a recycled list cell does not render it again. */
+const CompactArc = memo(function CompactArc(): ReactElement {
   return (
     <Svg width={32} height={14} viewBox="0 0 32 14">
       <Path d="M1 11Q4 8 9 6.5M31 11Q28 8 23 6.5" strokeDasharray="2 3" {...ARC_STROKE} />
       <Path d={PLANE_PATH} transform="translate(16 6) scale(0.48)" fill={colors.accent} />
     </Svg>
   );
-}
+});
 
 interface RouteEndpointProps {
   name: string;

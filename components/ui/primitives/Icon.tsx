@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { colors, type ColorName } from '@/constants/theme';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
@@ -11,6 +11,6 @@ interface IconProps {
 }
 
 /** Decorative: the parent control or the adjacent text carries the accessible name. */
-export function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'ink' }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={colors[tone]} aria-hidden />;
-}
+});
