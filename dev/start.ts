@@ -30,8 +30,9 @@ void runScript(async (resources) => {
 
   // The stack outlives a failed seed or sweep, so that the cause can be debugged against it.
   console.log('Adding sample data…');
-  await seedSampleData().catch((error: unknown) => console.error('The sample data is incomplete:', error));
-  await warmUpFunctions();
+  await Promise.all([seedSampleData(), warmUpFunctions()]).catch((error: unknown) =>
+    console.error('The sample data is incomplete:', error),
+  );
   resources.use(setInterval(() => void triggerSweep().catch(console.error), SWEEP_INTERVAL_MS));
 
   watchRules();

@@ -17,8 +17,7 @@ void runScript(async (resources) => {
   await checkPrerequisites();
   console.log('Starting the emulators…');
   await startBackend(resources);
-  await Promise.all([seedSampleData(), serveWebExport()]);
-  await warmUpFunctions();
+  await Promise.all([seedSampleData(), warmUpFunctions(), serveWebExport()]);
 
   rmSync(OUTPUT_DIRECTORY, { recursive: true, force: true });
   await runProgram('playwright', ['test', '--config', 'test/screens', ...process.argv.slice(2)]);
