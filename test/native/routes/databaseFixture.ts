@@ -206,6 +206,7 @@ const ROOT_COLLECTIONS: { [Name in CollectionName]?: DocumentOf<Name>[] } = {
       targetTitle: 'Ceremonial matcha set',
       category: 'spam',
       reason: '',
+      reply: null,
     },
   ],
   reportCases: [
