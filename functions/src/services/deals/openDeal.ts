@@ -1,10 +1,12 @@
 import { addProposal } from '@/functions/src/services/deals/negotiation';
 import { resolveTerms } from '@/functions/src/services/deals/resolveTerms';
+import { readRecipient } from '@/functions/src/services/inbox/notifyMember';
 import { assertListingAvailable } from '@/functions/src/services/listings/reservations';
-import { assertNotBlocked } from '@/functions/src/services/people/blockGuard';
+import { assertNotBlocked, hasBlockBetween } from '@/functions/src/services/people/blockGuard';
 import { attachPhotos } from '@/functions/src/services/photos/attachments';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
+import type { Deal } from '@/shared/deals/documents';
 import { buildNewDeal, copyListingItem, type DealOrigin } from '@/shared/deals/newDeal';
 import { buildOwnOfferDealQuery, buildOwnRequestDealQuery } from '@/shared/deals/queries';
 import type { Listing } from '@/shared/listings/documents';
@@ -19,11 +21,35 @@ interface DealOpening {
   input: CommandInput<'makeOffer' | 'buyItem' | 'repeatDeal'>;
 }
 
+async function findActiveDeal(
+  unit: UnitOfWork,
+  listing: Listing,
+  origin: DealOrigin,
+): Promise<Deal | undefined> {
+  const { buyerId, travelerId, lastProposedBy } = origin;
+  const query =
+    listing.kind === 'request'
+      ? buildOwnRequestDealQuery(travelerId, listing.id)
+      : buildOwnOfferDealQuery(buyerId, listing.id);
+  const [photoId] = listing.photos;
+  // What a new deal reads is only preloaded here, so that it does not wait for the query.
+  const [[activeDeal]] = await Promise.all([
+    unit.query(query),
+    hasBlockBetween(unit, buyerId, travelerId),
+    readRecipient(unit, lastProposedBy === 'buyer' ? travelerId : buyerId),
+    photoId && unit.get('photos', photoId),
+  ]);
+  return activeDeal;
+}
+
+/** Returns the parties' active deal on the listing, unchanged, if they have one. */
 export async function openDeal(
   unit: UnitOfWork,
   { listing, quantity, origin, input }: DealOpening,
 ): Promise<CommandResult<'makeOffer' | 'buyItem' | 'repeatDeal'>> {
   if (origin.buyerId === origin.travelerId) throwRefusal('dealWithSelf');
+  const activeDeal = await findActiveDeal(unit, listing, origin);
+  if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
   assertListingAvailable(listing, quantity, unit.now);
 
   const item = copyListingItem(listing, quantity);
@@ -55,8 +81,6 @@ export async function makeOffer(
   const { requestId, tripId } = input;
   const request = await unit.require('requests', requestId);
   const trip = tripId ? await unit.require('trips', tripId) : null;
-  const [activeDeal] = await unit.query(buildOwnRequestDealQuery(travelerId, requestId));
-  if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
   if (trip && trip.travelerId !== travelerId) throwRefusal('notFound');
   if (trip && !isTripOpen(trip)) throwFieldRefusal('tripId', 'dealTripUnavailable');
 
@@ -82,9 +106,6 @@ export async function buyItem(
 ): Promise<CommandResult<'buyItem'>> {
   const { offerId, quantity } = input;
   const offer = await unit.require('offers', offerId);
-  const [activeDeal] = await unit.query(buildOwnOfferDealQuery(buyerId, offerId));
-  if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
-
   const { travelerId, tripId } = offer;
   return openDeal(unit, {
     listing: offer,

@@ -4,7 +4,6 @@ import { getDealListing } from '@/functions/src/services/listings/reservations';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CommandInput, CommandResult } from '@/shared/commands/table';
 import type { Deal } from '@/shared/deals/documents';
-import { buildOwnOfferDealQuery, buildOwnRequestDealQuery } from '@/shared/deals/queries';
 import { getOtherPartyId } from '@/shared/deals/roles';
 import { getRepeatQuantity } from '@/shared/deals/termsDraft';
 import type { Listing } from '@/shared/listings/documents';
@@ -34,16 +33,7 @@ export async function repeatDeal(
   if (!otherParty || otherParty.suspended) throwRefusal('memberUnavailable');
 
   const { buyerId, travelerId, requestId, offerId } = deal;
-  const activeDealQuery =
-    listing.kind === 'request'
-      ? buildOwnRequestDealQuery(travelerId, listing.id)
-      : buildOwnOfferDealQuery(buyerId, listing.id);
-  const [[activeDeal], tripId] = await Promise.all([
-    unit.query(activeDealQuery),
-    findOpenTripId(unit, deal, listing),
-  ]);
-  if (activeDeal) return { dealId: activeDeal.id, proposalId: null };
-
+  const tripId = await findOpenTripId(unit, deal, listing);
   return openDeal(unit, {
     listing,
     quantity: getRepeatQuantity(deal, listing),

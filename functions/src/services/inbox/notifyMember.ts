@@ -25,14 +25,26 @@ async function sendNotification(backend: Backend, memberId: string, event: Notif
   await backend.notifier.send(memberId, { ...event, title });
 }
 
+/** Reads what a notification needs to know of its recipient. Returns null for a deleted account. */
+export async function readRecipient(
+  unit: UnitOfWork,
+  memberId: string,
+): Promise<{ mutedTopics: string[] } | null> {
+  const [isMember, settings] = await Promise.all([
+    hasAccount(unit, memberId),
+    unit.get('settings', memberId),
+  ]);
+  return isMember ? { mutedTopics: settings?.mutedTopics ?? [] } : null;
+}
+
 async function writeInboxItem(
   unit: UnitOfWork,
   fields: Pick<InboxItem, 'id' | 'ownerId' | 'eventCount' | 'sourceIds'>,
   event: NotificationEvent,
 ): Promise<void> {
   const { id, ownerId } = fields;
-  const [isMember, settings] = await Promise.all([hasAccount(unit, ownerId), unit.get('settings', ownerId)]);
-  if (!isMember) return;
+  const recipient = await readRecipient(unit, ownerId);
+  if (!recipient) return;
 
   const item: Omit<InboxItem, 'changedAt'> = {
     ...event,
@@ -42,7 +54,7 @@ async function writeInboxItem(
     createdAt: unit.now,
   };
   unit.setAtPath(`inboxItems/${id}`, { ...item, changedAt: FieldValue.serverTimestamp() });
-  if (!settings?.mutedTopics.includes(event.topic)) {
+  if (!recipient.mutedTopics.includes(event.topic)) {
     unit.afterCommit(() => sendNotification(unit.backend, ownerId, event));
   }
 }
