@@ -3,7 +3,9 @@ import type { Notifier } from '@/shared/inbox/notifier';
 
 /** The functions' half of the local Notifier. It queues each event in the stand-in server's outbox. */
 export const serverNotifier: Pick<Notifier, 'send'> = {
-  async send(userId, event) {
-    await requestStandIn(`/outbox/${userId}`, event);
+  // An emulated function keeps running after its response, so the command need not wait for the request.
+  send(userId, event) {
+    requestStandIn(`/outbox/${userId}`, event).catch(console.error);
+    return Promise.resolve();
   },
 };
