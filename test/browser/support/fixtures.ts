@@ -14,6 +14,7 @@ import { moveDevClock } from '@/dev/standIns/clock';
 import { buildLaunchOptions } from '@/test/browser/support/chromium';
 import { emulateNetworkState } from '@/test/browser/support/connection';
 import { FakeCamera } from '@/test/browser/support/fakeCamera';
+import { terminateChannelsOnUnload } from '@/test/browser/support/firestoreChannels';
 import { PageMonitor } from '@/test/browser/support/pageMonitor';
 import { storeSession } from '@/test/browser/support/signIn';
 import { type Account, createMember, type Member, type MemberOptions } from '@/test/support/account';
@@ -39,6 +40,12 @@ interface TestFixtures {
   openMember: (options?: MemberOptions & PageOptions) => Promise<BrowserMember>;
   /** Moves the functions' clock forward until the test ends. The pages' clocks do not move. */
   advanceClock: (durationMs: number) => Promise<void>;
+}
+
+async function prepareContext(context: BrowserContext, pageMonitor: PageMonitor): Promise<void> {
+  context.on('page', terminateChannelsOnUnload);
+  await pageMonitor.watchContext(context);
+  await emulateNetworkState(context);
 }
 
 export { expect };
@@ -68,8 +75,7 @@ export const test = baseTest.extend<TestFixtures, { fakeCamera: FakeCamera }>({
 
   // The built-in `page` fixture belongs to this context, and is signed out.
   context: async ({ context, pageMonitor }, provide) => {
-    await pageMonitor.watchContext(context);
-    await emulateNetworkState(context);
+    await prepareContext(context, pageMonitor);
     await provide(context);
   },
 
@@ -79,8 +85,7 @@ export const test = baseTest.extend<TestFixtures, { fakeCamera: FakeCamera }>({
       const context = await browser.newContext(device);
       contexts.push(context);
       await context.grantPermissions(camera === 'granted' ? ['camera'] : []);
-      await pageMonitor.watchContext(context);
-      await emulateNetworkState(context);
+      await prepareContext(context, pageMonitor);
       const page = await context.newPage();
       await storeSession(page, account);
       await page.goto(route);
