@@ -107,6 +107,13 @@ const zodImportRestriction = {
   message: "Write `import * as z from 'zod'`. esbuild cannot drop the unused locales of the named export.",
 };
 
+const interruptibleRenderRestriction = {
+  name: 'react',
+  importNames: ['useDeferredValue', 'useTransition', 'startTransition'],
+  message:
+    'FlashList mutates its layout while rendering, so an interrupted render passes it undefined items.',
+};
+
 export default defineConfig(
   globalIgnores(['**/dist', '**/.expo', '.cache', 'functions/lib', 'ios', 'android', '**/expo-env.d.ts']),
   expoConfig,
@@ -151,6 +158,7 @@ export default defineConfig(
     ignores: TEST_FILES,
     rules: {
       'no-restricted-globals': ['error', devFlagRestriction, ...hermesRestrictedGlobals],
+      'no-restricted-imports': ['error', interruptibleRenderRestriction],
       'no-restricted-properties': ['error', ...hermesRestrictedProperties],
       'no-restricted-syntax': [
         'error',

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { type ReactElement, useDeferredValue } from 'react';
+import type { ReactElement } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { InboxBell } from '@/components/inbox/InboxBell';
 import { ExploreResults } from '@/components/listings/explore/ExploreResults';
@@ -7,10 +8,12 @@ import { SearchBar } from '@/components/listings/explore/SearchBar';
 import { IconButton, Screen } from '@/components/ui';
 import { useExploreCriteria } from '@/hooks/listings/useExploreCriteria';
 
+/** Lets a keystroke paint in the search field before the results render. */
+const RESULTS_DELAY_MS = 30;
+
 export default function ExploreRoute(): ReactElement {
   const controls = useExploreCriteria();
-  // A keystroke updates the search field first. The results follow in a render that the next one can interrupt.
-  const deferredControls = useDeferredValue(controls);
+  const [settledControls] = useDebounce(controls, RESULTS_DELAY_MS);
 
   const actions = (
     <>
@@ -27,7 +30,7 @@ export default function ExploreRoute(): ReactElement {
   return (
     <Screen header="tab" title="Explore" body="fixed" actions={actions}>
       <SearchBar controls={controls} />
-      <ExploreResults controls={deferredControls} />
+      <ExploreResults controls={settledControls} />
     </Screen>
   );
 }

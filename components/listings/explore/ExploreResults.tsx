@@ -18,7 +18,7 @@ interface ExploreResultsProps {
   controls: ExploreControls;
 }
 
-/** The filters and the grid of listings. Memoised, so that a caller can defer `controls`. */
+/** The filters and the grid of listings. Memoised, so that a caller can debounce `controls`. */
 export const ExploreResults = memo(function ExploreResults({ controls }: ExploreResultsProps): ReactElement {
   const { criteria } = controls;
   const list = useExploreListings(criteria);
