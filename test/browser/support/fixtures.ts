@@ -14,7 +14,6 @@ import { moveDevClock } from '@/dev/standIns/clock';
 import { buildLaunchOptions } from '@/test/browser/support/chromium';
 import { emulateNetworkState } from '@/test/browser/support/connection';
 import { FakeCamera } from '@/test/browser/support/fakeCamera';
-import { terminateChannelsOnUnload } from '@/test/browser/support/firestoreChannels';
 import { PageMonitor } from '@/test/browser/support/pageMonitor';
 import { storeSession } from '@/test/browser/support/signIn';
 import { type Account, createMember, type Member, type MemberOptions } from '@/test/support/account';
@@ -43,7 +42,6 @@ interface TestFixtures {
 }
 
 async function prepareContext(context: BrowserContext, pageMonitor: PageMonitor): Promise<void> {
-  context.on('page', terminateChannelsOnUnload);
   await pageMonitor.watchContext(context);
   await emulateNetworkState(context);
 }
