@@ -5,6 +5,7 @@ import { assertAccess, type Caller } from '@/functions/src/commands/access';
 import type { CommandHandler } from '@/functions/src/commands/handler';
 import { HANDLERS } from '@/functions/src/commands/handlerTable';
 import { parseInput } from '@/functions/src/commands/parseInput';
+import { preloadDocuments } from '@/functions/src/commands/preloadDocuments';
 import { consumeRateLimit, getRateLimitCounterId } from '@/functions/src/commands/rateLimit';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CommandDefinition } from '@/shared/commands/definition';
@@ -13,28 +14,12 @@ import { DURATIONS } from '@/shared/limits';
 import { throwRefusal } from '@/shared/refusals';
 import { idSchema } from '@/shared/store/id';
 
-const COLLECTION_BY_ID_FIELD = {
-  dealId: 'deals',
-  requestId: 'requests',
-  offerId: 'offers',
-  tripId: 'trips',
-} as const;
-
 const envelopeSchema = z.object({ name: z.enum(COMMAND_NAMES), commandId: idSchema, input: z.unknown() });
 
 interface Envelope<Name extends CommandName> {
   name: Name;
   commandId: string;
   input: unknown;
-}
-
-function preloadInputDocuments(unit: UnitOfWork, input: Record<string, unknown>): Promise<unknown> {
-  return Promise.all(
-    Object.entries(COLLECTION_BY_ID_FIELD).flatMap(([field, collection]) => {
-      const id = input[field];
-      return typeof id === 'string' ? [unit.get(collection, id)] : [];
-    }),
-  );
 }
 
 async function dispatchCommand<Name extends CommandName>(
@@ -58,7 +43,7 @@ async function dispatchCommand<Name extends CommandName>(
       definition.skipsReceipt ? null : unit.get('commandReceipts', receiptId),
       definition.rateLimit &&
         unit.get('rateLimitCounters', getRateLimitCounterId(memberId, definition.rateLimit)),
-      preloadInputDocuments(unit, input),
+      preloadDocuments(unit, memberId, input),
     ]);
     if (receipt) return receipt.result;
 
