@@ -88,3 +88,11 @@ describe('index updates', () => {
     expect(index.search('son')).toEqual(['camera']);
   });
 });
+
+it('ranks equal matches the same whichever was indexed first', () => {
+  const rows = [
+    { id: 'a', title: 'Red teapot' },
+    { id: 'b', title: 'Blue teapot' },
+  ];
+  expect(indexListings(rows.toReversed()).search('teapot')).toEqual(indexListings(rows).search('teapot'));
+});

@@ -52,6 +52,11 @@ function computeScore({ entry, matchedWeight }: Candidate): number {
   return matchedWeight / (1 + LENGTH_PENALTY_PER_TERM * entry.terms.length);
 }
 
+/** Equal scores are ordered by id, so that the results do not depend on which page arrived first. */
+function compareCandidates(left: Candidate, right: Candidate): number {
+  return computeScore(right) - computeScore(left) || (left.entry.id < right.entry.id ? -1 : 1);
+}
+
 /** Returns the ids of the entries that match enough of the query's `tokens`, best first. */
 export function rankMatches(tokens: TokenMatches[], entryCount: number): string[] {
   const candidates = collectCandidates(tokens, entryCount);
@@ -64,7 +69,7 @@ export function rankMatches(tokens: TokenMatches[], entryCount: number): string[
     .filter(
       (candidate) => isStrongMatch(candidate) || candidate.matchedTokenCount >= MIN_PARTIAL_MATCH_TOKEN_COUNT,
     )
-    .sort((left, right) => computeScore(right) - computeScore(left))
+    .sort(compareCandidates)
     .filter((candidate, rank) => isStrongMatch(candidate) || rank < MAX_PARTIAL_MATCH_RANK)
     .map((candidate) => candidate.entry.id);
 }
