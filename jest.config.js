@@ -13,6 +13,8 @@ const TRANSPILED_PACKAGES = [
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one worker on two cores.
+  maxWorkers: 2,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,

@@ -7,6 +7,8 @@ const { withNativeWind } = require('nativewind/metro');
 function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // The default leaves one worker on two cores.
+  config.maxWorkers = Math.max(2, config.maxWorkers);
   // The web build serves its own QR decoder, which expo-camera would otherwise fetch from a CDN.
   config.resolver.assetExts.push('wasm');
   // With inline requires, a module is evaluated on first use rather than at startup.
