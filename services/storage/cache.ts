@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import * as z from 'zod';
 
 import { isLiveSourceOpen } from '@/services/liveData/registry';
@@ -111,6 +111,14 @@ export async function readCache<Value>(memberId: string, key: string): Promise<V
   const entry = parseStoredJson(text, entrySchema);
   if (text !== null && !entry) await AsyncStorage.removeItem(KEY_PREFIX + entryKey).catch(() => undefined);
   return entry?.value as Value | undefined;
+}
+
+/** Flushes at once when the app leaves the foreground, where it may be closed. Returns the function that stops it. */
+export function flushCacheOnBackground(): () => void {
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState !== 'active' && unflushedValues.size > 0) void queueUpdate(flushValues);
+  });
+  return () => subscription.remove();
 }
 
 export function writeCache(memberId: string, key: string, value: unknown): void {
