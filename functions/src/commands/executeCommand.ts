@@ -43,7 +43,7 @@ async function dispatchCommand<Name extends CommandName>(
       definition.skipsReceipt ? null : unit.get('commandReceipts', receiptId),
       definition.rateLimit &&
         unit.get('rateLimitCounters', getRateLimitCounterId(memberId, definition.rateLimit)),
-      preloadDocuments(unit, memberId, input),
+      preloadDocuments(unit, envelope.name, input),
     ]);
     if (receipt) return receipt.result;
 

@@ -1,31 +1,12 @@
-import { appendMessage } from '@/functions/src/services/chat/appendMessage';
+import { announceEvent } from '@/functions/src/services/deals/announceEvent';
 import { runStateEffects } from '@/functions/src/services/deals/stateEffects';
 import { updateDeal } from '@/functions/src/services/deals/updateDeal';
-import { notifyMember } from '@/functions/src/services/inbox/notifyMember';
 import { resolveDispute } from '@/functions/src/services/moderation/disputes/resolveDispute';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
-import type { Deal, DealAction, DealActor, DealEvent, DealFields } from '@/shared/deals/documents';
-import { describeDealEvent, isAnnouncedIn } from '@/shared/deals/events';
+import type { Deal, DealAction, DealActor, DealFields } from '@/shared/deals/documents';
 import { findActionRefusal } from '@/shared/deals/flow';
-import { DEAL_ROLES, getPartyId } from '@/shared/deals/roles';
 import { getTransitionChanges } from '@/shared/deals/transition';
 import { RefusalError } from '@/shared/refusals';
-
-export function notifyParty(unit: UnitOfWork, deal: Deal, memberId: string, title: string): Promise<void> {
-  return notifyMember(unit, memberId, { topic: 'deals', title, body: deal.title, link: `/deals/${deal.id}` });
-}
-
-async function announceEvent(unit: UnitOfWork, deal: Deal, event: DealEvent): Promise<void> {
-  const text = describeDealEvent(deal, event);
-  const actorRole = DEAL_ROLES.find((role) => role === event.actor);
-  const actorId = actorRole ? getPartyId(deal, actorRole) : null;
-
-  if (isAnnouncedIn('chat', event.action))
-    appendMessage(unit, `deals/${deal.id}`, actorId, { kind: 'event', text });
-  if (!isAnnouncedIn('inbox', event.action)) return;
-  const recipientIds = deal.memberIds.filter((memberId) => memberId !== actorId);
-  await Promise.all(recipientIds.map((memberId) => notifyParty(unit, deal, memberId, text)));
-}
 
 /** Refuses unless the flow table lets `actor` take `action` on `deal` now. */
 export function assertActionAllowed(

@@ -1,9 +1,6 @@
 import type { TwoPhaseHandler } from '@/functions/src/commands/handler';
-import {
-  applyDealAction,
-  assertActionAllowed,
-  notifyParty,
-} from '@/functions/src/services/deals/applyDealAction';
+import { notifyParty } from '@/functions/src/services/deals/announceEvent';
+import { applyDealAction, assertActionAllowed } from '@/functions/src/services/deals/applyDealAction';
 import {
   hashCode,
   matchesHandoverSecret,
@@ -45,7 +42,7 @@ async function recordWrongAttempt(unit: UnitOfWork, deal: Deal): Promise<CodeRef
   });
   if (areCodesLocked(updatedDeal)) {
     const title = `The traveler typed ${updatedDeal.wrongAttemptsOnDeal} wrong codes, so only your QR works now`;
-    await notifyParty(unit, deal, deal.buyerId, title);
+    notifyParty(unit, deal, deal.buyerId, title);
   }
   return findAttemptLimitRefusal(updatedDeal) ?? 'handoverCodeWrong';
 }

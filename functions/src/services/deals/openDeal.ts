@@ -1,6 +1,5 @@
 import { addProposal } from '@/functions/src/services/deals/negotiation';
 import { resolveTerms } from '@/functions/src/services/deals/resolveTerms';
-import { readRecipient } from '@/functions/src/services/inbox/notifyMember';
 import { assertListingAvailable } from '@/functions/src/services/listings/reservations';
 import { assertNotBlocked, hasBlockBetween } from '@/functions/src/services/people/blockGuard';
 import { attachPhotos } from '@/functions/src/services/photos/attachments';
@@ -24,9 +23,8 @@ interface DealOpening {
 async function findActiveDeal(
   unit: UnitOfWork,
   listing: Listing,
-  origin: DealOrigin,
+  { buyerId, travelerId }: DealOrigin,
 ): Promise<Deal | undefined> {
-  const { buyerId, travelerId, lastProposedBy } = origin;
   const query =
     listing.kind === 'request'
       ? buildOwnRequestDealQuery(travelerId, listing.id)
@@ -36,7 +34,6 @@ async function findActiveDeal(
   const [[activeDeal]] = await Promise.all([
     unit.query(query),
     hasBlockBetween(unit, buyerId, travelerId),
-    readRecipient(unit, lastProposedBy === 'buyer' ? travelerId : buyerId),
     photoId && unit.get('photos', photoId),
   ]);
   return activeDeal;

@@ -25,9 +25,11 @@ export async function repeatDeal(
   const { deal, role } = await requirePartyDeal(unit, input.dealId, memberId);
   if (deal.state !== 'cancelled') throwRefusal('wrongDealState', deal.state);
 
+  // The trip is only preloaded here, so that all reads share a round trip.
   const [listing, otherParty] = await Promise.all([
     getDealListing(unit, deal),
     unit.get('users', getOtherPartyId(deal, memberId)),
+    deal.tripId && unit.get('trips', deal.tripId),
   ]);
   if (!listing) throwRefusal('listingUnavailable');
   if (!otherParty || otherParty.suspended) throwRefusal('memberUnavailable');

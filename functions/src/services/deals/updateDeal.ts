@@ -1,4 +1,3 @@
-import { cacheDealParties } from '@/functions/src/services/deals/partyCache';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { deriveDeal } from '@/shared/deals/deriveDeal';
 import type { Deal, DealFields } from '@/shared/deals/documents';
@@ -12,7 +11,6 @@ export async function updateDeal(
   await unit.require('deals', dealId);
   const deal = deriveDeal(unit.update('deals', dealId, changes), unit.now);
   unit.set('deals', deal);
-  cacheDealParties(deal);
   return deal;
 }
 
