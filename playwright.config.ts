@@ -10,6 +10,7 @@ process.env.VALISA_BROWSER_RUN_ID ??= String(process.pid);
 const timeoutFactor = stackName === 'dev' ? 2 : 1;
 
 const EMPTY_DATABASE_TESTS = 'emptyMarketplace.spec.ts';
+const MOVED_CLOCK_TAG = /@moved-clock/;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -17,14 +18,15 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // The tests share one movable clock.
+  // Only the `app` project may run on more workers, as it does in `npm test`.
   workers: 1,
   timeout: 90_000 * timeoutFactor,
   expect: { timeout: 15_000 * timeoutFactor },
   // One worker runs the projects in this order.
   projects: [
     { name: 'empty database', testMatch: EMPTY_DATABASE_TESTS },
-    { name: 'app', testIgnore: EMPTY_DATABASE_TESTS },
+    { name: 'moved clock', grep: MOVED_CLOCK_TAG },
+    { name: 'app', testIgnore: EMPTY_DATABASE_TESTS, grepInvert: MOVED_CLOCK_TAG },
   ],
   use: {
     baseURL: origins.app,

@@ -8,16 +8,24 @@ import { findChromium } from '@/test/browser/support/chromium';
 import { clearEmulatorProject } from '@/test/support/firestoreEmulator';
 import { serveWebExport } from '@/test/support/webExport';
 
-const SUITES: Record<string, () => Promise<void>> = {
-  unit: () => runProgram('vitest', ['run', '--project', 'unit']),
-  functions: () => runProgram('vitest', ['run', '--project', 'functions']),
-  rules: () => runProgram('vitest', ['run', '--project', 'rules']),
-  native: () => runProgram('jest', []),
-  browser: async () => {
-    await clearEmulatorProject(PROJECT_ID);
-    await serveWebExport();
-    await runProgram('playwright', ['test']);
-  },
+interface Suite {
+  /** Starts before the first suite and runs in the background until this suite's turn. */
+  prepare?: () => Promise<void>;
+  run: () => Promise<void>;
+}
+
+async function runBrowserTests(): Promise<void> {
+  await clearEmulatorProject(PROJECT_ID);
+  await runProgram('playwright', ['test', '--project', 'empty database', 'moved clock']);
+  await runProgram('playwright', ['test', '--project', 'app', '--workers', '2']);
+}
+
+const SUITES: Record<string, Suite> = {
+  unit: { run: () => runProgram('vitest', ['run', '--project', 'unit']) },
+  functions: { run: () => runProgram('vitest', ['run', '--project', 'functions']) },
+  rules: { run: () => runProgram('vitest', ['run', '--project', 'rules']) },
+  native: { run: () => runProgram('jest', []) },
+  browser: { prepare: serveWebExport, run: runBrowserTests },
 };
 
 // `npm test -- rules browser` runs only the named suites.
@@ -25,16 +33,22 @@ void runScript(async (resources) => {
   const suiteNames = selectNames(Object.keys(SUITES));
   if (suiteNames.includes('browser')) findChromium();
   await checkPrerequisites();
+  const suites = suiteNames.map((name) => ({ name, preparation: SUITES[name].prepare?.() }));
+  // This handles an early rejection, which would otherwise end the process before the loop reports it.
+  void Promise.allSettled(suites.map((suite) => suite.preparation));
   console.log('Starting the emulators…');
   await startBackend(resources);
 
   const failedSuiteNames: string[] = [];
-  for (const suiteName of suiteNames) {
-    console.log(`\nRunning the ${suiteName} tests…`);
-    await SUITES[suiteName]?.().catch((error: unknown) => {
+  for (const { name, preparation } of suites) {
+    console.log(`\nRunning the ${name} tests…`);
+    try {
+      await preparation;
+      await SUITES[name].run();
+    } catch (error) {
       console.error(String(error));
-      failedSuiteNames.push(suiteName);
-    });
+      failedSuiteNames.push(name);
+    }
   }
   if (failedSuiteNames.length > 0) throw new ScriptError(`Failed suites: ${failedSuiteNames.join(', ')}.`);
   console.log('\nAll suites passed.');

@@ -14,7 +14,10 @@ const IMMUTABLE_PATHS = ['/_expo/*', '/assets/*'];
 /** Exports an Expo project for the web in production mode and serves it as a single-page app on `port`. */
 export async function serveWebExport(projectDirectory = devAppDirectory, port = ports.app): Promise<void> {
   const root = path.join(stackDirectory, 'web', path.basename(projectDirectory));
-  await runProgram('expo', ['export', '--platform', 'web', '--output-dir', root], projectDirectory);
+  await runProgram('expo', ['export', '--platform', 'web', '--output-dir', root], {
+    cwd: projectDirectory,
+    isSilent: true,
+  });
   const app = new Hono()
     .on('GET', IMMUTABLE_PATHS, (context, next) => {
       context.header('Cache-Control', 'max-age=31536000, immutable');

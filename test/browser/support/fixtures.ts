@@ -99,7 +99,8 @@ export const test = baseTest.extend<TestFixtures, { fakeCamera: FakeCamera }>({
       return { ...member, page: await openPage(member, { route, camera, device }) };
     }),
 
-  advanceClock: async ({}, provide) => {
+  advanceClock: async ({}, provide, { tags }) => {
+    expect(tags, 'a test that moves the shared clock must run alone').toContain('@moved-clock');
     let totalDurationMs = 0;
     await provide(async (durationMs) => {
       await moveDevClock(durationMs);
