@@ -9,6 +9,7 @@ import {
   listClippedContent,
   navigateInPage,
   scaleText,
+  setFontScale,
   waitForDomIdle,
 } from '@/test/screens/pageScripts';
 import { OUTPUT_DIRECTORY, type ScreenCase } from '@/test/screens/screenCase';
@@ -46,6 +47,7 @@ async function captureVariants(page: Page, screenName: string): Promise<void> {
   for (const { name, viewport, fontScale } of VARIANTS) {
     await page.setViewportSize(viewport);
     await waitUntilRendered(page);
+    await page.evaluate(setFontScale, fontScale);
     const textScaling = await page.evaluateHandle(scaleText, fontScale);
     await page.evaluate(waitForDomIdle, DOM_IDLE_MS);
     await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, name, `${screenName}.png`) });

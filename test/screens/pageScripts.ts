@@ -29,9 +29,31 @@ export function areImagesLoaded(): boolean {
   });
 }
 
+interface ReactHook {
+  memoizedState?: { fontScale?: number } | null;
+  queue?: { dispatch: (state: object) => void } | null;
+  next?: ReactHook | null;
+}
+
 interface ReactFiber {
   return: ReactFiber | null;
+  memoizedState: ReactHook | null;
   memoizedProps: { allowFontScaling?: boolean; maxFontSizeMultiplier?: number } | null;
+}
+
+/** Sets the `fontScale` of each mounted `useWindowDimensions`, which react-native-web fixes at 1. */
+export function setFontScale(fontScale: number): void {
+  const fibers = new Set<ReactFiber>();
+  for (const element of document.querySelectorAll('div')) {
+    const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'));
+    let fiber = (fiberEntry?.[1] ?? null) as ReactFiber | null;
+    for (; fiber && !fibers.has(fiber); fiber = fiber.return) fibers.add(fiber);
+  }
+  for (const fiber of fibers) {
+    for (let hook: ReactHook | null | undefined = fiber.memoizedState; hook; hook = hook.next) {
+      if (hook.memoizedState?.fontScale) hook.queue?.dispatch({ ...hook.memoizedState, fontScale });
+    }
+  }
 }
 
 /**
@@ -63,6 +85,13 @@ export function scaleText(fontScale: number): Animation[] {
 /** Returns the texts and controls that are cut off at the left or right, other than by scrolling or an ellipsis. */
 export function listClippedContent(): string[] {
   const TOLERANCE_PX = 1;
+  /** An input of at most this many characters, such as an amount, must show its whole value. */
+  const SHORT_VALUE_LENGTH = 12;
+
+  function isValueClipped(element: Element): boolean {
+    if (!(element instanceof HTMLInputElement) || element.value.length > SHORT_VALUE_LENGTH) return false;
+    return element.scrollWidth > element.clientWidth + TOLERANCE_PX;
+  }
 
   function isClipped(element: Element): boolean {
     const { left, right } = element.getBoundingClientRect();
@@ -78,6 +107,6 @@ export function listClippedContent(): string[] {
 
   return [...document.querySelectorAll('[dir="auto"], input, textarea, [role="button"]')]
     .filter((element) => element.checkVisibility({ opacityProperty: true, visibilityProperty: true }))
-    .filter(isClipped)
+    .filter((element) => isClipped(element) || isValueClipped(element))
     .map((element) => element.ariaLabel ?? element.textContent);
 }

@@ -32,6 +32,13 @@ test('the clipping check reports text that leaves its container', async ({ page 
   expect(await page.evaluate(listClippedContent)).toEqual(['Too wide']);
 });
 
+test('the clipping check reports a short value that its input cuts off', async ({ page }) => {
+  await page.setContent(`
+    <input aria-label="Price" value="1,199.00" style="width: 200px">
+    <input aria-label="Reward" value="1,199.00" style="width: 20px">`);
+  expect(await page.evaluate(listClippedContent)).toEqual(['Reward']);
+});
+
 test('buyer', async ({ page }) => {
   await signInAsSampleMember(page, 'Lucía · buyer');
   await captureScreens(page, 'buyer', cases.BUYER_CASES);
