@@ -4,7 +4,7 @@ import { host, LOOPBACK_HOST, origins, paypalUrl, ports } from '@/dev/stack/addr
 import { startBackend } from '@/dev/stack/backend';
 import { watchRules } from '@/dev/stack/emulators';
 import { watchFunctions } from '@/dev/stack/functionsBundle';
-import { startMetro } from '@/dev/stack/metro';
+import { startMetro, warmUpWebBundle } from '@/dev/stack/metro';
 import { checkPrerequisites } from '@/dev/stack/prerequisites';
 import { triggerSweep } from '@/dev/stack/triggerSweep';
 import { warmUpFunctions } from '@/dev/stack/warmUpFunctions';
@@ -28,11 +28,13 @@ void runScript(async (resources) => {
   console.log('Starting the emulators and Metro…');
   const services = await Promise.all([startBackend(resources), startMetro(resources)]);
 
-  // The stack outlives a failed seed or sweep, so that the cause can be debugged against it.
-  console.log('Adding sample data…');
-  await Promise.all([seedSampleData(), warmUpFunctions()]).catch((error: unknown) =>
-    console.error('The sample data is incomplete:', error),
-  );
+  // The stack outlives a failed seed, warm-up or sweep, so that the cause can be debugged against it.
+  console.log('Adding sample data and bundling the app…');
+  await Promise.all([
+    seedSampleData().catch((error: unknown) => console.error('The sample data is incomplete:', error)),
+    warmUpFunctions().catch(console.error),
+    warmUpWebBundle().catch(console.error),
+  ]);
   resources.use(setInterval(() => void triggerSweep().catch(console.error), SWEEP_INTERVAL_MS));
 
   watchRules();

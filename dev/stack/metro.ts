@@ -1,4 +1,4 @@
-import { host, LOOPBACK_HOST, ports } from '@/dev/stack/addresses';
+import { host, LOOPBACK_HOST, origins, ports } from '@/dev/stack/addresses';
 import { devAppDirectory } from '@/dev/stack/directories';
 import { type Service, startService } from '@/dev/stack/service';
 
@@ -23,4 +23,12 @@ export function startMetro(resources: AsyncDisposableStack): Promise<Service> {
       /Logs for your project|React DevTools|Running application|NO_COLOR|trace-warnings|\(1 module\)/,
     ],
   });
+}
+
+/** Requests the web bundle, which Metro would otherwise build while the first page stays blank. */
+export async function warmUpWebBundle(): Promise<void> {
+  const html = await (await fetch(origins.app)).text();
+  const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
+  if (!bundlePath) throw new Error(`The page at ${origins.app} has no script element.`);
+  await fetch(new URL(bundlePath, origins.app), { method: 'HEAD' });
 }
