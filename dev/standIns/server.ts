@@ -11,8 +11,6 @@ export function createStandInServer(): Hono {
   const paypal = createPayPalStandIn({
     publicUrl: paypalUrl,
     webhookUrl: `${functionsUrl}/paypalWebhook`,
-    // An instant webhook would always collide with the buyer's return, which costs seconds in the emulator.
-    webhookDelayMs: 5000,
     now: readDevClock,
   });
   return new Hono()

@@ -27,4 +27,6 @@ export interface CommandCollections {
   commandReceipts: CommandReceipt;
   rateLimitCounters: RateLimitCounter;
   downloadGrants: DownloadGrant;
+  /** Exists while a function settles the payment, refund or payout that has this id. */
+  locks: { id: string; createdAt: number };
 }

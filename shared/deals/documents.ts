@@ -209,7 +209,21 @@ export interface HandoverSecret {
   replacedHashes: string[];
 }
 
+export type DealSelector =
+  { requestId: string } | { offerId: string } | { tripId: string } | { memberId: string };
+
+/** The rest of a cancellation of more unfunded deals than fit in one page. No client reads it. */
+export interface DealCancellation {
+  id: string;
+  selector: DealSelector;
+  reason: CancelReason;
+  /** The id of the last deal of the previous page, or "" before the first page. */
+  afterId: string;
+  createdAt: number;
+}
+
 export interface DealCollections {
+  dealCancellations: DealCancellation;
   handoverSecrets: HandoverSecret;
   deals: Deal;
   termProposals: TermProposal;

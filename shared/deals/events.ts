@@ -36,7 +36,7 @@ const EVENT_DESCRIPTIONS: Record<DealAction, EventDescription> = {
   proposeDisputeWithdrawal: { text: '{Actor} proposed to withdraw the dispute', channels: ['chat', 'inbox'] },
   dismissDisputeWithdrawal: { text: '{Actor} kept the dispute open', channels: ['chat', 'inbox'] },
   withdrawDispute: { text: 'Both sides withdrew the dispute', channels: ALL_CHANNELS },
-  decideRefund: { text: '{Actor} refunded the buyer', channels: ALL_CHANNELS },
+  decideRefund: { text: '{Actor} ordered a refund', channels: ALL_CHANNELS },
   decideRelease: { text: '{Actor} released the money to the traveler', channels: ALL_CHANNELS },
 };
 
@@ -65,8 +65,12 @@ export function isAnnouncedIn(channel: EventChannel, action: DealAction): boolea
 }
 
 /** Returns the sentence, without a full stop, that the timeline, the chat and the inbox show for `event`. */
-export function describeDealEvent(deal: Pick<Deal, 'cancelReason'>, { action, actor }: DealEvent): string {
-  const text = EVENT_DESCRIPTIONS[action].text.replace('{Actor}', ACTOR_NAMES[actor]);
+export function describeDealEvent(
+  deal: Pick<Deal, 'cancelReason'>,
+  { action, actor }: DealEvent,
+  actorName = ACTOR_NAMES[actor],
+): string {
+  const text = EVENT_DESCRIPTIONS[action].text.replace('{Actor}', actorName);
   const isCancellation = action === 'cancel' || action === 'cancelWithRefund';
   return isCancellation && deal.cancelReason ? `${text}: ${CANCEL_REASON_TEXTS[deal.cancelReason]}` : text;
 }

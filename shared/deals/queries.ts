@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import type { QueryFilter, QuerySpec } from '../store/query';
-import { UNFUNDED_STATES } from './states';
+import { ESCROW_STATES, UNFUNDED_STATES } from './states';
 
 type DealQuery = QuerySpec<'deals'>;
 type DealFilter = QueryFilter<'deals'>;
@@ -67,7 +67,7 @@ function buildUnfundedDealsQuery(filter: DealFilter, afterId: string): DealQuery
     collection: 'deals',
     where: [filter, ['state', 'in', UNFUNDED_STATES], ['id', '>', afterId]],
     orderBy: ['id', 'asc'],
-    limit: LIMITS.queryLimit,
+    limit: LIMITS.pageSize,
   };
 }
 
@@ -85,6 +85,33 @@ export function buildUnfundedTripDealsQuery(tripId: string, afterId: string): De
 
 export function buildUnfundedMemberDealsQuery(memberId: string, afterId: string): DealQuery {
   return buildUnfundedDealsQuery(['memberIds', 'array-contains', memberId], afterId);
+}
+
+/** Two deals are enough to find one besides the deal that is being funded. */
+export function buildAgreedOfferDealsQuery(offerId: string): DealQuery {
+  return {
+    collection: 'deals',
+    where: [
+      ['offerId', '==', offerId],
+      ['state', '==', 'agreed'],
+    ],
+    limit: 2,
+  };
+}
+
+export function buildFundedTripDealsQuery(tripId: string): DealQuery {
+  return {
+    collection: 'deals',
+    where: [
+      ['tripId', '==', tripId],
+      ['state', 'in', ESCROW_STATES],
+    ],
+    limit: LIMITS.queryLimit,
+  };
+}
+
+export function buildDealCancellationsQuery(): QuerySpec<'dealCancellations'> {
+  return { collection: 'dealCancellations', where: [], limit: LIMITS.queryLimit };
 }
 
 export function buildDueDealsQuery(now: number): DealQuery {

@@ -162,7 +162,7 @@ export interface AuditEntry {
   subjectPath: string;
   /** Identifies the subject to a reader, such as an item's title or an amount. It has no personal data. */
   summary: string | null;
-  /** Null for an action that needs no judgement, such as claiming a payout. */
+  /** Null for `claimPayout`, which logs a reading and decides nothing. */
   reason: string | null;
   createdAt: number;
 }

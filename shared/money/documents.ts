@@ -28,7 +28,9 @@ interface PaymentReversals {
   lostDisputes: Record<string, number>;
   /** Amounts by PayPal's refund id. A lost dispute also appears here, under another id. */
   externalRefunds: Record<string, number>;
-  /** The total that the ledger has recorded. */
+  /** The keys of `lostDisputes` that were won on appeal. Absent until PayPal has taken money back. */
+  overturnedDisputeIds?: string[];
+  /** The total that the ledger has recorded, less what appeals have recovered. */
   reversedAmount: number;
   /** The part of `reversedAmount` that has counted as a refund. */
   offsetAmount: number;
@@ -78,7 +80,8 @@ export interface Transfer {
   rejectionReason: string | null;
 }
 
-export type RefundCause = 'deal' | 'late' | 'duplicate' | 'excess' | 'short' | 'mismatch' | 'failed_payout';
+export type RefundCause =
+  'deal' | 'late' | 'duplicate' | 'excess' | 'short' | 'mismatch' | 'appeal' | 'failed_payout';
 
 /** What refunds and payouts have in common. */
 interface OutgoingMoney extends PolledDocument {

@@ -16,6 +16,7 @@ export const REFUND_CAUSE_LABELS: Record<RefundCause, string> = {
   excess: 'Paid more than was due',
   short: 'Paid only in part',
   mismatch: 'PayPal charged the wrong amount',
+  appeal: 'PayPal overturned the chargeback',
   failed_payout: 'A payout came back',
 };
 

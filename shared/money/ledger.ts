@@ -30,6 +30,7 @@ export type EntryKind =
   | 'refund_returned'
   | 'refund_credited'
   | 'payment_reversed'
+  | 'payment_reinstated'
   | 'payout_requested'
   | 'payout_dispatched'
   | 'payout_completed'
@@ -38,7 +39,7 @@ export type EntryKind =
 
 /** One movement of money. Its lines sum to zero, and it is never changed or deleted. */
 export interface LedgerEntry {
-  /** Derived from the movement, so that the same movement cannot be posted twice. */
+  /** Derived from the movement where that has an id, so that it cannot be posted twice. */
   id: string;
   kind: EntryKind;
   currency: string;

@@ -8,6 +8,8 @@ test.each([
   'commandReceipts',
   'rateLimitCounters',
   'downloadGrants',
+  'dealCancellations',
+  'locks',
   'photos',
   'photoFiles',
   'unknownCollection',

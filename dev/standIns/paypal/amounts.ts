@@ -1,5 +1,5 @@
 import { PAYPAL_CURRENCIES, PAYPAL_WHOLE_UNIT_CURRENCIES } from '@/data/paypalCurrencies';
-import type { PayoutRecord, StandInState } from '@/dev/standIns/paypal/state';
+import type { DisputeRecord, PayoutRecord, StandInState } from '@/dev/standIns/paypal/state';
 import type { PayPalAmount } from '@/functions/src/services/paypal/types';
 import { getMinorUnitDigits } from '@/shared/money/currency';
 
@@ -32,6 +32,10 @@ export function isPayoutDebited(payout: PayoutRecord): boolean {
   return ['SUCCESS', 'PENDING', 'ONHOLD', 'UNCLAIMED'].includes(payout.status);
 }
 
+export function isWonOnAppeal(dispute: DisputeRecord): boolean {
+  return dispute.isAppealed && dispute.status === 'won';
+}
+
 /** Returns the operator's balance in minor units, by currency. It may be negative. */
 export function computeBalances(state: StandInState): Record<string, number> {
   const balances: Record<string, number> = {};
@@ -43,6 +47,9 @@ export function computeBalances(state: StandInState): Record<string, number> {
   }
   for (const refund of state.refunds.values()) {
     if (refund.status === 'COMPLETED') addAmount(refund.currency, -refund.amount);
+  }
+  for (const dispute of state.disputes.values()) {
+    if (isWonOnAppeal(dispute)) addAmount(dispute.currency, dispute.amount);
   }
   for (const payout of state.payouts.values()) {
     if (isPayoutDebited(payout)) addAmount(payout.currency, -payout.amount - payout.fee);

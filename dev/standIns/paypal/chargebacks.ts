@@ -30,6 +30,7 @@ export function openChargeback(state: StandInState, captureId: string): string {
     amount: computeRefundableAmount(state, capture),
     currency: capture.currency,
     captureId,
+    isAppealed: false,
   };
   state.disputes.set(dispute.id, dispute);
   state.publishEvent('CUSTOMER.DISPUTE.CREATED', 'dispute', serializeDispute(state, dispute));
@@ -41,7 +42,7 @@ export function resolveChargeback(state: StandInState, disputeId: string, status
   if (dispute.status !== 'open') throw new Error(`Dispute ${disputeId} is ${dispute.status}, expected open`);
   dispute.status = status;
   state.publishEvent('CUSTOMER.DISPUTE.RESOLVED', 'dispute', serializeDispute(state, dispute));
-  if (status === 'won') return;
+  if (status === 'won' || dispute.isAppealed) return;
 
   const reversal: RefundRecord = {
     id: createResourceId(),
@@ -54,4 +55,13 @@ export function resolveChargeback(state: StandInState, disputeId: string, status
   };
   state.refunds.set(reversal.id, reversal);
   state.publishEvent('PAYMENT.CAPTURE.REVERSED', 'refund', serializeRefund(state, reversal));
+}
+
+/** Reopens a lost dispute. Winning it restores the operator's balance, and the capture stays reversed. */
+export function appealChargeback(state: StandInState, disputeId: string): void {
+  const dispute = requireRecord(state.disputes.get(disputeId));
+  if (dispute.status !== 'lost') throw new Error(`Dispute ${disputeId} is ${dispute.status}, expected lost`);
+  dispute.status = 'open';
+  dispute.isAppealed = true;
+  state.publishEvent('CUSTOMER.DISPUTE.UPDATED', 'dispute', serializeDispute(state, dispute));
 }

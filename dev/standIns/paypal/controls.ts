@@ -1,6 +1,6 @@
 import { computeBalances } from '@/dev/standIns/paypal/amounts';
 import type { StandInComponents } from '@/dev/standIns/paypal/api';
-import { openChargeback, resolveChargeback } from '@/dev/standIns/paypal/chargebacks';
+import { appealChargeback, openChargeback, resolveChargeback } from '@/dev/standIns/paypal/chargebacks';
 import type { Fault, Operation } from '@/dev/standIns/paypal/faults';
 import { approveOrder, resolveCapture } from '@/dev/standIns/paypal/orders';
 import { returnExpiredPayouts, setPayoutStatus } from '@/dev/standIns/paypal/payouts';
@@ -41,6 +41,7 @@ export interface PayPalControls extends WebhookControls {
   /** Disputes the unrefunded part of the capture, and returns the dispute id. */
   openChargeback: (captureId: string) => string;
   resolveChargeback: (disputeId: string, status: 'won' | 'lost') => void;
+  appealChargeback: (disputeId: string) => void;
   expireTokens: () => void;
   /** Applies `fault` to the next call of `operation`. Repeated calls queue up. */
   injectFault: (operation: Operation, fault: Fault) => void;
@@ -71,6 +72,7 @@ export function createControls({ state, tokens, webhooks, faultQueues }: StandIn
     setPayoutStatus: setPayoutStatus.bind(null, state),
     openChargeback: openChargeback.bind(null, state),
     resolveChargeback: resolveChargeback.bind(null, state),
+    appealChargeback: appealChargeback.bind(null, state),
     getRecords: getRecords.bind(null, state),
     queueRefundOutcome(outcome) {
       state.refundOutcomeQueue.push(outcome);

@@ -13,16 +13,14 @@ export interface PayPalStandInOptions {
   publicUrl: string;
   /** When omitted, webhooks are queued for `takeWebhooks`. */
   webhookUrl?: string;
-  /** The time from an event to its first delivery. Defaults to 0. */
-  webhookDelayMs?: number;
   /** Returns epoch milliseconds. Defaults to `Date.now`. */
   now?: () => number;
 }
 
 /** An in-memory simulator of the part of PayPal's REST API that Valisa uses. Serve it with @hono/node-server. */
 export function createPayPalStandIn(options: PayPalStandInOptions): { app: Hono; controls: PayPalControls } {
-  const { publicUrl, webhookUrl, webhookDelayMs = 0, now = Date.now } = options;
-  const webhooks = createWebhookDispatcher({ publicUrl, webhookUrl, webhookDelayMs, now });
+  const { publicUrl, webhookUrl, now = Date.now } = options;
+  const webhooks = createWebhookDispatcher({ publicUrl, webhookUrl, now });
   const state = createState({ publicUrl, now, publishEvent: webhooks.publishEvent });
   const components: StandInComponents = {
     state,

@@ -54,6 +54,7 @@ function listSections(state: StandInState, controls: PayPalControls): Record<str
           'Operator wins': () => controls.resolveChargeback(record.id, 'won'),
           'Buyer wins': () => controls.resolveChargeback(record.id, 'lost'),
         }),
+        ...(record.status === 'lost' && { Appeal: () => controls.appealChargeback(record.id) }),
       },
     })),
   };

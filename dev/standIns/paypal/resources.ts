@@ -145,6 +145,9 @@ export function serializeDispute(state: StandInState, dispute: DisputeRecord): o
     dispute_channel: 'EXTERNAL',
     dispute_amount: serializeMoney(dispute),
     dispute_outcome: outcomes[dispute.status],
+    ...((dispute.status === 'lost' || dispute.isAppealed) && {
+      adjudications: [{ type: 'RECOVER_FROM_SELLER', adjudication_time: formatTimestamp(dispute.createdAt) }],
+    }),
     disputed_transactions: [{ seller_transaction_id: dispute.captureId }],
     create_time: formatTimestamp(dispute.createdAt),
     links: [createLink(state, 'self', `/v1/customer/disputes/${dispute.id}`)],

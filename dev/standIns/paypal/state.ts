@@ -51,6 +51,8 @@ export interface PayoutRecord extends MoneyRecord {
 export interface DisputeRecord extends MoneyRecord {
   status: 'open' | 'won' | 'lost';
   captureId: string;
+  /** True once the operator has lost the dispute and appealed. */
+  isAppealed: boolean;
 }
 
 export interface StandInState {

@@ -34,7 +34,6 @@ export interface WebhookDispatcher {
 
 interface DispatcherOptions extends Pick<StandInState, 'publicUrl' | 'now'> {
   webhookUrl: string | undefined;
-  webhookDelayMs: number;
 }
 
 const DELIVERY_ATTEMPT_LIMIT = 25;
@@ -62,7 +61,6 @@ function computeSignature(key: Buffer, fields: z.infer<typeof signedFieldsSchema
 export function createWebhookDispatcher({
   publicUrl,
   webhookUrl,
-  webhookDelayMs,
   now,
 }: DispatcherOptions): WebhookDispatcher {
   const signingKey = randomBytes(32);
@@ -94,7 +92,6 @@ export function createWebhookDispatcher({
   }
 
   async function deliverWithRetries(webhook: SignedWebhook): Promise<void> {
-    await sleep(webhookDelayMs, undefined, { ref: false });
     for (let attempt = 1; attempt <= DELIVERY_ATTEMPT_LIMIT; attempt++) {
       const status = await deliverWebhook(webhook).catch(() => null);
       if (status !== null && status < 300) return;

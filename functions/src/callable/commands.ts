@@ -6,6 +6,7 @@ import type { FunctionRuntime } from '@/functions/src/backend';
 import type { Caller } from '@/functions/src/commands/access';
 import { executeCommand } from '@/functions/src/commands/executeCommand';
 import { parseJson } from '@/functions/src/services/paypal/responses';
+import { hasGrpcStatus } from '@/functions/src/store/hasGrpcStatus';
 import type { CallableName } from '@/shared/commands/definition';
 import { LIMITS, SECOND_MS } from '@/shared/limits';
 import { createRefusal, type Refusal, RefusalError, throwRefusal } from '@/shared/refusals';
@@ -28,10 +29,6 @@ function getCaller({ auth }: CallableRequest): Caller | null {
 /** The client SDK appends the HTTP status to an error's message, so the refusal travels in `details`. */
 function createHttpsError(refusal: Refusal): HttpsError {
   return new HttpsError('failed-precondition', refusal.code, refusal);
-}
-
-function isContentionError(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === GrpcStatus.ABORTED;
 }
 
 /**
@@ -62,7 +59,7 @@ export function createCommandCallables({
       return await executeCommand(getBackend(), getCaller(request), readCommand(request, maxBytes));
     } catch (error) {
       if (error instanceof RefusalError) throw createHttpsError(error.refusal);
-      if (isContentionError(error)) throw createHttpsError(createRefusal('serverBusy'));
+      if (hasGrpcStatus(error, GrpcStatus.ABORTED)) throw createHttpsError(createRefusal('serverBusy'));
       throw error;
     }
   }

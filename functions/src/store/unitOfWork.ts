@@ -1,5 +1,11 @@
 import DataLoader from 'dataloader';
-import { type DocumentData, GrpcStatus, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import {
+  type DocumentData,
+  type Firestore,
+  GrpcStatus,
+  Timestamp,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { logger } from 'firebase-functions/logger';
 
 import type { Backend } from '@/functions/src/backend';
@@ -39,8 +45,14 @@ export class UnitOfWork {
   private readonly patches = new Map<string, DocumentData>();
   private readonly effects: Effect[] = [];
   private readonly reads: Promise<unknown>[] = [];
+  private readonly backgroundReads: Promise<unknown>[] = [];
   private isReadable = true;
-  private readonly loader = new DataLoader((paths: readonly string[]) => this.readPaths(paths));
+  private readonly loader = new DataLoader(async (paths: readonly string[]) =>
+    this.startRead(() => this.readPaths(this.transaction, paths)),
+  );
+  private readonly backgroundLoader = new DataLoader((paths: readonly string[]) =>
+    this.readPaths(this.backend.firestore, paths),
+  );
 
   private constructor(backend: Backend, now: number, transaction: Transaction) {
     this.backend = backend;
@@ -54,14 +66,18 @@ export class UnitOfWork {
     now: number,
     work: (unit: UnitOfWork) => Result | Promise<Result>,
   ): Promise<Result> {
-    const { result, effects } = await backend.firestore.runTransaction(async (transaction) => {
-      const unit = new UnitOfWork(backend, now, transaction);
-      const workResult = await Promise.resolve(work(unit))
-        .finally(() => unit.finishReads())
-        .catch(rethrowForRetry);
-      unit.flushWrites();
-      return { result: workResult, effects: unit.effects };
-    });
+    const attempts: UnitOfWork[] = [];
+    const { result, effects } = await backend.firestore
+      .runTransaction(async (transaction) => {
+        const unit = new UnitOfWork(backend, now, transaction);
+        attempts.push(unit);
+        const workResult = await Promise.resolve(work(unit))
+          .finally(() => unit.finishReads())
+          .catch(rethrowForRetry);
+        unit.flushWrites();
+        return { result: workResult, effects: unit.effects };
+      })
+      .finally(() => Promise.all(attempts.flatMap((unit) => unit.backgroundReads)));
     await Promise.all(
       effects.map((effect) =>
         effect().catch((error: unknown) => logger.error('After-commit effect failed', error)),
@@ -136,14 +152,27 @@ export class UnitOfWork {
     this.effects.push(effect);
   }
 
+  /** Reads committed data for an `afterCommit` effect. The read takes no lock, and the commit does not wait for it. */
+  getInBackground<Name extends CollectionName>(
+    collection: Name,
+    id: string,
+  ): Promise<DocumentOf<Name> | null> {
+    const read = this.backgroundLoader.load(`${collection}/${id}`);
+    this.backgroundReads.push(Promise.allSettled([read]));
+    return read as Promise<DocumentOf<Name> | null>;
+  }
+
   private async getAtPath(path: string): Promise<DocumentData | null> {
     if (!this.documents.has(path)) this.cacheDocument(path, await this.loader.load(path));
     return this.documents.get(path) ?? null;
   }
 
-  private async readPaths(paths: readonly string[]): Promise<(DocumentData | null)[]> {
+  private async readPaths(
+    reader: Pick<Firestore, 'getAll'>,
+    paths: readonly string[],
+  ): Promise<(DocumentData | null)[]> {
     const references = paths.map((path) => this.backend.firestore.doc(path));
-    const snapshots = await this.startRead(() => this.transaction.getAll(...references));
+    const snapshots = await reader.getAll(...references);
     return snapshots.map((snapshot) => (snapshot.exists ? decodeSnapshot(snapshot) : null));
   }
 

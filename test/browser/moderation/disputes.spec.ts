@@ -39,7 +39,7 @@ test('the buyer opens a dispute with a photo, and a moderator refunds them', asy
   }
   await submitDecision(moderatorPage, 'Refund buyer', 'The receipt is for another product.');
 
-  await expect(findText(buyerPage, 'A moderator refunded the buyer')).toBeVisible();
+  await expect(findText(buyerPage, 'A moderator ordered a refund')).toBeVisible();
   await expect(findText(buyerPage, 'The receipt is for another product.')).toBeVisible();
   expect(await readDeal(dealId)).toMatchObject({ state: 'refunded', paymentStatus: 'refunded' });
 });

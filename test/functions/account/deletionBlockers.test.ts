@@ -1,12 +1,14 @@
 import { expect } from 'vitest';
 
 import { DURATIONS } from '@/shared/limits';
-import { expectRefusal, test } from '@/test/functions/support/fixtures';
+import { expectRefusal, test as emulatorTest } from '@/test/functions/support/fixtures';
 import { assertMoneyInvariants } from '@/test/functions/support/moneyInvariants';
 import type { TestMember } from '@/test/functions/support/testMember';
 import { playDeal } from '@/test/scenarios/deals';
 import { openDispute } from '@/test/scenarios/moderation';
 import { createTransferRef, payByPayPal, reportTransfer, withdrawBalance } from '@/test/scenarios/money';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 /** Checks that the advance check and the command itself give the same reason and link. */
 async function expectBlocker(member: TestMember, messagePattern: RegExp, link: string) {
@@ -67,7 +69,7 @@ test('deletion requires a recent sign-in, and its advance check does not', async
   await expectRefusal(member.runCommand('deleteAccount', {}), 'recentSignInRequired');
 });
 
-test.for(['buyer', 'traveler'] as const)(
+emulatorTest.for(['buyer', 'traveler'] as const)(
   'of a payment and the %s’s deletion, exactly one succeeds',
   async (role, { server }) => {
     const parties = { buyer: await server.createMember(), traveler: await server.createMember() };

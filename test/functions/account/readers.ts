@@ -1,24 +1,16 @@
-import type { CollectionReference, QueryDocumentSnapshot } from 'firebase-admin/firestore';
-
 import { DATA_EXPORT_FUNCTION, generateDataExport } from '@/functions/src/services/account/dataExport';
 import { findDownloadGrant } from '@/functions/src/services/downloadLinks';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import type { CommandClient } from '@/test/support/commandClient';
 
-async function readCollectionTree(collection: CollectionReference): Promise<QueryDocumentSnapshot[]> {
-  const { docs } = await collection.get();
-  const subcollections = await Promise.all(docs.map(({ ref }) => ref.listCollections()));
-  const descendants = await Promise.all(subcollections.flat().map(readCollectionTree));
-  return [...docs, ...descendants.flat()];
-}
-
-/** Reads every document. The collections are discovered from the database, not from a list of names. */
-export async function readDatabase({ backend }: TestBackend) {
-  const trees = await Promise.all((await backend.firestore.listCollections()).map(readCollectionTree));
-  return trees.flat().map((snapshot) => ({
+/** Reads every document. The paths are discovered from the database, not from a list of collections. */
+export async function readDatabase({ backend: { firestore }, readVersions }: TestBackend) {
+  const paths = [...(await readVersions()).keys()];
+  const snapshots = await firestore.getAll(...paths.map((path) => firestore.doc(path)));
+  return snapshots.map((snapshot) => ({
     collection: snapshot.ref.parent.id,
     path: snapshot.ref.path,
-    fields: snapshot.data(),
+    fields: snapshot.data() ?? {},
   }));
 }
 

@@ -24,10 +24,6 @@ export function storeBlock(server: TestBackend, ownerId: string, blockedId: stri
   return server.backend.firestore.doc(`blocks/${ownerId}_${blockedId}`).set({ ownerId, blockedId });
 }
 
-export function storeSuspension(server: TestBackend, memberId: string) {
-  return server.runUnit((unit) => unit.patch('users', memberId, { suspended: true }));
-}
-
 export function deleteAccountDocuments(server: TestBackend, memberId: string) {
   return server.runUnit((unit) => {
     unit.delete('users', memberId);

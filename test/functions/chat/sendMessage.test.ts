@@ -2,7 +2,8 @@ import { describe, expect } from 'vitest';
 
 import { getRateLimitCounterId } from '@/functions/src/commands/rateLimit';
 import { LIMITS, RATE_LIMITS } from '@/shared/limits';
-import { deleteAccountDocuments, storeBlock, storeSuspension, test } from '@/test/functions/chat/fixtures';
+import { deleteAccountDocuments, storeBlock, test } from '@/test/functions/chat/fixtures';
+import { markSuspended } from '@/test/functions/people/fixtures';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import { sendPhoto, sendText } from '@/test/scenarios/chat';
@@ -42,13 +43,13 @@ describe('a direct thread', () => {
   });
 
   test('cannot be started by a suspended member', async ({ server, sender, recipient }) => {
-    await storeSuspension(server, sender.id);
+    await markSuspended(server, sender);
     await expectRefusal(sendText(sender, { recipientId: recipient.id }), 'accountSuspended');
   });
 
   test('takes the reply of a suspended member', async ({ server, sender, recipient }) => {
     await sendText(recipient, { recipientId: sender.id });
-    await storeSuspension(server, sender.id);
+    await markSuspended(server, sender);
     await sendText(sender, { recipientId: recipient.id });
     expect(await server.readCollection('messages')).toHaveLength(2);
   });

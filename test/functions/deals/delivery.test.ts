@@ -3,11 +3,13 @@ import { expect } from 'vitest';
 import { addDays, getUtcDay } from '@/shared/calendar/day';
 import { dealCommands } from '@/shared/deals/commands';
 import { DAY_MS } from '@/shared/limits';
-import { test } from '@/test/functions/deals/fixtures';
+import { test as emulatorTest } from '@/test/functions/deals/fixtures';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import { buildTerms, confirmHandover, playDeal, uploadProof } from '@/test/scenarios/deals';
 import { uploadPhoto } from '@/test/scenarios/photos';
 import { LIMA } from '@/test/scenarios/places';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 const LATER_DAY = addDays(getUtcDay(Date.now()), 20);
 const LATER_TIME = `${LATER_DAY}T09:00`;
@@ -27,7 +29,7 @@ test('the timeline records each step of a delivered deal', async ({ buyer, trave
 test('a step notifies only the other party', async ({ server, buyer, traveler }) => {
   await playDeal(buyer, traveler, 'in_transit');
   expect(
-    server.notifications.filter(({ event }) => event.title === 'The traveler is on the way'),
+    server.notifications.filter(({ event }) => event.title === 'Test Member is on the way'),
   ).toMatchObject([{ userId: buyer.id }]);
 });
 

@@ -44,9 +44,10 @@ async function startHandover(buyer: CommandClient, traveler: CommandClient) {
   return { dealId, issueCode, sendToken, sendCode, sendWrongCodes, sendTwentyWrongCodes };
 }
 
-const test = dealTest.extend<{ handover: Awaited<ReturnType<typeof startHandover>> }>({
+const emulatorTest = dealTest.extend<{ handover: Awaited<ReturnType<typeof startHandover>> }>({
   handover: async ({ buyer, traveler }, provide) => provide(await startHandover(buyer, traveler)),
 });
+const test = emulatorTest.extend({ database: 'memory' });
 
 const DELIVERED = { state: 'delivered', paymentStatus: 'released' };
 
@@ -100,7 +101,7 @@ test('the buyer cannot use the token', async ({ buyer, handover }) => {
   );
 });
 
-test('no document holds the token or the code', async ({ server, handover }) => {
+emulatorTest('no document holds the token or the code', async ({ server, handover }) => {
   const { token, code } = await handover.issueCode();
   const collections = await server.backend.firestore.listCollections();
   const snapshots = await Promise.all(collections.map((collection) => collection.get()));

@@ -1,8 +1,10 @@
 import { expect } from 'vitest';
 
-import { test } from '@/test/functions/deals/fixtures';
+import { test as emulatorTest } from '@/test/functions/deals/fixtures';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import { playDeal } from '@/test/scenarios/deals';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 test('delivery counts as a completed deal for both parties', async ({ server, buyer, traveler }) => {
   await playDeal(buyer, traveler, 'delivered');

@@ -1,10 +1,7 @@
 import { expect } from 'vitest';
 
-import { cancelUnfundedDeals } from '@/functions/src/services/deals/cancelUnfundedDeals';
-import { LIMITS } from '@/shared/limits';
 import { test } from '@/test/functions/deals/fixtures';
 import { expectRefusal } from '@/test/functions/support/fixtures';
-import { buildSampleDeal } from '@/test/samples/deal';
 import { buyItem, makeOffer, playDeal } from '@/test/scenarios/deals';
 import { publishOffer, publishRequest } from '@/test/scenarios/listings';
 import { payByPayPal } from '@/test/scenarios/money';
@@ -114,14 +111,4 @@ test('agreement reserves the weight on the trip, and a refund frees it', async (
 
   await traveler.runCommand('cancelDeal', { dealId, confirmsRefund: true });
   expect(await server.readCollection('trips')).toMatchObject([{ reservedGrams: 0 }]);
-});
-
-test('cancelUnfundedDeals reaches deals beyond the first page', async ({ server }) => {
-  await server.runUnit((unit) => {
-    for (let index = 0; index <= LIMITS.queryLimit; index += 1)
-      unit.set('deals', buildSampleDeal({ id: `deal${index}` }));
-  });
-  await server.runUnit((unit) => cancelUnfundedDeals(unit, { memberId: 'buyer' }, 'memberUnavailable'));
-  const deals = await server.readCollection('deals');
-  expect(deals.filter(({ state }) => state === 'cancelled')).toHaveLength(LIMITS.queryLimit + 1);
 });

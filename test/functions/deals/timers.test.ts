@@ -2,45 +2,22 @@ import { expect } from 'vitest';
 
 import { recordDealActivity, updateDeal } from '@/functions/src/services/deals/updateDeal';
 import { DAY_MS, HOUR_MS } from '@/shared/limits';
-import { test } from '@/test/functions/deals/fixtures';
+import { test as emulatorTest } from '@/test/functions/deals/fixtures';
 import { buildSampleDeal } from '@/test/samples/deal';
 import { playDeal } from '@/test/scenarios/deals';
 import { payByPayPal, reportTransfer } from '@/test/scenarios/money';
 
+const test = emulatorTest.extend({ database: 'memory' });
+
 test.for([
-  {
-    state: 'negotiating',
-    start: 'createdAt',
-    timeout: 30 * DAY_MS,
-    expected: { state: 'cancelled', cancelReason: 'inactive' },
-  },
-  {
-    state: 'agreed',
-    start: 'createdAt',
-    timeout: 72 * HOUR_MS,
-    expected: { state: 'cancelled', cancelReason: 'unpaid' },
-  },
-  {
-    state: 'funded',
-    start: 'handoverAt',
-    timeout: 14 * DAY_MS,
-    expected: { state: 'cancelled', paymentStatus: 'refunded' },
-  },
-  {
-    state: 'purchased',
-    start: 'handoverAt',
-    timeout: 30 * DAY_MS,
-    expected: { state: 'disputed', paymentStatus: 'held' },
-  },
-  {
-    state: 'in_transit',
-    start: 'handoverAt',
-    timeout: 30 * DAY_MS,
-    expected: { state: 'disputed', paymentStatus: 'held' },
-  },
+  ['negotiating', 'createdAt', 30 * DAY_MS, { state: 'cancelled', cancelReason: 'inactive' }],
+  ['agreed', 'createdAt', 72 * HOUR_MS, { state: 'cancelled', cancelReason: 'unpaid' }],
+  ['funded', 'handoverAt', 14 * DAY_MS, { state: 'cancelled', paymentStatus: 'refunded' }],
+  ['purchased', 'handoverAt', 30 * DAY_MS, { state: 'disputed', paymentStatus: 'held' }],
+  ['in_transit', 'handoverAt', 30 * DAY_MS, { state: 'disputed', paymentStatus: 'held' }],
 ] as const)(
-  'a deal abandoned in state $state becomes $expected.state at its timeout',
-  async ({ state, start, timeout, expected }, { server, buyer, traveler, readDeal }) => {
+  'a deal abandoned in state %s leaves that state exactly at its timeout',
+  async ([state, start, timeout, expected], { server, buyer, traveler, readDeal }) => {
     const deal = await readDeal(await playDeal(buyer, traveler, state));
 
     server.advanceTime(deal[start] + timeout - 1 - server.getTime());

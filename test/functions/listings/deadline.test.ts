@@ -1,9 +1,11 @@
 import { expect } from 'vitest';
 
 import { setUpRequestDeal } from '@/test/functions/listings/requestDeal';
-import { expectRefusal, test } from '@/test/functions/support/fixtures';
+import { expectRefusal, test as emulatorTest } from '@/test/functions/support/fixtures';
 import { makeOffer } from '@/test/scenarios/deals';
 import { payByPayPal } from '@/test/scenarios/money';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 test('a request stays open until its deadline has ended', async ({ server }) => {
   const { advanceToDeadline, readStates } = await setUpRequestDeal(server, 'negotiating');

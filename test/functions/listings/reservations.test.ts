@@ -1,11 +1,13 @@
 import { describe, expect } from 'vitest';
 
 import { takeDownListing } from '@/functions/src/services/listings/takeDownListing';
-import { expectRefusal, test } from '@/test/functions/support/fixtures';
+import { expectRefusal, test as emulatorTest } from '@/test/functions/support/fixtures';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import { setUpRequestDeal } from '@/test/functions/listings/requestDeal';
 import { buyItem, makeOffer } from '@/test/scenarios/deals';
 import { buildRequestInput, publishOffer } from '@/test/scenarios/listings';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 /** Agrees a deal for `quantity` of an offer's three units. */
 async function setUpOfferDeal(server: TestBackend, quantity: number) {

@@ -1,13 +1,15 @@
 import { describe, expect } from 'vitest';
 
 import { DISPUTE_DECISIONS, type DisputeDecision } from '@/shared/moderation/documents';
-import { listNotifications, REASON, test } from '@/test/functions/moderation/fixtures';
+import { listNotifications, REASON, test as emulatorTest } from '@/test/functions/moderation/fixtures';
 import { openChargeback, readBalance, readDealMoney, TOTAL } from '@/test/functions/money/support';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import { assertSettledBooks, deliverWebhooks } from '@/test/functions/support/moneyInvariants';
 import type { TestMember } from '@/test/functions/support/testMember';
 import { playDeal } from '@/test/scenarios/deals';
 import { openDispute, withdrawDispute } from '@/test/scenarios/moderation';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 function decideDispute(moderator: TestMember, disputeId: string, decision: DisputeDecision) {
   return moderator.runCommand('decideDispute', { disputeId, decision, reason: REASON });
@@ -51,7 +53,7 @@ test('both parties are told of the decision', async ({ server, moderator, buyer,
   await decideDispute(moderator, dispute.disputeId, 'refund');
   for (const party of [buyer, traveler]) {
     expect(listNotifications(server, party).map(({ title }) => title)).toContain(
-      'A moderator refunded the buyer',
+      'A moderator ordered a refund',
     );
   }
 });
@@ -88,24 +90,22 @@ test('a decision on a withdrawn dispute does not reach the next one', async ({
   await expectRefusal(decideDispute(moderator, dispute.disputeId, 'refund'), 'disputeResolved');
 });
 
-test('of a refund, a release and a concession at once, one moves the money', async ({
-  server,
-  moderator,
-  traveler,
-  dispute,
-}) => {
-  const results = await Promise.allSettled([
-    decideDispute(moderator, dispute.disputeId, 'refund'),
-    decideDispute(moderator, dispute.disputeId, 'release'),
-    traveler.runCommand('concedeDispute', dispute),
-  ]);
-  const expectedRejection = { reason: { refusal: { code: 'disputeResolved' } } };
-  expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
-    expectedRejection,
-    expectedRejection,
-  ]);
-  await assertSettledBooks(server);
-});
+emulatorTest(
+  'of a refund, a release and a concession at once, one moves the money',
+  async ({ server, moderator, traveler, dispute }) => {
+    const results = await Promise.allSettled([
+      decideDispute(moderator, dispute.disputeId, 'refund'),
+      decideDispute(moderator, dispute.disputeId, 'release'),
+      traveler.runCommand('concedeDispute', dispute),
+    ]);
+    const expectedRejection = { reason: { refusal: { code: 'disputeResolved' } } };
+    expect(results.filter(({ status }) => status === 'rejected')).toMatchObject([
+      expectedRejection,
+      expectedRejection,
+    ]);
+    await assertSettledBooks(server);
+  },
+);
 
 describe('a chargeback', () => {
   test.for(DISPUTE_DECISIONS)(

@@ -2,13 +2,15 @@ import { describe, expect } from 'vitest';
 
 import { LIMITS } from '@/shared/limits';
 import { getReportId } from '@/shared/moderation/reports';
-import { listNotifications, REASON, test } from '@/test/functions/moderation/fixtures';
+import { listNotifications, REASON, test as emulatorTest } from '@/test/functions/moderation/fixtures';
 import { requireDocument } from '@/test/functions/money/support';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import { advanceAgreedDeal, makeOffer } from '@/test/scenarios/deals';
 import { publishOffer, publishRequest } from '@/test/scenarios/listings';
 import { submitReport } from '@/test/scenarios/moderation';
 import { uploadPhoto } from '@/test/scenarios/photos';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 describe.for(['dismissReports', 'takeDownReportedListing'] as const)('%s', (commandName) => {
   test('takes the case out of the queue', async ({ server, moderator, reportedRequest }) => {

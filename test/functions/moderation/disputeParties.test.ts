@@ -1,12 +1,14 @@
 import { describe, expect } from 'vitest';
 
 import { DAY_MS, LIMITS } from '@/shared/limits';
-import { test } from '@/test/functions/moderation/fixtures';
+import { test as emulatorTest } from '@/test/functions/moderation/fixtures';
 import { readDealMoney } from '@/test/functions/money/support';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import { assertSettledBooks } from '@/test/functions/support/moneyInvariants';
 import { openDispute, withdrawDispute } from '@/test/scenarios/moderation';
 import { uploadPhoto } from '@/test/scenarios/photos';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 describe('statements', () => {
   test('a statement is stored with its author and photos', async ({ server, traveler, dispute }) => {

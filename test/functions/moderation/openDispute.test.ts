@@ -1,11 +1,13 @@
 import { expect } from 'vitest';
 
 import { DAY_MS } from '@/shared/limits';
-import { listNotifications, test } from '@/test/functions/moderation/fixtures';
+import { listNotifications, test as emulatorTest } from '@/test/functions/moderation/fixtures';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import { playDeal } from '@/test/scenarios/deals';
 import { openDispute, withdrawDispute } from '@/test/scenarios/moderation';
 import { uploadPhoto } from '@/test/scenarios/photos';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 test.for([
   ['buyer', 'funded'],
@@ -61,11 +63,14 @@ test('a dispute needs a reason', async ({ buyer }) => {
   });
 });
 
-test('when both parties open a dispute at once, one dispute exists', async ({ server, buyer, traveler }) => {
-  const dealId = await playDeal(buyer, traveler, 'funded');
-  await Promise.allSettled([openDispute(buyer, dealId), openDispute(traveler, dealId)]);
-  expect(await server.readCollection('disputes')).toHaveLength(1);
-});
+emulatorTest(
+  'when both parties open a dispute at once, one dispute exists',
+  async ({ server, buyer, traveler }) => {
+    const dealId = await playDeal(buyer, traveler, 'funded');
+    await Promise.allSettled([openDispute(buyer, dealId), openDispute(traveler, dealId)]);
+    expect(await server.readCollection('disputes')).toHaveLength(1);
+  },
+);
 
 test('evidence is kept for both parties and moderators', async ({ server, buyer, traveler }) => {
   const photoId = await uploadPhoto(buyer);
@@ -99,7 +104,7 @@ test('the case file does not have the handover place', async ({ server, buyer, t
 
 test('the other party is told of the dispute', async ({ server, traveler, dispute }) => {
   expect(listNotifications(server, traveler).at(-1)).toMatchObject({
-    title: 'The buyer opened a dispute',
+    title: 'Test Member opened a dispute',
     link: `/deals/${dispute.dealId}`,
   });
 });

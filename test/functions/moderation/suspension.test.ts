@@ -1,7 +1,7 @@
 import { describe, expect } from 'vitest';
 
 import type { CaseReference } from '@/shared/moderation/documents';
-import { listNotifications, REASON, test } from '@/test/functions/moderation/fixtures';
+import { listNotifications, REASON, test as emulatorTest } from '@/test/functions/moderation/fixtures';
 import { expectRefusal } from '@/test/functions/support/fixtures';
 import type { TestMember } from '@/test/functions/support/testMember';
 import { confirmHandover, makeOffer, playDeal } from '@/test/scenarios/deals';
@@ -9,6 +9,8 @@ import { publishRequest } from '@/test/scenarios/listings';
 import { openDispute, submitReport, suspendMember } from '@/test/scenarios/moderation';
 import { payByPayPal } from '@/test/scenarios/money';
 import { publishTrip } from '@/test/scenarios/trips';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 function suspendFromCase(
   moderator: TestMember,

@@ -2,10 +2,9 @@ import { describe, expect, vi } from 'vitest';
 
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { LIMITS } from '@/shared/limits';
-import { REASON, test } from '@/test/functions/moderation/fixtures';
-import { requireDocument } from '@/test/functions/money/support';
+import { REASON, test as moderationTest } from '@/test/functions/moderation/fixtures';
+import { copyDocument } from '@/test/functions/support/copyDocument';
 import { expectRefusal } from '@/test/functions/support/fixtures';
-import type { TestBackend } from '@/test/functions/support/testBackend';
 import { playDeal } from '@/test/scenarios/deals';
 import { publishOffer, publishRequest } from '@/test/scenarios/listings';
 import { suspendMember } from '@/test/scenarios/moderation';
@@ -23,18 +22,13 @@ function failNextBatch() {
   });
 }
 
-async function copyDocument(
-  server: TestBackend,
-  collection: 'requests' | 'deals',
-  id: string,
-  copyCount: number,
-) {
-  const document = await requireDocument(server, collection, id);
-  await server.runUnit((unit) => {
-    for (let index = 0; index < copyCount; index += 1)
-      unit.set(collection, { ...document, id: `copy${index}` });
-  });
-}
+const test = moderationTest.extend<{ interruptSuspension: (memberId: string) => Promise<void> }>({
+  interruptSuspension: ({ moderator, otherMember }, provide) =>
+    provide(async (memberId) => {
+      failNextBatch();
+      await suspendMember(moderator, otherMember, memberId);
+    }),
+});
 
 test.for([
   ['requests', publishRequest],
@@ -95,15 +89,13 @@ test('a completed job leaves nothing for the sweep', async ({ server, moderator,
 
 test('the sweep resumes an interrupted suspension', async ({
   server,
-  moderator,
-  otherMember,
+  interruptSuspension,
   buyer,
   traveler,
   readDeal,
 }) => {
   const dealId = await playDeal(buyer, traveler, 'agreed');
-  failNextBatch();
-  await suspendMember(moderator, otherMember, buyer.id);
+  await interruptSuspension(buyer.id);
   expect(await readDeal(dealId)).toMatchObject({ state: 'agreed' });
 
   await server.runSweep();
@@ -112,27 +104,30 @@ test('the sweep resumes an interrupted suspension', async ({
 });
 
 describe('while the job of a traveler’s suspension is unfinished', () => {
-  test('the buyer cannot start a payment', async ({ moderator, otherMember, buyer, traveler }) => {
+  test('the buyer cannot start a payment', async ({ interruptSuspension, buyer, traveler }) => {
     const dealId = await playDeal(buyer, traveler, 'agreed');
-    failNextBatch();
-    await suspendMember(moderator, otherMember, traveler.id);
+    await interruptSuspension(traveler.id);
 
     await expectRefusal(buyer.runCommand('startPayment', { dealId, method: 'bank' }), 'memberUnavailable');
   });
 
-  test('an approved order is not captured', async ({ server, moderator, otherMember, buyer, traveler }) => {
+  test('an approved order is not captured', async ({ server, interruptSuspension, buyer, traveler }) => {
     const paymentId = await approvePayPalPayment(buyer, await playDeal(buyer, traveler, 'agreed'));
-    failNextBatch();
-    await suspendMember(moderator, otherMember, traveler.id);
+    await interruptSuspension(traveler.id);
 
     await buyer.runCommand('refreshPayment', { paymentId });
     expect(server.paypal.getRecords().captures).toEqual([]);
   });
 
-  test('a transfer goes back to the buyer', async ({ server, moderator, otherMember, buyer, traveler }) => {
+  test('a transfer goes back to the buyer', async ({
+    server,
+    moderator,
+    interruptSuspension,
+    buyer,
+    traveler,
+  }) => {
     const transfer = await reportTransfer(buyer, await playDeal(buyer, traveler, 'agreed'));
-    failNextBatch();
-    await suspendMember(moderator, otherMember, traveler.id);
+    await interruptSuspension(traveler.id);
 
     await moderator.runCommand('confirmTransfer', { ...transfer, amount: 12_000 });
     expect(await server.readCollection('refunds')).toMatchObject([
@@ -155,14 +150,13 @@ test('the sweep resumes an interrupted lift', async ({ server, moderator, otherM
 test('an interrupted suspension that has been lifted cancels nothing', async ({
   server,
   moderator,
-  otherMember,
+  interruptSuspension,
   buyer,
   traveler,
   readDeal,
 }) => {
   const dealId = await playDeal(buyer, traveler, 'agreed');
-  failNextBatch();
-  await suspendMember(moderator, otherMember, buyer.id);
+  await interruptSuspension(buyer.id);
   failNextBatch();
   await moderator.runCommand('liftSuspension', { memberId: buyer.id, reason: REASON });
 

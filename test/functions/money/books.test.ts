@@ -18,11 +18,13 @@ import {
   setUpDeal,
   TOTAL,
 } from '@/test/functions/money/support';
-import { expectRefusal, test } from '@/test/functions/support/fixtures';
+import { expectRefusal, test as emulatorTest } from '@/test/functions/support/fixtures';
 import { assertSettledBooks, deliverWebhooks } from '@/test/functions/support/moneyInvariants';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import { playDeal } from '@/test/scenarios/deals';
 import { reportTransfer, withdrawBalance } from '@/test/scenarios/money';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 const TRANSFER = {
   currency: 'EUR',
@@ -107,7 +109,7 @@ describe('the totals', () => {
     expect(await readBooks(server)).toMatchObject({ inEscrow: 2 * TOTAL });
   });
 
-  test('count each entry once when two updates race', async ({ server }) => {
+  emulatorTest('count each entry once when two updates race', async ({ server }) => {
     const { moderator } = await setUpDeal(server, 'funded');
     await Promise.all([moderator.runCommand('refreshBooks', {}), moderator.runCommand('refreshBooks', {})]);
     expect(await readBooks(server)).toMatchObject({ inEscrow: TOTAL });

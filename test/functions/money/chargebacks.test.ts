@@ -12,9 +12,11 @@ import {
   setUpDeal,
   TOTAL,
 } from '@/test/functions/money/support';
-import { expectRefusal, test } from '@/test/functions/support/fixtures';
+import { expectRefusal, test as emulatorTest } from '@/test/functions/support/fixtures';
 import { assertSettledBooks, deliverWebhooks } from '@/test/functions/support/moneyInvariants';
 import { confirmHandover } from '@/test/scenarios/deals';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 test('an open chargeback blocks the release', async ({ server }) => {
   const { buyer, traveler, dealId } = await setUpDeal(server, 'in_transit');

@@ -3,9 +3,11 @@ import { describe, expect } from 'vitest';
 import { DAY_MS } from '@/shared/limits';
 import { EMPTY_BALANCE } from '@/shared/money/documents';
 import { getOnlyItem, readBalance, requireDocument, setUpDeal, TOTAL } from '@/test/functions/money/support';
-import { expectRefusal, test } from '@/test/functions/support/fixtures';
+import { expectRefusal, test as emulatorTest } from '@/test/functions/support/fixtures';
 import { assertSettledBooks, deliverWebhooks } from '@/test/functions/support/moneyInvariants';
 import { SAMPLE_PAYOUT_METHODS, withdrawBalance } from '@/test/scenarios/money';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 describe('withdrawing', () => {
   test('needs a payout method', async ({ server }) => {
@@ -37,7 +39,7 @@ describe('withdrawing', () => {
     );
   });
 
-  test('twice at once pays once', async ({ server }) => {
+  emulatorTest('twice at once pays once', async ({ server }) => {
     const { traveler } = await setUpDeal(server, 'delivered');
     await traveler.runCommand('setPayoutMethod', SAMPLE_PAYOUT_METHODS.paypal);
     const results = await Promise.allSettled(

@@ -11,7 +11,7 @@ import {
   setUpDeal,
   TOTAL,
 } from '@/test/functions/money/support';
-import { test } from '@/test/functions/support/fixtures';
+import { test as emulatorTest } from '@/test/functions/support/fixtures';
 import {
   assertMoneyInvariants,
   assertSettledBooks,
@@ -19,6 +19,8 @@ import {
 } from '@/test/functions/support/moneyInvariants';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import { approvePayPalPayment, payByPayPal, withdrawBalance } from '@/test/scenarios/money';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 /** The call fails before taking effect; it takes effect and its reply is lost; the function crashes after the reply. */
 const FAULTS = ['server_error', 'lost_response', 'crash'] as const;

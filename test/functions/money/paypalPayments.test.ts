@@ -11,9 +11,11 @@ import {
   setUpDeal,
   TOTAL,
 } from '@/test/functions/money/support';
-import { expectRefusal, test } from '@/test/functions/support/fixtures';
+import { expectRefusal, test as emulatorTest } from '@/test/functions/support/fixtures';
 import { assertSettledBooks, deliverWebhooks } from '@/test/functions/support/moneyInvariants';
 import { approvePayPalPayment, payByPayPal } from '@/test/scenarios/money';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 describe('starting a PayPal payment', () => {
   test('only the buyer pays', async ({ server }) => {
@@ -190,16 +192,19 @@ describe('settling a PayPal payment', () => {
     await assertSettledBooks(server);
   });
 
-  test('a payment that races a cancellation leaves the deal total with the buyer', async ({ server }) => {
-    const { buyer, traveler, dealId } = await setUpDeal(server, 'agreed');
-    const paymentId = await approvePayPalPayment(buyer, dealId);
-    await Promise.all([
-      buyer.runCommand('refreshPayment', { paymentId }),
-      traveler.runCommand('cancelDeal', { dealId, confirmsRefund: true }),
-    ]);
-    await assertSettledBooks(server);
-    expect(server.paypal.getRecords().balances.EUR ?? 0).toBeLessThanOrEqual(0);
-  });
+  emulatorTest(
+    'a payment that races a cancellation leaves the deal total with the buyer',
+    async ({ server }) => {
+      const { buyer, traveler, dealId } = await setUpDeal(server, 'agreed');
+      const paymentId = await approvePayPalPayment(buyer, dealId);
+      await Promise.all([
+        buyer.runCommand('refreshPayment', { paymentId }),
+        traveler.runCommand('cancelDeal', { dealId, confirmsRefund: true }),
+      ]);
+      await assertSettledBooks(server);
+      expect(server.paypal.getRecords().balances.EUR ?? 0).toBeLessThanOrEqual(0);
+    },
+  );
 });
 
 describe('the return from PayPal', () => {

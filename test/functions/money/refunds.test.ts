@@ -10,9 +10,12 @@ import {
   setUpDeal,
   TOTAL,
 } from '@/test/functions/money/support';
-import { test } from '@/test/functions/support/fixtures';
+import { test as emulatorTest } from '@/test/functions/support/fixtures';
 import { assertSettledBooks, deliverWebhooks } from '@/test/functions/support/moneyInvariants';
 import type { TestBackend } from '@/test/functions/support/testBackend';
+import { payByTransfer } from '@/test/scenarios/money';
+
+const test = emulatorTest.extend({ database: 'memory' });
 
 /** Refunds as the operator would on PayPal's own site. */
 async function refundExternally(server: TestBackend, amount: number) {
@@ -92,3 +95,15 @@ test('a buyer who was partly refunded outside Valisa gets only the remainder', a
   await assertSettledBooks(server);
   expect(server.paypal.getRecords().refunds).toMatchObject([{ amount: 5000 }, { amount: TOTAL - 5000 }]);
 });
+
+test.for(['bank', 'crypto'] as const)(
+  'the refund of a %s payment becomes releasable',
+  async (method, { server }) => {
+    const { buyer, moderator, dealId } = await setUpDeal(server, 'agreed');
+    await payByTransfer(buyer, moderator, { dealId, method, amount: TOTAL });
+    await buyer.runCommand('cancelDeal', { dealId, confirmsRefund: true });
+    expect(await readDealMoney(server, dealId)).toMatchObject({ state: 'cancelled', status: 'refunded' });
+    expect(await readBalance(server, buyer)).toMatchObject({ held: 0, releasable: TOTAL });
+    await assertSettledBooks(server);
+  },
+);

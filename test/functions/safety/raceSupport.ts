@@ -1,16 +1,9 @@
 import { getOutcome, type Outcome } from '@/test/functions/safety/outcome';
-import { test as serverTest } from '@/test/functions/support/fixtures';
-import type { TestMember } from '@/test/functions/support/testMember';
 
 export const MAX_CONCURRENCY = 20;
 const MAX_RETRY_COUNT = 5;
 
 type Attempt = () => Promise<unknown>;
-
-export const test = serverTest.extend<{ buyer: TestMember; traveler: TestMember }>({
-  buyer: async ({ server }, provide) => provide(await server.createMember()),
-  traveler: async ({ server }, provide) => provide(await server.createMember()),
-});
 
 /** `serverBusy` decides nothing, and the app offers Retry for it. */
 async function runUntilDecided(attempt: Attempt, retryCount = 0): Promise<Outcome> {

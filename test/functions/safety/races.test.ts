@@ -2,7 +2,9 @@ import { describe } from 'vitest';
 
 import { dealSweepTasks } from '@/functions/src/services/deals/sweepTasks';
 import { DAY_MS, DURATIONS, HOUR_MS, LIMITS } from '@/shared/limits';
-import { MAX_CONCURRENCY, raceAttempts, repeatAttempts, test } from '@/test/functions/safety/raceSupport';
+import { test } from '@/test/functions/deals/fixtures';
+import { setUpDeal, TOTAL } from '@/test/functions/money/support';
+import { MAX_CONCURRENCY, raceAttempts, repeatAttempts } from '@/test/functions/safety/raceSupport';
 import { assertSettledBooks } from '@/test/functions/support/moneyInvariants';
 import type { TestBackend } from '@/test/functions/support/testBackend';
 import { buyItem, makeOffer, playDeal } from '@/test/scenarios/deals';
@@ -15,7 +17,6 @@ import {
   SAMPLE_PAYOUT_METHODS,
 } from '@/test/scenarios/money';
 
-const DEAL_TOTAL = 12_000;
 const RIVAL_COUNT = 4;
 const RACE_TIMEOUT_MS = 240_000;
 
@@ -43,13 +44,8 @@ function createRivals(server: TestBackend) {
 
 // The tests run concurrently, because they mostly wait for the emulator's lock timeouts.
 describe('races', { concurrent: true, timeout: RACE_TIMEOUT_MS }, () => {
-  test('of 20 scans, typed codes, disputes and cancellations, one wins', async ({
-    server,
-    buyer,
-    traveler,
-    expect,
-  }) => {
-    const dealId = await playDeal(buyer, traveler, 'in_transit');
+  test('of 20 scans, typed codes, disputes and cancellations, one wins', async ({ server, expect }) => {
+    const { buyer, traveler, dealId } = await setUpDeal(server, 'in_transit');
     const { token, code } = await buyer.runCommand('issueHandoverCode', { dealId });
 
     const outcomes = await raceAttempts(
@@ -66,8 +62,8 @@ describe('races', { concurrent: true, timeout: RACE_TIMEOUT_MS }, () => {
     await assertSettledBooks(server);
   });
 
-  test('of two scans, one releases the money', async ({ server, buyer, traveler, expect }) => {
-    const dealId = await playDeal(buyer, traveler, 'in_transit');
+  test('of two scans, one releases the money', async ({ server, expect }) => {
+    const { buyer, traveler, dealId } = await setUpDeal(server, 'in_transit');
     const { token } = await buyer.runCommand('issueHandoverCode', { dealId });
 
     const outcomes = await raceAttempts(
@@ -105,13 +101,8 @@ describe('races', { concurrent: true, timeout: RACE_TIMEOUT_MS }, () => {
     expect(await server.readCollection('payouts')).toHaveLength(1);
   });
 
-  test('concurrent guesses cannot exceed the attempt limit of a code', async ({
-    server,
-    buyer,
-    traveler,
-    expect,
-  }) => {
-    const dealId = await playDeal(buyer, traveler, 'in_transit');
+  test('concurrent guesses cannot exceed the attempt limit of a code', async ({ server, expect }) => {
+    const { buyer, traveler, dealId } = await setUpDeal(server, 'in_transit');
     const issued = await buyer.runCommand('issueHandoverCode', { dealId });
     const code = issued.code === '000000' ? '000001' : '000000';
 
@@ -210,7 +201,7 @@ describe('races', { concurrent: true, timeout: RACE_TIMEOUT_MS }, () => {
     const transfer = await reportTransfer(buyer, await playDeal(buyer, traveler, 'agreed'));
 
     const outcomes = await raceAttempts(
-      repeatAttempts(2, () => moderator.runCommand('confirmTransfer', { ...transfer, amount: DEAL_TOTAL })),
+      repeatAttempts(2, () => moderator.runCommand('confirmTransfer', { ...transfer, amount: TOTAL })),
     );
 
     expect(outcomes).toEqual({ accepted: 1, transferAlreadyBooked: 1 });

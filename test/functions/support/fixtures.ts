@@ -1,12 +1,19 @@
 import { expect, test as baseTest } from 'vitest';
 
 import type { RefusalCode } from '@/shared/refusals';
+import { MemoryFirestore } from '@/test/functions/support/memoryFirestore';
 import { createTestBackend, type TestBackend } from '@/test/functions/support/testBackend';
 
-export const test = baseTest.extend<{ server: TestBackend }>({
-  // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
-  server: async ({}, provide) => {
-    const server = await createTestBackend();
+interface ServerFixtures {
+  /** `memory` is much faster, but runs transactions serially, so a race needs `emulator`. */
+  database: 'emulator' | 'memory';
+  server: TestBackend;
+}
+
+export const test = baseTest.extend<ServerFixtures>({
+  database: 'emulator',
+  server: async ({ database }, provide) => {
+    const server = await createTestBackend(database === 'memory' ? { memory: new MemoryFirestore() } : {});
     await provide(server);
     await server.dispose();
   },

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
 
-import { type DocumentData, FieldValue, Timestamp } from 'firebase-admin/firestore';
+import { type DocumentData, FieldValue, GrpcStatus, Timestamp } from 'firebase-admin/firestore';
 
 import { createSnapshot, type DocumentMap, MemoryQuery } from '@/test/functions/support/memoryQuery';
 
@@ -42,6 +42,12 @@ export class MemoryFirestore {
       path,
       id: path.split('/').at(-1),
       get: async () => this.readSnapshot({ path }),
+      create: async (fields: DocumentData) => {
+        if (this.documents.has(path))
+          throw Object.assign(new Error(`${path} already exists`), { code: GrpcStatus.ALREADY_EXISTS });
+        this.documents.set(path, fields);
+      },
+      delete: async () => void this.documents.delete(path),
       update: (changes: DocumentData) =>
         this.runTransaction(async (transaction) => transaction.update({ path }, changes)),
     };
@@ -58,6 +64,10 @@ export class MemoryFirestore {
   collectionGroup(name: string) {
     const pattern = new RegExp(`^(\\w+/[^/]+/)?${name}/[^/]+$`);
     return new MemoryQuery(this.documents, { matchesPath: (path) => pattern.test(path), filters: [] });
+  }
+
+  async getAll(...references: Reference[]) {
+    return references.map((reference) => this.readSnapshot(reference));
   }
 
   runTransaction<Result>(work: (transaction: ReturnType<typeof this.beginTransaction>) => Promise<Result>) {
@@ -88,8 +98,7 @@ export class MemoryFirestore {
       void writes.set(path, encodeValue(fields) as DocumentData);
     return {
       get: (query: MemoryQuery) => query.get(),
-      getAll: async (...references: Reference[]) =>
-        references.map((reference) => this.readSnapshot(reference)),
+      getAll: this.getAll.bind(this),
       set,
       delete: ({ path }: Reference) => void writes.set(path, null),
       update: ({ path }: Reference, changes: DocumentData) => {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { isPayoutDebited } from '@/dev/standIns/paypal/amounts';
+import { isPayoutDebited, isWonOnAppeal } from '@/dev/standIns/paypal/amounts';
 import { handleWebhook } from '@/functions/src/services/money/webhooks';
 import type { Deal } from '@/shared/deals/documents';
 import { ESCROW_STATES } from '@/shared/deals/states';
@@ -99,7 +99,7 @@ export async function assertMoneyInvariants(server: CollectionReader) {
 /** Asserts that each capture, refund and payout at the stand-in is in the ledger once. Settle first. */
 export async function assertBooksMatchPayPal(server: TestBackend) {
   const entries = await server.readCollection('ledgerEntries');
-  const { captures, refunds, payouts, balances } = server.paypal.getRecords();
+  const { captures, refunds, payouts, disputes, balances } = server.paypal.getRecords();
   const getCash = (isIncluded: (entry: LedgerEntry) => boolean) =>
     0 - getCredit(entries.filter(isIncluded), 'cash', PAYPAL_ACCOUNT_ID);
 
@@ -107,7 +107,11 @@ export async function assertBooksMatchPayPal(server: TestBackend) {
     const refundedAmount = sumAmounts(
       refunds.filter(({ captureId, status }) => captureId === capture.id && status === 'COMPLETED'),
     );
-    const expectedCash = capture.status === 'COMPLETED' ? capture.amount - capture.fee - refundedAmount : 0;
+    const recoveredAmount = sumAmounts(
+      disputes.filter(isWonOnAppeal).filter(({ captureId }) => captureId === capture.id),
+    );
+    const expectedCash =
+      capture.status === 'COMPLETED' ? capture.amount - capture.fee - refundedAmount + recoveredAmount : 0;
     assert.equal(
       getCash(({ paymentId }) => paymentId === capture.customId),
       expectedCash,

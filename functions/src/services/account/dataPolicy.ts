@@ -104,5 +104,7 @@ export const DATA_POLICY: { [Name in CollectionName]: DataRule<Name>[] } = {
   operatorSettings: [],
   reportQueue: [],
   moderationJobs: [],
+  dealCancellations: [],
+  locks: [],
   accountDeletions: [],
 };

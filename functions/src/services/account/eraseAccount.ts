@@ -6,7 +6,8 @@ import {
   readMemberPage,
 } from '@/functions/src/services/account/memberDocuments';
 import { findSignInRecord } from '@/functions/src/services/account/signInRecord';
-import { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import { runBatches } from '@/functions/src/store/runBatches';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { DAY_MS } from '@/shared/limits';
 import type { CollectionName } from '@/shared/store/collections';
 
@@ -51,8 +52,5 @@ async function eraseNextPage(unit: UnitOfWork, memberId: string): Promise<boolea
 export async function eraseAccount(backend: Backend, now: number, memberId: string): Promise<void> {
   if (await findSignInRecord(backend, memberId)) await backend.auth.deleteUser(memberId);
 
-  for (let pageCount = 0; pageCount < MAX_PAGES_PER_RUN; pageCount += 1) {
-    const isComplete = await UnitOfWork.run(backend, now, (unit) => eraseNextPage(unit, memberId));
-    if (isComplete) return;
-  }
+  await runBatches(backend, now, MAX_PAGES_PER_RUN, (unit) => eraseNextPage(unit, memberId));
 }

@@ -5,11 +5,17 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Deal, DealEvent } from '@/shared/deals/documents';
 import { describeDealEvent, isAnnouncedIn } from '@/shared/deals/events';
 import { DEAL_ROLES, getPartyId } from '@/shared/deals/roles';
+import type { NotificationEvent } from '@/shared/inbox/notifier';
 
-export function notifyParty(unit: UnitOfWork, deal: Deal, memberId: string, title: string): void {
+export function notifyParty(
+  unit: UnitOfWork,
+  deal: Deal,
+  memberId: string,
+  headline: Pick<NotificationEvent, 'title' | 'actorId'>,
+): void {
   notifyExistingMember(unit, memberId, {
+    ...headline,
     topic: 'deals',
-    title,
     body: deal.title,
     link: `/deals/${deal.id}`,
   });
@@ -24,9 +30,11 @@ export async function announceEvent(unit: UnitOfWork, deal: Deal, event: DealEve
     appendMessage(unit, `deals/${deal.id}`, actorId, { kind: 'event', text });
   if (!isAnnouncedIn('inbox', event.action)) return;
 
+  const headline = actorId ? { title: describeDealEvent(deal, event, '{name}'), actorId } : { title: text };
   // Deleting an account cancels its active deals, so only that cancellation has to read the accounts.
   const mayHaveDeletedParty = deal.cancelReason === 'memberUnavailable';
   for (const memberId of deal.memberIds.filter((id) => id !== actorId)) {
-    if (!mayHaveDeletedParty || (await hasAccount(unit, memberId))) notifyParty(unit, deal, memberId, text);
+    if (!mayHaveDeletedParty || (await hasAccount(unit, memberId)))
+      notifyParty(unit, deal, memberId, headline);
   }
 }

@@ -1,6 +1,6 @@
 import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
-import type { CancelReason, Deal } from '@/shared/deals/documents';
+import type { CancelReason, Deal, DealCancellation, DealSelector } from '@/shared/deals/documents';
 import {
   buildUnfundedMemberDealsQuery,
   buildUnfundedOfferDealsQuery,
@@ -10,8 +10,6 @@ import {
 import { UNFUNDED_STATES } from '@/shared/deals/states';
 import type { QuerySpec } from '@/shared/store/query';
 
-type DealSelector = { requestId: string } | { offerId: string } | { tripId: string } | { memberId: string };
-
 function buildPageQuery(selector: DealSelector, afterId: string): QuerySpec<'deals'> {
   if ('requestId' in selector) return buildUnfundedRequestDealsQuery(selector.requestId, afterId);
   if ('offerId' in selector) return buildUnfundedOfferDealsQuery(selector.offerId, afterId);
@@ -19,18 +17,18 @@ function buildPageQuery(selector: DealSelector, afterId: string): QuerySpec<'dea
   return buildUnfundedMemberDealsQuery(selector.memberId, afterId);
 }
 
-function isPaymentUnderWay(deal: Deal): boolean {
-  return deal.paymentStatus === 'pending' || deal.isAwaitingModerator;
-}
-
-/** Returns the `negotiating` and `agreed` deals of `selector`, without those that `unit` has funded or cancelled. */
-export async function findUnfundedDeals(unit: UnitOfWork, selector: DealSelector): Promise<Deal[]> {
-  const deals: Deal[] = [];
-  while (true) {
-    const query = buildPageQuery(selector, deals.at(-1)?.id ?? '');
-    const page = await unit.query(query);
-    deals.push(...page);
-    if (page.length < query.limit) return deals.filter(({ state }) => UNFUNDED_STATES.includes(state));
+function isCancellable(deal: Deal, { reason, createdAt }: DealCancellation): boolean {
+  // A deal can be newer than the cancellation when its listing has reopened since.
+  if (!UNFUNDED_STATES.includes(deal.state) || deal.createdAt > createdAt) return false;
+  switch (reason) {
+    case 'rivalFunded':
+    case 'soldOut':
+    case 'tripCompleted':
+      return deal.state === 'negotiating';
+    case 'requestExpired':
+      return deal.paymentStatus !== 'pending';
+    default:
+      return true;
   }
 }
 
@@ -46,16 +44,31 @@ export async function cancelDeals(
   for (const deal of deals.filter(({ state }) => state !== 'negotiating')) await cancelDeal(deal);
 }
 
-/** Cancels the unfunded deals of a listing, trip or member. `requestExpired` spares a deal that is being paid. */
+/** Cancels one page of deals. Resolves to true when it was the last; otherwise it stores where to continue. */
+async function cancelNextPage(unit: UnitOfWork, cancellation: DealCancellation): Promise<boolean> {
+  const query = buildPageQuery(cancellation.selector, cancellation.afterId);
+  const page = await unit.query(query);
+  const deals = page.filter((deal) => isCancellable(deal, cancellation));
+  await cancelDeals(unit, deals, cancellation.reason);
+
+  const afterId = page[query.limit - 1]?.id;
+  if (afterId) unit.set('dealCancellations', { ...cancellation, afterId });
+  return !afterId;
+}
+
+/** Cancels one page of the unfunded deals of a listing, trip or member. The sweep cancels any others. */
 export async function cancelUnfundedDeals(
   unit: UnitOfWork,
   selector: DealSelector,
   reason: CancelReason,
 ): Promise<void> {
-  const deals = await findUnfundedDeals(unit, selector);
-  await cancelDeals(
-    unit,
-    reason === 'requestExpired' ? deals.filter((deal) => !isPaymentUnderWay(deal)) : deals,
-    reason,
-  );
+  await cancelNextPage(unit, { id: unit.createId(), selector, reason, afterId: '', createdAt: unit.now });
+}
+
+/** Cancels the next page of a stored cancellation. Resolves to true once nothing is left. */
+export async function continueCancellation(unit: UnitOfWork, id: string): Promise<boolean> {
+  const cancellation = await unit.get('dealCancellations', id);
+  const isComplete = !cancellation || (await cancelNextPage(unit, cancellation));
+  if (isComplete) unit.delete('dealCancellations', id);
+  return isComplete;
 }

@@ -1,19 +1,16 @@
 import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
-import {
-  cancelDeals,
-  cancelUnfundedDeals,
-  findUnfundedDeals,
-} from '@/functions/src/services/deals/cancelUnfundedDeals';
+import { cancelUnfundedDeals } from '@/functions/src/services/deals/cancelUnfundedDeals';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Deal, DealPaymentSummary } from '@/shared/deals/documents';
+import { buildAgreedOfferDealsQuery } from '@/shared/deals/queries';
 
 /** An offer is sold out for good only when no unpaid deal can return stock to it. */
 async function cancelDealsIfSoldOut(unit: UnitOfWork, offerId: string): Promise<void> {
   const offer = await unit.get('offers', offerId);
   if (offer?.state !== 'soldout') return;
-  const competingDeals = await findUnfundedDeals(unit, { offerId });
-  if (competingDeals.every(({ state }) => state === 'negotiating'))
-    await cancelDeals(unit, competingDeals, 'soldOut');
+  const deals = await unit.query(buildAgreedOfferDealsQuery(offerId));
+  const hasUnpaidDeal = deals.some(({ state }) => state === 'agreed');
+  if (!hasUnpaidDeal) await cancelUnfundedDeals(unit, { offerId }, 'soldOut');
 }
 
 /** Moves an `agreed` deal to `funded`, and cancels the competing deals that can no longer be agreed. */

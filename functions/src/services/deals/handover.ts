@@ -42,7 +42,7 @@ async function recordWrongAttempt(unit: UnitOfWork, deal: Deal): Promise<CodeRef
   });
   if (areCodesLocked(updatedDeal)) {
     const title = `The traveler typed ${updatedDeal.wrongAttemptsOnDeal} wrong codes, so only your QR works now`;
-    notifyParty(unit, deal, deal.buyerId, title);
+    notifyParty(unit, deal, deal.buyerId, { title });
   }
   return findAttemptLimitRefusal(updatedDeal) ?? 'handoverCodeWrong';
 }

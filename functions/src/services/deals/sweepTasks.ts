@@ -1,9 +1,14 @@
 import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
+import { continueCancellation } from '@/functions/src/services/deals/cancelUnfundedDeals';
 import { openOverdueDispute } from '@/functions/src/services/moderation/disputes/openDispute';
 import { createSweepTask, type SweepTask } from '@/functions/src/services/sweepTask';
+import { runBatches } from '@/functions/src/store/runBatches';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
-import { buildDueDealsQuery } from '@/shared/deals/queries';
+import { buildDealCancellationsQuery, buildDueDealsQuery } from '@/shared/deals/queries';
 import { getDealTimer } from '@/shared/deals/timer';
+
+/** Bounds the time that one cancellation takes from a sweep. The next sweep continues it. */
+const MAX_CANCELLATION_PAGES_PER_RUN = 25;
 
 async function runDealTimer(unit: UnitOfWork, dealId: string): Promise<void> {
   const timer = getDealTimer(await unit.require('deals', dealId));
@@ -13,6 +18,12 @@ async function runDealTimer(unit: UnitOfWork, dealId: string): Promise<void> {
 }
 
 export const dealSweepTasks: SweepTask[] = [
+  createSweepTask({
+    name: 'continueDealCancellations',
+    buildQuery: buildDealCancellationsQuery,
+    processDocument: (backend, now, { id }) =>
+      runBatches(backend, now, MAX_CANCELLATION_PAGES_PER_RUN, (unit) => continueCancellation(unit, id)),
+  }),
   createSweepTask({
     name: 'runDealTimers',
     buildQuery: buildDueDealsQuery,

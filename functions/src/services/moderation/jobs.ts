@@ -1,7 +1,8 @@
 import type { Backend } from '@/functions/src/backend';
 import { resolveReportsBatch } from '@/functions/src/services/moderation/reports/resolveReportsBatch';
 import { syncSuspensionBatch } from '@/functions/src/services/moderation/suspensions/syncSuspensionBatch';
-import { UnitOfWork } from '@/functions/src/store/unitOfWork';
+import { runBatches } from '@/functions/src/store/runBatches';
+import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { ModerationJob } from '@/shared/moderation/documents';
 
 /** Bounds the time that one job takes from a command or a sweep. The next sweep continues the job. */
@@ -16,15 +17,12 @@ const BATCH_PROCESSORS: Record<ModerationJob['kind'], BatchProcessor> = {
 };
 
 /** Runs each batch in a transaction of its own, and deletes the job in the one that finds nothing left. */
-export async function runJob(backend: Backend, now: number, job: ModerationJob): Promise<void> {
-  for (let batchCount = 0; batchCount < MAX_BATCHES_PER_RUN; batchCount += 1) {
-    const isComplete = await UnitOfWork.run(backend, now, async (unit) => {
-      const changedCount = await BATCH_PROCESSORS[job.kind](unit, job.subjectId);
-      if (changedCount === 0) unit.delete('moderationJobs', job.id);
-      return changedCount === 0;
-    });
-    if (isComplete) return;
-  }
+export function runJob(backend: Backend, now: number, job: ModerationJob): Promise<void> {
+  return runBatches(backend, now, MAX_BATCHES_PER_RUN, async (unit) => {
+    const changedCount = await BATCH_PROCESSORS[job.kind](unit, job.subjectId);
+    if (changedCount === 0) unit.delete('moderationJobs', job.id);
+    return changedCount === 0;
+  });
 }
 
 /** Stores a job with the decision that causes it, and runs it after the commit. The sweep resumes it if that fails. */

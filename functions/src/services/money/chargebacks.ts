@@ -3,7 +3,12 @@ import { applyDealAction } from '@/functions/src/services/deals/applyDealAction'
 import { notifyMember } from '@/functions/src/services/inbox/notifyMember';
 import { refundEscrow } from '@/functions/src/services/money/escrow';
 import { syncDeal } from '@/functions/src/services/money/payments/syncDeal';
-import { recordReversals, type Reversals } from '@/functions/src/services/money/refunds/reversals';
+import { returnToBuyer } from '@/functions/src/services/money/refunds/returnToBuyer';
+import {
+  hasLostDispute,
+  recordReversals,
+  type Reversals,
+} from '@/functions/src/services/money/refunds/reversals';
 import type { PayPalDispute } from '@/functions/src/services/paypal/types';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Chargeback } from '@/shared/money/booksDocuments';
@@ -15,17 +20,34 @@ const PARTY_NOTICES = {
 };
 
 function isLostBeforeRelease(payment: Payment): boolean {
-  const isLost = Object.keys(payment.lostDisputes).length > 0 || payment.reversedAmount >= payment.amount;
+  const isLost = hasLostDispute(payment) || payment.reversedAmount >= payment.amount;
   return isLost && payment.status === 'held' && payment.openDisputeIds.length === 0;
 }
 
-/** Books what PayPal has taken back. Before release, that counts as the deal's refund. */
+/** An appeal undoes a chargeback that has counted as the buyer's refund, so that refund is owed again. */
+async function reopenOverturnedRefund(
+  unit: UnitOfWork,
+  { id, offsetAmount, reversedAmount }: Payment,
+): Promise<void> {
+  const amount = offsetAmount - reversedAmount;
+  if (amount <= 0) return;
+  const payment = unit.update('payments', id, { offsetAmount: reversedAmount });
+  await returnToBuyer(unit, payment, {
+    id: `${id}_${unit.createId()}`,
+    cause: 'appeal',
+    source: { type: 'losses', holderId: null },
+    amount,
+  });
+}
+
+/** Books what PayPal has taken back or reinstated. Before release, a loss counts as the deal's refund. */
 export async function applyReversals(
   unit: UnitOfWork,
   paymentId: string,
   reversals: Reversals,
 ): Promise<void> {
   const payment = await recordReversals(unit, paymentId, reversals);
+  await reopenOverturnedRefund(unit, payment);
   if (!isLostBeforeRelease(payment)) return syncDeal(unit, payment);
   const summary = await refundEscrow(unit, await unit.require('deals', payment.dealId));
   await applyDealAction(unit, payment.dealId, 'loseChargeback', 'system', summary);
@@ -34,7 +56,7 @@ export async function applyReversals(
 async function buildChargeback(
   unit: UnitOfWork,
   payment: Payment,
-  { disputeId, ...dispute }: PayPalDispute,
+  { disputeId, hasLostDecision, ...dispute }: PayPalDispute,
 ): Promise<Chargeback> {
   const { title, itemPrice, quantity, reward, total, proofUrl, timeline } = await unit.require(
     'deals',
@@ -53,6 +75,21 @@ async function buildChargeback(
   };
 }
 
+function getDisputeReversals(
+  payment: Payment,
+  { disputeId, status, amount, hasLostDecision }: PayPalDispute,
+): Reversals {
+  const bookedAmount = payment.lostDisputes[disputeId];
+  if (status === 'open' || (!hasLostDecision && bookedAmount === undefined)) return {};
+  const otherIds = (payment.overturnedDisputeIds ?? []).filter((id) => id !== disputeId);
+  if (status === 'lost') return { lostDisputes: { [disputeId]: amount }, overturnedDisputeIds: otherIds };
+  // The loss is recorded too, because the appeal's event can overtake the reversal's.
+  return {
+    lostDisputes: { [disputeId]: bookedAmount ?? amount },
+    overturnedDisputeIds: [...otherIds, disputeId],
+  };
+}
+
 /** Applies PayPal's current record of a dispute. The sweep reads an open one again, which corrects a stale read. */
 export function applyDispute(
   backend: Backend,
@@ -61,7 +98,7 @@ export function applyDispute(
   dispute: PayPalDispute,
 ): Promise<void> {
   return UnitOfWork.run(backend, now, async (unit) => {
-    const { disputeId, status, amount } = dispute;
+    const { disputeId, status } = dispute;
     const [payment, previous] = await Promise.all([
       unit.require('payments', paymentId),
       unit.get('chargebacks', disputeId),
@@ -74,7 +111,7 @@ export function applyDispute(
     unit.update('payments', paymentId, {
       openDisputeIds: status === 'open' ? [...otherDisputeIds, disputeId] : otherDisputeIds,
     });
-    await applyReversals(unit, paymentId, { lostDisputes: status === 'lost' ? { [disputeId]: amount } : {} });
+    await applyReversals(unit, paymentId, getDisputeReversals(payment, dispute));
 
     if (payment.status !== 'held' || status === 'lost') return;
     for (const memberId of payment.memberIds) {

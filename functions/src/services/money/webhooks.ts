@@ -10,6 +10,7 @@ import { isOwnRefund } from '@/functions/src/services/money/refunds/reversals';
 import { settleRefund } from '@/functions/src/services/money/refunds/settleRefund';
 import type { WebhookRequest } from '@/functions/src/services/paypal/types';
 import { parseWebhookEvent, type WebhookSubject } from '@/functions/src/services/paypal/webhookEvents';
+import { runWithLock } from '@/functions/src/store/runWithLock';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 
 interface ExternalRefund {
@@ -37,8 +38,9 @@ async function handleReversalEvent(
 ): Promise<void> {
   const paymentId = await settleCapture(backend, now, captureId);
   if (!paymentId) return;
-  await UnitOfWork.run(backend, now, (unit) =>
-    applyReversals(unit, paymentId, { externalRefunds: { [refundId]: amount } }),
+  const reversals = { externalRefunds: { [refundId]: amount } };
+  await runWithLock(backend, paymentId, () =>
+    UnitOfWork.run(backend, now, (unit) => applyReversals(unit, paymentId, reversals)),
   );
 }
 
@@ -54,7 +56,7 @@ async function handleRefundEvent(backend: Backend, now: number, refundId: string
 async function handleDisputeEvent(backend: Backend, now: number, disputeId: string): Promise<void> {
   const dispute = await backend.paypal.getDispute(disputeId);
   const paymentId = dispute && (await settleCapture(backend, now, dispute.captureId));
-  if (paymentId) await applyDispute(backend, now, paymentId, dispute);
+  if (paymentId) await runWithLock(backend, paymentId, () => applyDispute(backend, now, paymentId, dispute));
 }
 
 function dispatchEvent(backend: Backend, now: number, subject: WebhookSubject): Promise<unknown> {

@@ -27,6 +27,7 @@ const disputeSchema = z
     reason: z.string(),
     dispute_amount: moneyObjectSchema,
     dispute_outcome: outcomeSchema.optional(),
+    adjudications: z.array(z.object({ type: z.string() })).default([]),
     disputed_transactions: z.tuple([z.object({ seller_transaction_id: z.string() })], z.unknown()),
   })
   .transform((dispute): PayPalDispute => {
@@ -34,6 +35,9 @@ const disputeSchema = z
     return {
       ...(outcome?.amount_refunded ?? dispute.dispute_amount),
       status: outcome?.outcome_code ?? 'open',
+      hasLostDecision:
+        outcome?.outcome_code === 'lost' ||
+        dispute.adjudications.some(({ type }) => type === 'RECOVER_FROM_SELLER'),
       disputeId: dispute.dispute_id,
       captureId: dispute.disputed_transactions[0].seller_transaction_id,
       reason: dispute.reason,

@@ -104,6 +104,8 @@ export interface PayPalPayout {
 export interface PayPalDispute extends PayPalAmount {
   /** From the operator's side: `lost` means that the payer got `amount` back. */
   status: 'open' | 'won' | 'lost';
+  /** True when any decision, even one since overturned, took the money from the operator. */
+  hasLostDecision: boolean;
   disputeId: string;
   captureId: string;
   /** PayPal's reason code, such as `UNAUTHORISED`. */

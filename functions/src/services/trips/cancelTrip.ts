@@ -5,6 +5,7 @@ import { takeDownTripOffers } from '@/functions/src/services/trips/tripOffers';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput } from '@/shared/commands/table';
+import { buildFundedTripDealsQuery } from '@/shared/deals/queries';
 
 /** Funded deals stay as they are: a traveler may still deliver by other means, and no trip command moves money. */
 export async function cancelTrip(
@@ -18,7 +19,7 @@ export async function cancelTrip(
   await cancelUnfundedDeals(unit, { tripId }, 'tripCancelled');
   await Promise.all([
     takeDownTripOffers(unit, trip),
-    notifyTripBuyers(unit, trip, {
+    notifyTripBuyers(unit, buildFundedTripDealsQuery(tripId), {
       title: 'Trip cancelled',
       body: 'The trip was cancelled. The money stays in escrow. Agree on a new meeting time or on a refund.',
     }),

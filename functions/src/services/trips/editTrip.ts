@@ -8,6 +8,7 @@ import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { formatDay } from '@/shared/calendar/format';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput } from '@/shared/commands/table';
+import { buildTripDealsQuery } from '@/shared/deals/queries';
 import { throwFieldRefusal } from '@/shared/refusals';
 import type { Trip } from '@/shared/trips/documents';
 import { buildTripFields, buildTripInput } from '@/shared/trips/tripFields';
@@ -42,7 +43,9 @@ export async function editTrip(
     (field) => !isDeepStrictEqual(input[field], previousInput[field]),
   );
   if (changedFields.includes('to')) await unlinkDistantOffers(unit, trip);
-  if (changedFields.length > 0)
-    await notifyTripBuyers(unit, trip, { title: 'Trip changed', body: describeItinerary(trip) });
+  if (changedFields.length > 0) {
+    const notice = { title: 'Trip changed', body: describeItinerary(trip) };
+    await notifyTripBuyers(unit, buildTripDealsQuery(memberId, tripId), notice);
+  }
   return {};
 }

@@ -2,9 +2,8 @@ import { appendMessage } from '@/functions/src/services/chat/appendMessage';
 import { notifyMember } from '@/functions/src/services/inbox/notifyMember';
 import { iteratePages } from '@/functions/src/store/read';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
-import { buildTripDealsQuery } from '@/shared/deals/queries';
 import type { NotificationEvent } from '@/shared/inbox/notifier';
-import type { Trip } from '@/shared/trips/documents';
+import type { QuerySpec } from '@/shared/store/query';
 
 type TripNotice = Pick<NotificationEvent, 'title' | 'body'>;
 
@@ -22,9 +21,12 @@ async function notifyBuyer(unit: UnitOfWork, dealId: string, { title, body }: Tr
   });
 }
 
-/** Writes a chat line and an inbox item for the buyer of each deal on `trip` that is still active in `unit`. */
-export async function notifyTripBuyers(unit: UnitOfWork, trip: Trip, notice: TripNotice): Promise<void> {
-  const query = buildTripDealsQuery(trip.travelerId, trip.id);
+/** Writes a chat line and an inbox item for the buyer of each deal of `query` that is still active in `unit`. */
+export async function notifyTripBuyers(
+  unit: UnitOfWork,
+  query: QuerySpec<'deals'>,
+  notice: TripNotice,
+): Promise<void> {
   for await (const deals of iteratePages(unit.backend.firestore, query)) {
     await Promise.all(deals.map(({ id }) => notifyBuyer(unit, id, notice)));
   }

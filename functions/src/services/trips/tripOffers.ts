@@ -1,4 +1,4 @@
-import { cancelDeals, findUnfundedDeals } from '@/functions/src/services/deals/cancelUnfundedDeals';
+import { cancelUnfundedDeals } from '@/functions/src/services/deals/cancelUnfundedDeals';
 import { notifyMember } from '@/functions/src/services/inbox/notifyMember';
 import { setOfferStock } from '@/functions/src/services/listings/reservations';
 import { takeDownListing } from '@/functions/src/services/listings/takeDownListing';
@@ -27,9 +27,7 @@ export async function takeDownTripOffers(unit: UnitOfWork, trip: Trip): Promise<
 
 /** Agreed deals continue, since a handover usually follows the arrival day. */
 async function closeOffer(unit: UnitOfWork, offer: ItemOffer): Promise<void> {
-  const unfundedDeals = await findUnfundedDeals(unit, { offerId: offer.id });
-  const negotiatingDeals = unfundedDeals.filter(({ state }) => state === 'negotiating');
-  await cancelDeals(unit, negotiatingDeals, 'tripCompleted');
+  await cancelUnfundedDeals(unit, { offerId: offer.id }, 'tripCompleted');
   if (offer.state === 'soldout') return;
 
   setOfferStock(unit, offer.id, 0);

@@ -185,6 +185,12 @@ export const environmentSteps: StepGenerator[] = [
     (world) => listRecords(world, 'disputes', 'open'),
     ({ id }, { server, random }) => server.paypal.resolveChargeback(id, random.pickItem(['won', 'lost'])),
   ),
+  defineTargetedStep(
+    'appealChargeback',
+    2,
+    (world) => listRecords(world, 'disputes', 'lost').filter(({ isAppealed }) => !isAppealed),
+    ({ id }, { server }) => server.paypal.appealChargeback(id),
+  ),
   defineTargetedStep('deliverWebhook', 26, listUndeliveredWebhooks, deliverWebhook),
   defineTargetedStep('repeatWebhook', 4, ({ deliveredWebhooks }) => deliveredWebhooks, deliverWebhook),
 ];

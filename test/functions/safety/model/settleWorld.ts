@@ -47,6 +47,8 @@ function assertNothingIsPending(store: StoreView) {
     ...store.list('chargebacks').filter(({ status }) => status === 'open'),
     ...store.list('accountDeletions').filter(({ resumeAt }) => resumeAt !== null),
     ...store.list('moderationJobs'),
+    ...store.list('dealCancellations'),
+    ...store.list('locks'),
     ...store.list('handoverSecrets'),
   ];
   assert.deepEqual(pendingDocuments, [], `Still pending: ${JSON.stringify(pendingDocuments)}`);

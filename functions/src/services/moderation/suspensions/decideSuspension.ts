@@ -6,7 +6,43 @@ import { resolveReportCase } from '@/functions/src/services/moderation/reports/d
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { EmptyResult } from '@/shared/commands/definition';
 import type { CommandInput } from '@/shared/commands/table';
+import type { CaseReference } from '@/shared/moderation/documents';
 import { throwRefusal } from '@/shared/refusals';
+
+const NOTIFICATION_TITLES = {
+  suspendMember: 'Your account is suspended',
+  liftSuspension: 'Your suspension is lifted',
+};
+
+interface SuspensionDecision {
+  moderatorId: string;
+  memberId: string;
+  source: CaseReference;
+  reason: string;
+}
+
+async function applyDecision(
+  unit: UnitOfWork,
+  action: 'suspendMember' | 'liftSuspension',
+  { moderatorId, memberId, source, reason }: SuspensionDecision,
+): Promise<void> {
+  unit.update('users', memberId, { suspended: action === 'suspendMember' });
+  startJob(unit, 'syncSuspension', memberId);
+  await notifyMember(unit, memberId, {
+    topic: 'account',
+    title: NOTIFICATION_TITLES[action],
+    body: reason,
+    link: '/profile',
+  });
+  writeAuditEntry(unit, {
+    action,
+    moderatorId,
+    memberIds: [memberId],
+    subjectPath: `${source.collection}/${source.id}`,
+    summary: null,
+    reason,
+  });
+}
 
 /** A suspension needs a case about the member. Without one, a reporter or a party could decide their own matter. */
 export async function suspendMember(
@@ -19,27 +55,12 @@ export async function suspendMember(
   const user = await unit.require('users', memberId);
   if (user.suspended) throwRefusal('memberAlreadySuspended');
 
-  unit.update('users', memberId, { suspended: true });
   unit.set('suspensions', { id: memberId, ownerId: memberId, source, reason, createdAt: unit.now });
-  startJob(unit, 'syncSuspension', memberId);
+  await applyDecision(unit, 'suspendMember', { moderatorId, memberId, source, reason });
 
   const reportCase = source.collection === 'reportCases' ? await unit.get('reportCases', source.id) : null;
   if (reportCase?.status === 'open') await resolveReportCase(unit, reportCase, 'suspended', reason);
 
-  await notifyMember(unit, memberId, {
-    topic: 'account',
-    title: 'Your account is suspended',
-    body: reason,
-    link: '/profile',
-  });
-  writeAuditEntry(unit, {
-    action: 'suspendMember',
-    moderatorId,
-    memberIds: [memberId],
-    subjectPath: `${source.collection}/${source.id}`,
-    summary: null,
-    reason,
-  });
   return {};
 }
 
@@ -55,23 +76,7 @@ export async function liftSuspension(
   const { source } = suspension ?? throwRefusal('memberNotSuspended');
   await requireCaseForModerator(unit, moderatorId, source);
 
-  unit.update('users', memberId, { suspended: false });
   unit.delete('suspensions', memberId);
-  startJob(unit, 'syncSuspension', memberId);
-
-  await notifyMember(unit, memberId, {
-    topic: 'account',
-    title: 'Your suspension is lifted',
-    body: reason,
-    link: '/profile',
-  });
-  writeAuditEntry(unit, {
-    action: 'liftSuspension',
-    moderatorId,
-    memberIds: [memberId],
-    subjectPath: `${source.collection}/${source.id}`,
-    summary: null,
-    reason,
-  });
+  await applyDecision(unit, 'liftSuspension', { moderatorId, memberId, source, reason });
   return {};
 }

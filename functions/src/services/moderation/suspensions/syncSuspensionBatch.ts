@@ -1,7 +1,6 @@
 import { cancelDeals } from '@/functions/src/services/deals/cancelUnfundedDeals';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { buildUnfundedMemberDealsQuery } from '@/shared/deals/queries';
-import { LIMITS } from '@/shared/limits';
 import {
   buildOffersByVisibilityQuery,
   buildRequestsByVisibilityQuery,
@@ -21,7 +20,7 @@ async function setVisibilityBatch(unit: UnitOfWork, memberId: string, isHidden: 
 }
 
 async function cancelDealsBatch(unit: UnitOfWork, memberId: string): Promise<number> {
-  const deals = await unit.query({ ...buildUnfundedMemberDealsQuery(memberId, ''), limit: LIMITS.pageSize });
+  const deals = await unit.query(buildUnfundedMemberDealsQuery(memberId, ''));
   await cancelDeals(unit, deals, 'memberUnavailable');
   return deals.length;
 }

@@ -1,5 +1,5 @@
 import type { Backend } from '@/functions/src/backend';
-import { isOwnRefund } from '@/functions/src/services/money/refunds/reversals';
+import { getRecoveredAmount, isOwnRefund } from '@/functions/src/services/money/refunds/reversals';
 import type { PayPalClient } from '@/functions/src/services/paypal/types';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Difference, Reconciliation } from '@/shared/money/booksDocuments';
@@ -24,8 +24,9 @@ async function readCapturedNet(paypal: PayPalClient, payment: Payment): Promise<
   if (order?.capture?.status !== 'completed') return 0;
   const refunds = order.refunds.filter(({ status }) => status === 'completed');
   const ownAmount = sumAmounts(refunds.filter(({ requestId }) => isOwnRefund(payment.id, requestId)));
+  const listedAmount = sumAmounts(refunds) - ownAmount - getRecoveredAmount(payment);
   // An order need not list a chargeback, which `reversedAmount` has from PayPal's dispute record.
-  const externalAmount = Math.max(sumAmounts(refunds) - ownAmount, payment.reversedAmount);
+  const externalAmount = Math.max(listedAmount, payment.reversedAmount);
   return order.capture.amount - (order.capture.fee ?? 0) - ownAmount - externalAmount;
 }
 

@@ -8,7 +8,7 @@ import {
   summarizePayment,
 } from '@/functions/src/services/money/payments/paymentState';
 import { isDealPayable, syncDeal } from '@/functions/src/services/money/payments/syncDeal';
-import { startRefund } from '@/functions/src/services/money/refunds/settleRefund';
+import { returnToBuyer } from '@/functions/src/services/money/refunds/returnToBuyer';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { ESCROW_STATES } from '@/shared/deals/states';
 import { formatAmount } from '@/shared/money/amount';
@@ -27,25 +27,18 @@ interface Deposit {
   providerFee: number;
 }
 
-async function returnDeposit(
+function returnDeposit(
   unit: UnitOfWork,
   payment: Payment,
-  deposit: Deposit,
+  { key, amount, currency }: Deposit,
   cause: RefundCause,
 ): Promise<void> {
-  const { key, amount, currency } = deposit;
-  await startRefund(unit, payment, {
+  return returnToBuyer(unit, payment, {
     id: `${payment.id}_${key}`,
     cause,
     source: { type: 'partPayments', holderId: payment.buyerId },
     amount,
     currency,
-  });
-  await notifyMember(unit, payment.buyerId, {
-    topic: 'money',
-    title: `${formatAmount(amount, currency)} is coming back to you`,
-    body: `${REFUND_CAUSE_LABELS[cause]}: ${payment.dealTitle}`,
-    link: '/wallet',
   });
 }
 

@@ -8,6 +8,7 @@ import { isDealPayable, syncDeal } from '@/functions/src/services/money/payments
 import { findExternalRefunds } from '@/functions/src/services/money/refunds/reversals';
 import type { PayPalCapture } from '@/functions/src/services/paypal/types';
 import { readDocument } from '@/functions/src/store/read';
+import { runWithLock } from '@/functions/src/store/runWithLock';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { HOUR_MS } from '@/shared/limits';
 import type { Payment } from '@/shared/money/documents';
@@ -82,17 +83,12 @@ async function captureOrder(
   });
 }
 
-/**
- * Brings a PayPal attempt in line with PayPal's current record of its order, capturing it if it is approved.
- * The buyer's return, the webhook and the sweep all end here. Idempotent.
- */
-export async function settleOrder(backend: Backend, now: number, paymentId: string): Promise<void> {
-  const payment = await readDocument(backend.firestore, 'payments', paymentId);
-  if (payment?.method !== 'paypal' || payment.captureId) return;
-  // Without an order id the buyer has no approval link, but may still retry this attempt.
-  if (!payment.providerRef && isOrderReusable(payment, now)) return;
-
-  const order = payment.providerRef ? await backend.paypal.getOrder(payment.providerRef) : null;
+async function syncOrder(
+  backend: Backend,
+  now: number,
+  { id: paymentId, providerRef }: Payment,
+): Promise<void> {
+  const order = providerRef ? await backend.paypal.getOrder(providerRef) : null;
   const capture = order?.capture;
   if (capture) {
     await UnitOfWork.run(backend, now, async (unit) => {
@@ -107,4 +103,16 @@ export async function settleOrder(backend: Backend, now: number, paymentId: stri
       closeOrder(unit, paymentId, PAYMENT_FAILURE_MESSAGES.expired),
     );
   }
+}
+
+/**
+ * Brings a PayPal attempt in line with PayPal's current record of its order, capturing it if it is approved.
+ * The buyer's return, the webhook and the sweep all end here, often at once. Idempotent.
+ */
+export async function settleOrder(backend: Backend, now: number, paymentId: string): Promise<void> {
+  const payment = await readDocument(backend.firestore, 'payments', paymentId);
+  if (payment?.method !== 'paypal' || payment.captureId) return;
+  // Without an order id the buyer has no approval link, but may still retry this attempt.
+  if (!payment.providerRef && isOrderReusable(payment, now)) return;
+  await runWithLock(backend, paymentId, () => syncOrder(backend, now, payment));
 }

@@ -73,7 +73,7 @@ export async function confirmTransfer(
 ): Promise<EmptyResult> {
   const payment = await requireTransferPayment(unit, input.paymentId);
   assertNoConflictOfInterest(moderatorId, payment.memberIds);
-  const { key } = await identifyNewTransfer(unit, payment, input.transferRef);
+  const { key, transferRef } = await identifyNewTransfer(unit, payment, input.transferRef);
   unit.update('transfers', payment.id, NO_REPORT);
   await receivePayment(unit, payment, {
     key,
@@ -87,7 +87,8 @@ export async function confirmTransfer(
     memberIds: [payment.buyerId],
     subjectPath: `payments/${payment.id}`,
     summary: `${formatAmount(input.amount, payment.currency)} for ${payment.providerRef}`,
-    reason: null,
+    // A full hash would identify the buyer's wallet, and the audit log outlives their account.
+    reason: `Matched the transaction ending in ${transferRef.slice(-4)} on the statement`,
   });
   return {};
 }

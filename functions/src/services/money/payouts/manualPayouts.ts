@@ -27,6 +27,10 @@ function describeForAudit(
   };
 }
 
+function formatSentReason(transferRef: string): string {
+  return `Sent with the reference ${transferRef}`;
+}
+
 async function requireManualPayout(unit: UnitOfWork, moderatorId: string, payoutId: string): Promise<Payout> {
   const payout = await unit.require('payouts', payoutId);
   if (!payout.isManual) throwRefusal('notFound');
@@ -76,7 +80,12 @@ export async function markPayoutSent(
   const payout = unit.update('payouts', payoutId, { providerRef: transferRef });
   await dispatchPayout(unit, payout, 0);
   await completePayout(unit, payout);
-  writeAuditEntry(unit, { ...describeForAudit(payout), action: 'markPayoutSent', moderatorId, reason: null });
+  writeAuditEntry(unit, {
+    ...describeForAudit(payout),
+    action: 'markPayoutSent',
+    moderatorId,
+    reason: formatSentReason(transferRef),
+  });
   return {};
 }
 
@@ -123,7 +132,7 @@ export async function markRefundReturned(
     ...describeForAudit(refund, 'refunds'),
     action: 'markRefundReturned',
     moderatorId,
-    reason: null,
+    reason: formatSentReason(transferRef),
   });
   return {};
 }

@@ -12,6 +12,7 @@ import type {
   PayPalRefusal,
 } from '@/functions/src/services/paypal/types';
 import { readDocument } from '@/functions/src/store/read';
+import { runWithLock } from '@/functions/src/store/runWithLock';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { DAY_MS } from '@/shared/limits';
 import { idSchema } from '@/shared/store/id';
@@ -82,17 +83,24 @@ async function applyBatch(
   else unit.update('payouts', payoutId, { status, nextCheckAt: payout.nextCheckAt ?? unit.now });
 }
 
-/** Brings a payout in line with PayPal's current record of its batch. Idempotent. */
+async function syncBatch(backend: Backend, now: number, payoutId: string, batchId: string): Promise<void> {
+  const batch = await backend.paypal.getPayout(batchId);
+  if (batch) await UnitOfWork.run(backend, now, (unit) => applyBatch(unit, payoutId, batch));
+}
+
+/** Brings the payout of `batchId` in line with PayPal's current record of that batch. Idempotent. */
 export async function settlePayoutBatch(backend: Backend, now: number, batchId: string): Promise<void> {
   const batch = await backend.paypal.getPayout(batchId);
   // The operator's PayPal account can also hold batches that Valisa did not send.
   const payoutId = idSchema.safeParse(batch?.payoutId).data;
-  if (batch && payoutId) await UnitOfWork.run(backend, now, (unit) => applyBatch(unit, payoutId, batch));
+  if (payoutId) await runWithLock(backend, payoutId, () => syncBatch(backend, now, payoutId, batchId));
 }
 
 /** Sends a PayPal payout unless PayPal already has it, then books PayPal's outcome. Idempotent. */
-export async function settlePayout(backend: Backend, now: number, payoutId: string): Promise<void> {
-  const payout = await readDocument(backend.firestore, 'payouts', payoutId);
-  const batchId = payout?.providerRef ?? (await sendPayout(backend, now, payoutId));
-  if (batchId) await settlePayoutBatch(backend, now, batchId);
+export function settlePayout(backend: Backend, now: number, payoutId: string): Promise<void> {
+  return runWithLock(backend, payoutId, async () => {
+    const payout = await readDocument(backend.firestore, 'payouts', payoutId);
+    const batchId = payout?.providerRef ?? (await sendPayout(backend, now, payoutId));
+    if (batchId) await syncBatch(backend, now, payoutId, batchId);
+  });
 }

@@ -5,9 +5,14 @@ import {
   openRefund,
   type RefundRequest,
 } from '@/functions/src/services/money/refunds/openRefund';
-import { findExternalRefunds, recordReversals } from '@/functions/src/services/money/refunds/reversals';
+import {
+  findExternalRefunds,
+  getRecoveredAmount,
+  recordReversals,
+} from '@/functions/src/services/money/refunds/reversals';
 import type { PayPalRefund, PayPalRefusal } from '@/functions/src/services/paypal/types';
 import { readDocument } from '@/functions/src/store/read';
+import { runWithLock } from '@/functions/src/store/runWithLock';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { Payment, Refund } from '@/shared/money/documents';
 
@@ -16,12 +21,17 @@ async function offsetRefund(unit: UnitOfWork, payment: Payment, refund: Refund):
   const amount = getCoveredAmount(payment, refund.amount);
   unit.update('refunds', refund.id, { amount, status: 'returned', needsModerator: false, nextCheckAt: null });
   await openRefund(unit, payment, {
-    id: `${payment.id}_remainder${payment.reversedAmount}`,
+    id: `${payment.id}_${unit.createId()}`,
     cause: refund.cause,
     source: { type: 'owedBack', holderId: refund.ownerId },
     amount: refund.amount,
     currency: refund.currency,
   });
+}
+
+/** PayPal may still count a reversed capture as refunded after an appeal has returned its money. */
+function isFinalRefusal(payment: Payment, { kind }: PayPalRefusal): boolean {
+  return kind === 'permanent' || (kind === 'already_refunded' && getRecoveredAmount(payment) > 0);
 }
 
 async function applyUnsentRefund(
@@ -33,7 +43,7 @@ async function applyUnsentRefund(
   const refusal = outcome.status === 'refused' ? outcome : null;
   if (refusal?.kind !== 'temporary' && getCoveredAmount(payment, refund.amount) > 0) {
     await offsetRefund(unit, payment, refund);
-  } else if (refusal && refusal.kind !== 'permanent') {
+  } else if (refusal && !isFinalRefusal(payment, refusal)) {
     unit.update('refunds', refund.id, { providerIssue: refusal.issue, needsModerator: true });
   } else if (payment.openDisputeIds.length === 0) {
     // With a chargeback open, a credit could pay the buyer twice, so the refund stays owed until it closes.
@@ -41,8 +51,7 @@ async function applyUnsentRefund(
   }
 }
 
-/** Sends a pending refund unless PayPal already has it, then books PayPal's outcome. Idempotent. */
-export async function settleRefund(backend: Backend, now: number, refundId: string): Promise<void> {
+async function sendRefund(backend: Backend, now: number, refundId: string): Promise<void> {
   const { firestore, paypal } = backend;
   const refund = await readDocument(firestore, 'refunds', refundId);
   if (refund?.status !== 'pending' || !refund.paymentId) return;
@@ -70,13 +79,13 @@ export async function settleRefund(backend: Backend, now: number, refundId: stri
   });
 }
 
+/** Sends a pending refund unless PayPal already has it, then books PayPal's outcome. Idempotent. */
+export function settleRefund(backend: Backend, now: number, refundId: string): Promise<void> {
+  return runWithLock(backend, refundId, () => sendRefund(backend, now, refundId));
+}
+
 /** Opens a refund and, for PayPal, sends it after the commit. The sweep retries one that is interrupted. */
-export async function startRefund(
-  unit: UnitOfWork,
-  payment: Payment,
-  request: RefundRequest,
-): Promise<Refund | null> {
+export async function startRefund(unit: UnitOfWork, payment: Payment, request: RefundRequest): Promise<void> {
   const refund = await openRefund(unit, payment, request);
   if (refund?.status === 'pending') unit.afterCommit(() => settleRefund(unit.backend, unit.now, refund.id));
-  return refund;
 }
