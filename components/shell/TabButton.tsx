@@ -26,7 +26,7 @@ export function TabButton({ label, icon, badgeCount, isSelected, onPress }: TabB
         {label}
       </Text>
       {badgeCount > 0 && (
-        <View className="absolute left-1/2 top-1 ml-0.5 rounded-full bg-page p-0.5">
+        <View className="absolute left-1/2 top-0.5 ml-1.5 rounded-full bg-page p-0.5">
           <CountBadge count={badgeCount} />
         </View>
       )}

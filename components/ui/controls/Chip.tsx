@@ -23,7 +23,7 @@ export function Chip({ label, onPress, icon, isSelected, isRemovable = false }: 
       aria-checked={isSelected}
       aria-label={isRemovable ? `Remove ${label}` : label}
       onPress={onPress}
-      className="min-h-touch max-w-full justify-center"
+      className="min-h-touch max-w-full justify-center py-1"
     >
       <View
         className={joinClasses(

@@ -1,6 +1,7 @@
 import { Image, type ImageSource } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { extractInitials } from '@/components/ui/display/extractInitials';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
 import { Text } from '@/components/ui/primitives/Text';
 
@@ -9,15 +10,6 @@ const SIZES = {
   medium: { sizeClass: 'h-12 w-12', variant: 'bodyStrong' },
   large: { sizeClass: 'h-20 w-20', variant: 'title' },
 } as const;
-
-/** Returns the first code point of each of the first two words of `name`. */
-function extractInitials(name: string): string {
-  const words = name.normalize('NFC').trim().split(/\s+/, 2);
-  return words
-    .map((word) => Array.from(word)[0])
-    .join('')
-    .toUpperCase();
-}
 
 interface AvatarProps {
   name: string;

@@ -11,6 +11,7 @@ interface KeyValueProps {
   tone?: TextTone;
 }
 
+/** A value that does not fit beside its label moves below it. */
 export function KeyValue({
   label,
   value,
@@ -27,18 +28,18 @@ export function KeyValue({
       >
         {label}
       </Text>
-      <View className="shrink grow flex-row flex-wrap items-baseline justify-end gap-x-2">
+      <View className="shrink flex-row flex-wrap items-baseline gap-x-2">
         {previousValue ? (
           <Text
             variant="small"
             tone="quiet"
             accessibilityHint="Previous value"
-            className="shrink text-right line-through"
+            className="shrink line-through"
           >
             {previousValue}
           </Text>
         ) : null}
-        <Text variant={isTotal ? 'price' : 'label'} tone={tone} selectable className="shrink text-right">
+        <Text variant={isTotal ? 'price' : 'label'} tone={tone} selectable className="shrink">
           {value}
         </Text>
       </View>

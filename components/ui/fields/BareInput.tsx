@@ -8,7 +8,11 @@ import { SheetTextInput } from '@/components/ui/sheets/SheetTextInput';
 export type BareInputProps = Omit<ComponentProps<typeof TextInput>, 'style'>;
 
 /** A text input with the theme's font and no frame. It works on a screen and inside a Sheet. */
-export function BareInput({ className, ...inputProps }: BareInputProps): ReactElement {
+export function BareInput({
+  className,
+  heightClassName = 'min-h-touch',
+  ...inputProps
+}: BareInputProps & { heightClassName?: string }): ReactElement {
   const isInsideSheet = use(SheetContext) !== null;
   const Input = isInsideSheet ? SheetTextInput : TextInput;
   return (
@@ -16,7 +20,8 @@ export function BareInput({ className, ...inputProps }: BareInputProps): ReactEl
       placeholderTextColor={colors.quiet}
       cursorColor={colors.accent}
       className={joinClasses(
-        'min-h-touch min-w-0 py-2.5 font-sans text-[16px] text-ink web:outline-none',
+        'min-w-0 py-2.5 font-sans text-[16px] text-ink web:outline-none',
+        heightClassName,
         className,
       )}
       {...inputProps}

@@ -15,7 +15,7 @@ export interface TextFieldProps
   /** The counter's value. Defaults to the number of code points in `value`. */
   characterCount?: number;
   isPassword?: boolean;
-  /** Makes a multiline field two lines high. */
+  /** A multiline field starts two lines high instead of four. Either grows with its text. */
   isCompact?: boolean;
   isDisabled?: boolean;
   prefix?: string;
@@ -42,6 +42,10 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const hasError = Boolean(error);
+  const multilineClasses = joinClasses(
+    'max-h-72 web:[field-sizing:content]',
+    isCompact ? 'min-h-[72px]' : 'min-h-28',
+  );
 
   const counter = characterLimit !== undefined && (
     <Text variant="caption" tone={characterCount > characterLimit ? 'danger' : 'quiet'} className="shrink-0">
@@ -67,7 +71,8 @@ export function TextField({
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
           {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
-          className={joinClasses('flex-1 px-3', inputProps.multiline && (isCompact ? 'h-[72px]' : 'h-28'))}
+          className="flex-1 px-3"
+          heightClassName={inputProps.multiline ? multilineClasses : undefined}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

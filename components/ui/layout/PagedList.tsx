@@ -10,10 +10,10 @@ interface PagedListState<Item> {
   items: readonly Item[];
   isLoading: boolean;
   error: string | null;
-  hasMore: boolean;
+  hasMore?: boolean;
   /** When true, only the "Show more" button calls `loadMore`; scrolling to the end does not. */
   isAutoLoadPaused?: boolean;
-  loadMore: () => void;
+  loadMore?: () => void;
   retry: () => void;
 }
 
@@ -66,7 +66,8 @@ export function PagedList<Item>({
         <Notice tone="danger" message={error} action={{ label: 'Retry', onPress: retry }} className="m-4" />
       );
     if (isLoading) return <ListSkeleton layout={layout} count={isEmpty ? 4 : 2} />;
-    if (hasMore) return <Button label="Show more" variant="quiet" onPress={loadMore} className="m-4" />;
+    if (hasMore && loadMore)
+      return <Button label="Show more" variant="quiet" onPress={loadMore} className="m-4" />;
     return isEmpty ? empty : null;
   }
 
