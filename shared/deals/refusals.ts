@@ -27,7 +27,7 @@ export const dealRefusals = {
   handoverCodeVoided: 'Too many wrong tries for this code. Ask the buyer to refresh it.',
   handoverCodesLocked: 'Too many wrong codes. Scan the QR, or ask the buyer to allow codes again.',
   handoverCodesNotLocked: 'Codes are already allowed on this deal.',
-  handoverQrMismatch: 'This QR does not belong to this deal. Ask the buyer to open the right deal.',
+  handoverQrMismatch: 'This QR does not belong to this deal. Check that you both have the same deal open.',
   handoverQrUnknown: 'This is not a Valisa code. Ask the buyer to open Show QR.',
   dealAlreadyRated: 'You have already rated this deal.',
 };
