@@ -11,14 +11,14 @@ import { Button, Screen } from '@/components/ui';
 import { useSignInForm } from '@/hooks/account/credentialForms';
 
 export default function SignInRoute(): ReactElement {
-  const { control, setFocus, status, submit } = useSignInForm();
+  const { control, setFocus, status, submitForm } = useSignInForm();
   const email = useWatch({ control, name: 'email' });
   return (
     <Screen
       actions={
         <Button label="I am new here" variant="quiet" isCompact onPress={() => router.replace('/sign-up')} />
       }
-      footer={<CommandButton command={status} label="Sign in" onPress={submit} />}
+      footer={<CommandButton command={status} label="Sign in" onPress={submitForm} />}
     >
       <ScreenIntro title="Welcome back" message="Sign in to your deals, trips and chats." />
       <FormTextField
@@ -34,7 +34,7 @@ export default function SignInRoute(): ReactElement {
         control={control}
         name="password"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <PasswordResetButton email={email} />
     </Screen>

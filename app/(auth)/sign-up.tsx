@@ -11,7 +11,7 @@ import { Button, Screen } from '@/components/ui';
 import { useSignUpForm } from '@/hooks/account/credentialForms';
 
 export default function SignUpRoute(): ReactElement {
-  const { control, setFocus, status, submit } = useSignUpForm();
+  const { control, setFocus, status, submitForm } = useSignUpForm();
   return (
     <Screen
       actions={
@@ -22,7 +22,7 @@ export default function SignUpRoute(): ReactElement {
           onPress={() => router.replace('/sign-in')}
         />
       }
-      footer={<CommandButton command={status} label="Create account" onPress={submit} />}
+      footer={<CommandButton command={status} label="Create account" onPress={submitForm} />}
     >
       <ScreenIntro title="Join Valisa" message="One free account, to buy and to travel." />
       <FormTextField
@@ -39,7 +39,7 @@ export default function SignUpRoute(): ReactElement {
         control={control}
         name="newPassword"
         enterKeyHint="go"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <View className="-mb-4 mt-auto">
         <LegalNotice />

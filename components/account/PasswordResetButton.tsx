@@ -8,7 +8,7 @@ import { usePasswordResetForm } from '@/hooks/account/credentialForms';
 
 function PasswordResetForm({ email, onDone }: { email: string; onDone: () => void }): ReactElement {
   const [recipient, setRecipient] = useState<string | null>(null);
-  const { control, status, submit } = usePasswordResetForm(email, setRecipient);
+  const { control, status, submitForm } = usePasswordResetForm(email, setRecipient);
 
   if (recipient) {
     return (
@@ -30,9 +30,9 @@ function PasswordResetForm({ email, onDone }: { email: string; onDone: () => voi
         control={control}
         name="email"
         enterKeyHint="send"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
-      <CommandButton command={status} label="Send the link" onPress={submit} />
+      <CommandButton command={status} label="Send the link" onPress={submitForm} />
     </>
   );
 }

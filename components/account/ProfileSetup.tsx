@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 
 import { NewProfileScreen } from '@/components/account/profile/NewProfileScreen';
 import { DocumentSkeleton, Screen, showToast } from '@/components/ui';
-import { useSignOutOnDeletion } from '@/hooks/account/useSignOut';
+import { useSignOutOnDeletion } from '@/hooks/account/useSignOutOnDeletion';
 
-function announceDeletion(): void {
+function showDeletionToast(): void {
   showToast('Your account is deleted', 'success');
 }
 
 /** Shown for a sign-in without a profile, which belongs to a new account or to one that was just deleted. */
 export function ProfileSetup(): ReactElement {
-  const { isPending } = useSignOutOnDeletion(announceDeletion);
+  const { isPending } = useSignOutOnDeletion(showDeletionToast);
   if (!isPending) return <NewProfileScreen />;
   return (
     <Screen header="none">

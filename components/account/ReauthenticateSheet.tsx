@@ -30,20 +30,20 @@ function PasswordConfirmation({
   confirmLabel = 'Confirm',
   isDestructive = false,
 }: ConfirmationProps): ReactElement {
-  const { control, status, submit } = useReauthenticationForm(() => onConfirmed(null));
+  const { control, status, submitForm } = useReauthenticationForm(() => onConfirmed(null));
   return (
     <>
       <FormTextField
         {...PASSWORD_FIELD_PROPS}
         control={control}
         name="password"
-        onSubmitEditing={isDestructive ? undefined : submit}
+        onSubmitEditing={isDestructive ? undefined : submitForm}
       />
       <CommandButton
         command={status}
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}
-        onPress={submit}
+        onPress={submitForm}
       />
     </>
   );

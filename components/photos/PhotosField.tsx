@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Photo } from '@/components/photos/Photo';
 import { PhotoPickerNotice } from '@/components/photos/PhotoPickerNotice';
 import { Button, FieldFrame, type FieldProps, IconButton } from '@/components/ui';
-import { type PhotoPicker, usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
+import { type PhotoOrigin, usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
 
 interface PhotosFieldProps extends FieldProps {
   /** Photo ids. */
@@ -16,7 +16,7 @@ interface PhotosFieldProps extends FieldProps {
 export function PhotosField({ value, onChange, maxCount, ...fieldProps }: PhotosFieldProps): ReactElement {
   const picker = usePhotoPicker();
 
-  async function addPhotos(origin: Parameters<PhotoPicker['selectPhotos']>[0]): Promise<void> {
+  async function addPhotos(origin: PhotoOrigin): Promise<void> {
     const photoIds = await picker.selectPhotos(origin, maxCount - value.length);
     if (photoIds.length > 0) onChange([...value, ...photoIds]);
   }

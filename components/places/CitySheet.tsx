@@ -1,7 +1,7 @@
 import { type ReactElement, useMemo, useState } from 'react';
 
-import { type CitySearch, useCitySearch } from '@/components/places/useCitySearch';
 import { Button, FieldMessage, OptionSheet, type SheetOption } from '@/components/ui';
+import { type CitySearch, useCitySearch } from '@/hooks/places/useCitySearch';
 import { getCountryName } from '@/shared/places/countries';
 import { createUnlistedPlace, type Place, placeSchema } from '@/shared/places/place';
 import type { CityResult } from '@/shared/places/searchCities';

@@ -27,7 +27,7 @@ interface CredentialForm<Values extends FieldValues> extends Pick<
 > {
   /** Omits a refusal that is shown beside its field. */
   status: CommandStatus;
-  submit: () => void;
+  submitForm: () => void;
 }
 
 interface CredentialFormOptions<Values> {
@@ -45,9 +45,11 @@ function useCredentialForm<Values extends FieldValues>({
 }: CredentialFormOptions<Values>): CredentialForm<Values> {
   const { isPending, refusal, run } = useAuthRequest();
   const { control, setFocus, handleSubmit } = useSchemaForm({ schema, defaultValues, refusal });
-  const submitForm = handleSubmit((values) => run(() => sendRequest(values).then(() => onSuccess?.(values))));
+  const validateAndSend = handleSubmit((values) =>
+    run(() => sendRequest(values).then(() => onSuccess?.(values))),
+  );
   const status = { isPending, refusal: refusal?.field ? null : refusal };
-  return { control, setFocus, status, submit: () => void submitForm() };
+  return { control, setFocus, status, submitForm: () => void validateAndSend() };
 }
 
 export function useSignUpForm(): CredentialForm<z.output<typeof signUpSchema>> {

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useAuthRequest } from '@/hooks/account/useAuthRequest';
 import type { CommandStatus } from '@/hooks/commands/useCommand';
-import { useIsAppActive } from '@/hooks/inbox/useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { reloadSignInDetails } from '@/services/account/currentUser';
 import { sendVerificationLink } from '@/services/account/passwordAuth';
 

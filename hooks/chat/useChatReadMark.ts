@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
-import { useIsAppActive } from '@/hooks/inbox/useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { markChatRead } from '@/services/chat/markChatRead';
 import type { Message } from '@/shared/chat/documents';
 import { isReadMarkDue } from '@/shared/chat/summary';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { useIsAppActive } from '@/hooks/inbox/useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { notifierStore } from '@/services/inbox/notifierStore';
 
 /** True when the device denies notifications. It checks again on each return from the phone's settings. */

@@ -3,7 +3,7 @@ import { useEffect, useRef } from 'react';
 
 import { useDependencies } from '@/contexts/DependenciesContext';
 import { useMemberId } from '@/contexts/MemberIdContext';
-import { useIsAppActive } from '@/hooks/inbox/useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { notifierStore } from '@/services/inbox/notifierStore';
 
 /** Keeps the signed-in member registered with the Notifier, when the entry point hands one in. */

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useUnreadInboxCount } from '@/hooks/inbox/useBadgeCounts';
-import { useIsAppActive } from '@/hooks/inbox/useIsAppActive';
+import { useIsAppActive } from '@/hooks/useIsAppActive';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { markInboxItemsRead } from '@/services/inbox/markInboxItemsRead';
 import { OPTIONAL_TOPICS } from '@/shared/inbox/notifier';

@@ -4,6 +4,8 @@ import { useMemberId } from '@/contexts/MemberIdContext';
 import { type PhotoOrigin, pickPhotos } from '@/services/photos/pickPhotos';
 import { REFUSALS } from '@/shared/refusals';
 
+export type { PhotoOrigin };
+
 const PERMISSION_MESSAGES: Record<PhotoOrigin, string> = {
   camera:
     'Valisa may not use the camera. Allow Camera for Valisa in your phone’s settings, or choose a photo.',
@@ -16,10 +18,10 @@ export interface PhotoPickerError {
   isPermissionDenied: boolean;
 }
 
-export interface PhotoPicker {
+interface PhotoPicker {
   /** Resolves to the ids of the chosen photos. A command whose input holds such an id uploads the photo first. */
   selectPhotos: (origin: PhotoOrigin, maxCount?: number) => Promise<string[]>;
-  /** True from opening the picker until the chosen photos have been shrunk. */
+  /** True from opening the picker until the chosen photos have been downscaled. */
   isPicking: boolean;
   error: PhotoPickerError | null;
 }

@@ -1,5 +1,5 @@
 interface PendingPhoto {
-  /** The shrunken JPEG or PNG. */
+  /** The downscaled JPEG or PNG. */
   base64: string;
   isUploaded: boolean;
 }

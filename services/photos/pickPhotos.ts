@@ -43,7 +43,10 @@ async function resizeImage(uri: string, maxEdge: number): Promise<ImageRef> {
 }
 
 /** Returns the asset as base64, scaled down. It is a PNG if it may be transparent; HEIC becomes JPEG. */
-async function shrinkPhoto(asset: ImagePicker.ImagePickerAsset, maxEdge = FULL_PHOTO_EDGE): Promise<string> {
+async function downscalePhoto(
+  asset: ImagePicker.ImagePickerAsset,
+  maxEdge = FULL_PHOTO_EDGE,
+): Promise<string> {
   const image = await resizeImage(asset.uri, maxEdge);
   const format = TYPES_WITH_TRANSPARENCY.includes(asset.mimeType ?? '') ? SaveFormat.PNG : SaveFormat.JPEG;
   const { base64, width, height } = await image
@@ -53,7 +56,7 @@ async function shrinkPhoto(asset: ImagePicker.ImagePickerAsset, maxEdge = FULL_P
   if (base64.length <= MAX_BASE64_LENGTH) return base64;
 
   const fittingScale = 0.9 * Math.sqrt(MAX_BASE64_LENGTH / base64.length);
-  return shrinkPhoto(asset, Math.max(width, height) * fittingScale);
+  return downscalePhoto(asset, Math.max(width, height) * fittingScale);
 }
 
 function assertWithinLimits(
@@ -90,7 +93,7 @@ export async function pickPhotos(
     try {
       assertWithinLimits(asset, origin);
       const photoId = `${memberId}_${createId()}`;
-      pendingPhotos.set(photoId, { base64: await shrinkPhoto(asset), isUploaded: false });
+      pendingPhotos.set(photoId, { base64: await downscalePhoto(asset), isUploaded: false });
       result.photoIds.push(photoId);
     } catch (error) {
       result.refusal = error instanceof RefusalError ? error.refusal : createRefusal('photoUnreadable');

@@ -14,22 +14,30 @@ function finishPasswordChange(): void {
 }
 
 export default function PasswordRoute(): ReactElement {
-  const { control, status, submit } = usePasswordChangeForm(finishPasswordChange);
+  const { control, setFocus, status, submitForm } = usePasswordChangeForm(finishPasswordChange);
   const details = useSignInDetails();
   return (
     <Screen
       title="Change password"
-      footer={<CommandButton command={status} label="Save new password" onPress={submit} />}
+      footer={<CommandButton command={status} label="Save new password" onPress={submitForm} />}
     >
       <Text tone="secondary">Your other devices will be signed out within an hour.</Text>
-      <FormTextField {...PASSWORD_FIELD_PROPS} control={control} name="password" label="Current password" />
+      <FormTextField
+        {...PASSWORD_FIELD_PROPS}
+        control={control}
+        name="password"
+        label="Current password"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('newPassword')}
+      />
       <PasswordResetButton email={details?.email ?? ''} />
       <FormTextField
         {...NEW_PASSWORD_FIELD_PROPS}
         control={control}
         name="newPassword"
         label="New password"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
     </Screen>
   );

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { PhotoPickerNotice } from '@/components/photos/PhotoPickerNotice';
 import { Avatar, Button, Icon, IconButton, Text } from '@/components/ui';
-import { type PhotoPicker, usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
+import { type PhotoOrigin, usePhotoPicker } from '@/hooks/photos/usePhotoPicker';
 import { usePhotoSource } from '@/hooks/photos/usePhotoSource';
 
 interface AvatarFieldProps {
@@ -17,7 +17,7 @@ export function AvatarField({ name, photoId, onChange }: AvatarFieldProps): Reac
   const picker = usePhotoPicker();
   const source = usePhotoSource(photoId, 'thumbnail');
 
-  async function pickAvatar(origin: Parameters<PhotoPicker['selectPhotos']>[0]): Promise<void> {
+  async function pickAvatar(origin: PhotoOrigin): Promise<void> {
     const [pickedId] = await picker.selectPhotos(origin);
     if (pickedId) onChange(pickedId);
   }
@@ -40,6 +40,7 @@ export function AvatarField({ name, photoId, onChange }: AvatarFieldProps): Reac
               accessibilityLabel={photoId ? 'Change photo' : 'Choose photo'}
               variant="secondary"
               isCompact
+              isLoading={picker.isPicking}
               onPress={() => void pickAvatar('library')}
             />
             <IconButton

@@ -8,7 +8,7 @@ import { useEmailChangeForm } from '@/hooks/account/credentialForms';
 
 export function EmailChangeForm(): ReactElement {
   const [recipient, setRecipient] = useState<string | null>(null);
-  const { control, status, submit } = useEmailChangeForm(setRecipient);
+  const { control, setFocus, status, submitForm } = useEmailChangeForm(setRecipient);
 
   if (recipient) {
     return (
@@ -22,9 +22,22 @@ export function EmailChangeForm(): ReactElement {
   }
   return (
     <>
-      <FormTextField {...EMAIL_FIELD_PROPS} control={control} name="email" label="New e-mail" />
-      <FormTextField {...PASSWORD_FIELD_PROPS} control={control} name="password" onSubmitEditing={submit} />
-      <CommandButton command={status} label="Change e-mail" onPress={submit} />
+      <FormTextField
+        {...EMAIL_FIELD_PROPS}
+        control={control}
+        name="email"
+        label="New e-mail"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('password')}
+      />
+      <FormTextField
+        {...PASSWORD_FIELD_PROPS}
+        control={control}
+        name="password"
+        onSubmitEditing={submitForm}
+      />
+      <CommandButton command={status} label="Change e-mail" onPress={submitForm} />
     </>
   );
 }
