@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -17,8 +18,11 @@ function LengthCounter({ length }: { length: number }): ReactElement | null {
   return <FieldMessage error={`${counter}. Shorten it, or send it in parts.`} />;
 }
 
+/** The route parameter `subject`, a listing's title, starts the message. */
 export function MessageComposer({ thread }: { thread: ThreadAddress }): ReactElement {
-  const { text, canSendText, changeText, sendText, sendPhotos } = useComposer(thread);
+  const { subject } = useLocalSearchParams<{ subject?: string }>();
+  const initialText = subject ? `About “${subject}”: ` : '';
+  const { text, canSendText, changeText, sendText, sendPhotos } = useComposer(thread, initialText);
   return (
     <>
       <LengthCounter length={text.trim().normalize().length} />
@@ -26,7 +30,7 @@ export function MessageComposer({ thread }: { thread: ThreadAddress }): ReactEle
         <SendPhotosButton onSend={sendPhotos} />
         <BareInput
           aria-label="Message"
-          placeholder="Write a message"
+          placeholder="Message"
           multiline
           value={text}
           onChangeText={changeText}

@@ -4,17 +4,13 @@ import { type NativeScrollEvent, type NativeSyntheticEvent, View } from 'react-n
 
 import { ThreadRow } from '@/components/chat/ThreadRow';
 import { Button, IconButton } from '@/components/ui';
+import { useMemberId } from '@/contexts/MemberIdContext';
 import type { ChatRow } from '@/shared/chat/rows';
+import { isPinnedAfterScroll, type ScrollPosition } from '@/shared/chat/scrollPosition';
 import type { Deal } from '@/shared/deals/documents';
 
-/** The list follows new messages only within this fraction of its height from the end. */
-const FOLLOW_THRESHOLD = 0.2;
-
-const CONTENT_POSITION = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: FOLLOW_THRESHOLD,
-  animateAutoScrollToBottom: false,
-};
+// FlashList's own autoscroll stops following when a row grows after it was added, as a term card does.
+const CONTENT_POSITION = { startRenderingFromBottom: true };
 
 function getRowType(row: ChatRow): string {
   return row.type === 'day' ? row.type : row.message.kind;
@@ -37,22 +33,37 @@ export function MessageList({ rows, deal, onLoadEarlier }: MessageListProps): Re
   const listRef = useRef<FlashListRef<ChatRow>>(null);
   /** The key of the row that was last when the member scrolled away from the end. Null while at the end. */
   const [lastSeenKey, setLastSeenKey] = useState<string | null>(null);
+  const isPinnedToEnd = useRef(true);
+  const previousPosition = useRef<ScrollPosition | null>(null);
+  const memberId = useMemberId();
   const lastRow = rows.at(-1);
-  const lastOutboxEntryId = lastRow?.type === 'message' ? lastRow.outboxEntry?.id : undefined;
+  const ownLastRowKey =
+    lastRow?.type === 'message' && lastRow.message.senderId === memberId ? lastRow.key : null;
 
   useEffect(() => {
-    if (lastOutboxEntryId) listRef.current?.scrollToEnd({ animated: false });
-  }, [lastOutboxEntryId]);
+    if (!ownLastRowKey) return;
+    isPinnedToEnd.current = true;
+    listRef.current?.scrollToEnd({ animated: false });
+  }, [ownLastRowKey]);
+
+  function handleResize(): void {
+    if (isPinnedToEnd.current) listRef.current?.scrollToEnd({ animated: false });
+  }
 
   function handleScroll({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const { contentSize, contentOffset, layoutMeasurement } = nativeEvent;
-    const distanceToEnd = contentSize.height - contentOffset.y - layoutMeasurement.height;
-    const isAtEnd = distanceToEnd <= layoutMeasurement.height * FOLLOW_THRESHOLD;
-    setLastSeenKey(isAtEnd ? null : (lastSeenKey ?? lastRow?.key ?? null));
+    const position = {
+      offset: contentOffset.y,
+      contentHeight: contentSize.height,
+      distanceToEnd: contentSize.height - contentOffset.y - layoutMeasurement.height,
+    };
+    isPinnedToEnd.current = isPinnedAfterScroll(isPinnedToEnd.current, previousPosition.current, position);
+    previousPosition.current = position;
+    setLastSeenKey(isPinnedToEnd.current ? null : (lastSeenKey ?? lastRow?.key ?? null));
   }
 
   return (
-    <View className="flex-1">
+    <View className="flex-1" onLayout={handleResize}>
       <FlashList
         ref={listRef}
         tabIndex={0}
@@ -71,6 +82,7 @@ export function MessageList({ rows, deal, onLoadEarlier }: MessageListProps): Re
         maintainVisibleContentPosition={CONTENT_POSITION}
         onStartReached={onLoadEarlier}
         onScroll={handleScroll}
+        onContentSizeChange={handleResize}
         keyboardShouldPersistTaps="handled"
       />
       {lastSeenKey !== null && (

@@ -14,8 +14,11 @@ interface Composer {
   sendPhotos: (photoIds: string[]) => void;
 }
 
-/** The text being typed in a thread. It is saved as it changes, so it survives leaving the screen. */
-export function useComposer(thread: ThreadAddress): Composer {
+/**
+ * The text being typed in a thread. It is saved as it changes, so it survives leaving the screen.
+ * `initialText` applies only when no text is saved.
+ */
+export function useComposer(thread: ThreadAddress, initialText: string): Composer {
   const senderId = useMemberId();
   const cacheKey = `composer:${getThreadPath(senderId, thread)}`;
   const [text, setText] = useState('');
@@ -23,9 +26,9 @@ export function useComposer(thread: ThreadAddress): Composer {
 
   useEffect(() => {
     void readCache<string>(senderId, cacheKey).then((savedText = '') => {
-      setText((typedText) => typedText || savedText);
+      setText((typedText) => typedText || savedText || initialText);
     });
-  }, [senderId, cacheKey]);
+  }, [senderId, cacheKey, initialText]);
 
   function changeText(newText: string): void {
     setText(newText);

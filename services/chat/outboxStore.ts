@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { pendingPhotos } from '@/services/photos/pendingPhotos';
 import { parseStoredJson } from '@/services/storage/parseStoredJson';
+import { readStoredText } from '@/services/storage/readStoredText';
 import { type OutboxEntry, outboxEntrySchema } from '@/shared/chat/outboxEntry';
 
 const storedEntrySchema = z.object({ entry: outboxEntrySchema, photoBase64: z.string().optional() });
@@ -20,7 +21,7 @@ function getStorageKey({ senderId, id }: Pick<OutboxEntry, 'senderId' | 'id'>): 
 export async function restoreOutbox(senderId: string): Promise<void> {
   const keyPrefix = getStorageKey({ senderId, id: '' });
   const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-  const texts = await Promise.all(keys.map((key) => AsyncStorage.getItem(key)));
+  const texts = await Promise.all(keys.map(readStoredText));
   const records = texts.flatMap((text) => parseStoredJson(text, storedEntrySchema) ?? []);
   for (const { entry, photoBase64 } of records) {
     if (entry.content.kind === 'photo' && photoBase64) {

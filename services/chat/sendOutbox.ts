@@ -24,8 +24,8 @@ async function attemptDelivery(entry: OutboxEntry): Promise<void> {
   return storeOutboxEntry({ ...entry, delivery: { status: 'failed', reason: refusal.message } });
 }
 
-/** Shows `delivery` on the loaded entry, even when the device cannot store it. */
-function showDelivery(entry: OutboxEntry, delivery: OutboxEntry['delivery']): void {
+/** Sets `delivery` on the loaded entry, even when the device cannot store it. */
+function setDeliveryStatus(entry: OutboxEntry, delivery: OutboxEntry['delivery']): void {
   storeOutboxEntry({ ...entry, delivery }).catch(() => undefined);
 }
 
@@ -33,12 +33,12 @@ function showDelivery(entry: OutboxEntry, delivery: OutboxEntry['delivery']): vo
 export function sendOutboxEntry(entry: OutboxEntry): void {
   if (queuedEntryIds.has(entry.id)) return;
   queuedEntryIds.add(entry.id);
-  showDelivery(entry, { status: 'sending' });
+  setDeliveryStatus(entry, { status: 'sending' });
 
   const threadPath = getThreadPath(entry.senderId, entry.thread);
   const attempt = Promise.resolve(lastAttemptByThread.get(threadPath))
     .then(() => attemptDelivery(entry))
-    .catch(() => showDelivery(entry, { status: 'failed', reason: REFUSALS.messageNotStored }))
+    .catch(() => setDeliveryStatus(entry, { status: 'failed', reason: REFUSALS.messageNotStored }))
     .finally(() => queuedEntryIds.delete(entry.id));
   lastAttemptByThread.set(threadPath, attempt);
 }

@@ -4,13 +4,13 @@ import { useBlockedMemberIds } from '@/hooks/people/useBlockedMemberIds';
 import { getDirectThreadId } from '@/shared/chat/thread';
 import type { Deal } from '@/shared/deals/documents';
 
-export type ThreadClosure = 'memberDeleted' | 'memberBlocked' | 'suspended';
+export type ReadOnlyReason = 'memberDeleted' | 'memberBlocked' | 'suspended';
 
 /**
  * Returns why the member cannot write in a thread, or null. A block by the other member is private to them,
  * so it shows only as the refusal of a message.
  */
-export function useThreadClosure(otherMemberId: string, deal: Deal | null): ThreadClosure | null {
+export function useReadOnlyReason(otherMemberId: string, deal: Deal | null): ReadOnlyReason | null {
   const memberId = useMemberId();
   const { data: user } = useLiveDocument('users', memberId);
   const otherUser = useLiveDocument('users', otherMemberId);
