@@ -1,8 +1,7 @@
 import type { User } from '../account/documents';
-import { formatCount } from '../text/formatCount';
 
+/** Uses no-break spaces, so that a narrow row never splits the rating from its count. */
 export function formatRating({ ratingAvg, ratingCount }: Pick<User, 'ratingAvg' | 'ratingCount'>): string {
-  return ratingCount === 0
-    ? 'No ratings yet'
-    : `★ ${ratingAvg.toFixed(1)} (${formatCount(ratingCount, 'rating')})`;
+  if (ratingCount === 0) return 'No ratings yet';
+  return ['★', ratingAvg.toFixed(1), `(${ratingCount.toLocaleString('en')})`].join('\u00A0');
 }

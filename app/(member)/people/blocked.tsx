@@ -13,7 +13,7 @@ export default function BlockedMembersRoute(): ReactElement {
     <Screen title="Blocked members" body="fixed">
       <PagedList
         layout="rows"
-        list={{ ...status, items: blockedIds, hasMore: false, loadMore: () => undefined }}
+        list={{ ...status, items: blockedIds }}
         getKey={(memberId) => memberId}
         renderItem={(memberId) => (
           <MemberActionRow memberId={memberId}>
