@@ -6,11 +6,25 @@ import { ListingPicture } from '@/components/listings/ListingPicture';
 import { ListingTag } from '@/components/listings/ListingTag';
 import { OwnerActions } from '@/components/listings/OwnerActions';
 import { Card, RouteLine, Tag, Text, Touchable } from '@/components/ui';
+import { useLiveList } from '@/hooks/data/useLiveList';
 import { formatShortDay } from '@/shared/calendar/format';
-import type { Listing } from '@/shared/listings/documents';
+import { buildRequestDealsQuery } from '@/shared/deals/queries';
+import type { ItemRequest, Listing } from '@/shared/listings/documents';
 import { formatOrigin } from '@/shared/listings/format';
 import { getListingPath, getUnitPrice } from '@/shared/listings/listing';
 import { formatAmount } from '@/shared/money/amount';
+import { formatCount } from '@/shared/text/formatCount';
+
+/** Bounds the reads of one card. */
+const MAX_COUNTED_OFFERS = 5;
+
+function OfferCountTag({ request }: { request: ItemRequest }): ReactElement | null {
+  const query = buildRequestDealsQuery(request.buyerId, request.id);
+  const offerCount = useLiveList({ ...query, limit: MAX_COUNTED_OFFERS }).items.length;
+  if (offerCount === 0) return null;
+  const label = offerCount < MAX_COUNTED_OFFERS ? formatCount(offerCount, 'offer') : `${offerCount}+ offers`;
+  return <Tag tone="success" label={label} />;
+}
 
 function OwnListingTag({ listing }: { listing: Listing }): ReactElement {
   if (listing.isHidden) return <Tag tone="danger" label="Hidden" />;
@@ -34,7 +48,10 @@ export function MyListingCard({ listing }: { listing: Listing }): ReactElement {
           className="h-24 w-20 rounded-sm"
         />
         <View className="flex-1 gap-1">
-          <OwnListingTag listing={listing} />
+          <View className="flex-row flex-wrap gap-1">
+            {listing.state === 'open' && <OfferCountTag request={listing} />}
+            <OwnListingTag listing={listing} />
+          </View>
           <Text variant="bodyStrong" numberOfLines={2}>
             {listing.title}
           </Text>

@@ -6,9 +6,11 @@ import { getListingPath, type ListingReference } from '@/shared/listings/listing
 
 interface SaveListingButtonProps {
   listing: ListingReference & { title: string };
+  /** `outlined` stands out over a picture. */
+  variant?: 'outlined' | 'plain';
 }
 
-export function SaveListingButton({ listing }: SaveListingButtonProps): ReactElement {
+export function SaveListingButton({ listing, variant = 'outlined' }: SaveListingButtonProps): ReactElement {
   const { listingPaths, toggleSaved } = useSavedListings();
   const isSaved = listingPaths.includes(getListingPath(listing));
 
@@ -21,7 +23,7 @@ export function SaveListingButton({ listing }: SaveListingButtonProps): ReactEle
     <IconButton
       icon={isSaved ? 'heart' : 'heart-outline'}
       tone={isSaved ? 'danger' : 'ink'}
-      variant="outlined"
+      variant={variant}
       label={`${isSaved ? 'Unsave' : 'Save'} ${listing.title}`}
       onPress={() => void handlePress()}
     />

@@ -16,8 +16,9 @@ import { createRefusal, isRetryable } from '@/shared/refusals';
 interface DraftEditorOptions<Name extends DraftCommandName, Values extends FieldValues, Output> {
   commandName: Name;
   form: UseFormReturn<Values, unknown, Output>;
-  /** The draft to open. Without it, the editor offers to resume the latest unfinished one. */
+  /** The draft to open. Without it or `isPrefilled`, the editor offers to resume the latest unfinished one. */
   draftId?: string;
+  isPrefilled?: boolean;
   /** Names the draft in lists. */
   getTitle: (values: Values) => string;
 }
@@ -41,6 +42,7 @@ export function useDraftEditor<Name extends DraftCommandName, Values extends Fie
   commandName,
   form,
   draftId,
+  isPrefilled = false,
   getTitle,
 }: DraftEditorOptions<Name, Values, Output>): DraftEditor<Name> {
   const memberId = useMemberId();
@@ -50,7 +52,7 @@ export function useDraftEditor<Name extends DraftCommandName, Values extends Fie
     drafts.find(({ id, status }) => id === draftId && status !== 'sent'),
   );
   const [resumableDraft, setResumableDraft] = useState(
-    draftId ? undefined : drafts.find((draft) => !isSubmitted(draft)),
+    draftId || isPrefilled ? undefined : drafts.find((draft) => !isSubmitted(draft)),
   );
   const [status, setStatus] = useState<CommandStatus>({
     isPending: false,

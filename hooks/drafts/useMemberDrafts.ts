@@ -9,12 +9,12 @@ export type { Draft, DraftCommandName };
 /** Returns the member's drafts for one command, newest first. */
 export function useMemberDrafts(commandName: DraftCommandName): {
   drafts: Draft[];
-  discard: typeof discardDraft;
+  discardDraft: typeof discardDraft;
 } {
   const memberId = useMemberId();
   const loadedDrafts = useStore(draftStore, (state) => state.drafts);
   const drafts = loadedDrafts.filter(
     (draft) => draft.memberId === memberId && draft.commandName === commandName,
   );
-  return { drafts, discard: discardDraft };
+  return { drafts, discardDraft };
 }

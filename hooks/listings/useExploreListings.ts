@@ -29,8 +29,8 @@ function useExploreSource(
   criteria: ExploreCriteria,
 ): ReturnType<typeof getExploreSource> | null {
   const searchText = getSearchText(criteria);
-  const [settledSearchText] = useDebounce(searchText, SERVER_SEARCH_DELAY_MS);
-  const isTyping = searchText !== '' && searchText !== settledSearchText;
+  const [debouncedSearchText] = useDebounce(searchText, SERVER_SEARCH_DELAY_MS);
+  const isTyping = searchText !== '' && searchText !== debouncedSearchText;
   return useMemo(
     () => (isTyping ? null : getExploreSource(memberId, planExploreQueries(criteria))),
     [isTyping, memberId, criteria],

@@ -20,7 +20,7 @@ export function getSearchText({ query }: ExploreCriteria): string {
 }
 
 /** True when there is a search or any filter. */
-export function isNarrowed(criteria: ExploreCriteria): boolean {
+export function hasSearchOrFilters(criteria: ExploreCriteria): boolean {
   return getSearchText(criteria) !== '' || hasFilters(criteria.filters);
 }
 

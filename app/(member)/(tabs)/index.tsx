@@ -13,7 +13,7 @@ const RESULTS_DELAY_MS = 30;
 
 export default function ExploreRoute(): ReactElement {
   const controls = useExploreCriteria();
-  const [settledControls] = useDebounce(controls, RESULTS_DELAY_MS);
+  const [debouncedControls] = useDebounce(controls, RESULTS_DELAY_MS);
 
   const actions = (
     <>
@@ -30,7 +30,7 @@ export default function ExploreRoute(): ReactElement {
   return (
     <Screen header="tab" title="Explore" body="fixed" actions={actions}>
       <SearchBar controls={controls} />
-      <ExploreResults controls={settledControls} />
+      <ExploreResults controls={debouncedControls} />
     </Screen>
   );
 }

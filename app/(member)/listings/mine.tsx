@@ -8,6 +8,7 @@ import { EmptyState, IconButton, PagedList, Screen, SegmentedControl } from '@/c
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { useMemberDrafts } from '@/hooks/drafts/useMemberDrafts';
+import { useIsOffline } from '@/hooks/useIsOffline';
 import { PUBLISH_COMMAND_NAMES } from '@/shared/listings/commands';
 import { KIND_OPTIONS } from '@/shared/listings/filters';
 import { LISTING_COLLECTIONS, type ListingCollection } from '@/shared/listings/listing';
@@ -34,6 +35,8 @@ export default function MyListingsRoute(): ReactElement {
   const list = useLiveList<ListingCollection>(buildQuery(useMemberId()));
   const { drafts } = useMemberDrafts(PUBLISH_COMMAND_NAMES[kind]);
   const { actionLabel, ...emptyState } = EMPTY_STATES[kind];
+  // Below a draft that was just queued, the list's offline error would read as a failure to save it.
+  const hidesError = useIsOffline() && drafts.length > 0;
 
   function openEditor(): void {
     router.push(`/${LISTING_COLLECTIONS[kind]}/new`);
@@ -54,7 +57,7 @@ export default function MyListingsRoute(): ReactElement {
       />
       <PagedList
         key={kind}
-        list={list}
+        list={hidesError ? { ...list, error: null } : list}
         header={<DraftList commandName={PUBLISH_COMMAND_NAMES[kind]} />}
         getKey={({ id }) => id}
         renderItem={(listing) => <MyListingCard listing={listing} />}

@@ -13,12 +13,7 @@ export default function SavedListingsRoute(): ReactElement {
     <Screen title="Saved listings" body="fixed">
       <PagedList
         layout="grid"
-        list={{
-          ...status,
-          items: parseListingPaths(listingPaths).reverse(),
-          hasMore: false,
-          loadMore: () => undefined,
-        }}
+        list={{ ...status, items: parseListingPaths(listingPaths).reverse() }}
         getKey={getListingPath}
         renderItem={(listing) => <SavedListingCard {...listing} />}
         empty={

@@ -37,7 +37,10 @@ export function ListingOverview({ listing, children }: ListingOverviewProps): Re
             {formatAmount(itemPrice, currency)}
             {quantity > 1 && <Text tone="secondary"> × {quantity}</Text>}
           </Text>
-          <Tag tone="success" label={`+ ${formatAmount(reward, currency)} reward`} />
+          <Tag
+            tone={listing.kind === 'request' ? 'success' : 'neutral'}
+            label={`+ ${formatAmount(reward, currency)} reward`}
+          />
         </View>
         <Text variant="title" selectable>
           {title}

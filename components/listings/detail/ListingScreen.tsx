@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
 import { RequestOffers } from '@/components/deals/RequestOffers';
 import { ListingOverview } from '@/components/listings/detail/ListingOverview';
@@ -35,11 +34,7 @@ function ListingDetail({ listing }: { listing: Listing }): ReactElement {
   return (
     <Screen
       title={(isOwner ? OWNER_TITLES : VISITOR_TITLES)[listing.kind]}
-      actions={
-        <View className="pr-2.5">
-          <SaveListingButton listing={listing} />
-        </View>
-      }
+      actions={!isOwner && <SaveListingButton listing={listing} variant="plain" />}
       footer={
         isOwner ? (
           <OwnerActions listing={listing} onDeleted={navigateBack} />

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { BuyButton } from '@/components/deals/BuyButton';
-import { MakeOfferButton } from '@/components/deals/MakeOfferButton';
+import { OpenDealButton } from '@/components/deals/terms/OpenDealButton';
 import { Button } from '@/components/ui';
+import { getChatLink } from '@/shared/chat/thread';
 import type { Listing } from '@/shared/listings/documents';
 import { getListingOwnerId } from '@/shared/listings/listing';
+
+const MIN_DEAL_BUTTON_WIDTH = 144;
 
 interface VisitorActionsProps {
   listing: Listing;
@@ -14,18 +16,21 @@ interface VisitorActionsProps {
 }
 
 export function VisitorActions({ listing, isAvailable }: VisitorActionsProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+
+  function openChat(): void {
+    const pathname = getChatLink({ recipientId: getListingOwnerId(listing) });
+    router.push({ pathname, params: { subject: listing.title } });
+  }
+
   return (
     <View className="flex-row flex-wrap items-start gap-2">
-      <Button
-        label="Message"
-        variant="secondary"
-        className="grow"
-        onPress={() => router.push(`/chats/${getListingOwnerId(listing)}`)}
-      />
-      {isAvailable && listing.kind === 'request' && (
-        <MakeOfferButton request={listing} className="grow-[3] basis-36" />
+      <Button label="Message" variant="secondary" className="grow" onPress={openChat} />
+      {isAvailable && (
+        <View className="shrink grow-[3]" style={{ flexBasis: MIN_DEAL_BUTTON_WIDTH * fontScale }}>
+          <OpenDealButton listing={listing} />
+        </View>
       )}
-      {isAvailable && listing.kind === 'offer' && <BuyButton offer={listing} className="grow-[3] basis-36" />}
     </View>
   );
 }

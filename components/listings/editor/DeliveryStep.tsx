@@ -5,7 +5,7 @@ import type { EditorStepProps } from '@/components/listings/editor/editorStep';
 import { CityField } from '@/components/places/CityField';
 import { CountryField } from '@/components/places/CountryField';
 import { TripField } from '@/components/trips/TripField';
-import { DayField, Text } from '@/components/ui';
+import { DayField } from '@/components/ui';
 import { CATEGORIES } from '@/data/categories';
 import { useFieldBinding } from '@/hooks/listings/useFieldBinding';
 import { useNow } from '@/hooks/useNow';
@@ -33,7 +33,6 @@ export function DeliveryStep({ kind, form }: EditorStepProps): ReactElement {
 
   return (
     <>
-      <Text variant="title">{kind === 'request' ? 'Where and by when?' : 'Where are you taking it?'}</Text>
       {kind === 'offer' && (
         <TripField
           {...tripId}

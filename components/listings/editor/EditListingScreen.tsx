@@ -2,9 +2,11 @@ import { type ReactElement, useState } from 'react';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { DiscardChangesGuard } from '@/components/commands/DiscardChangesGuard';
-import { ListingEditor } from '@/components/listings/editor/ListingEditor';
+import { DeliveryStep } from '@/components/listings/editor/DeliveryStep';
+import { ItemStep } from '@/components/listings/editor/ItemStep';
+import { PriceStep } from '@/components/listings/editor/PriceStep';
 import { ListingDocumentView } from '@/components/listings/ListingDocumentView';
-import { navigateBack, showToast } from '@/components/ui';
+import { navigateBack, Screen, showToast, Text } from '@/components/ui';
 import { useOwnListing } from '@/hooks/listings/useListing';
 import { useEditListing } from '@/hooks/listings/useListingCommands';
 import { useListingForm } from '@/hooks/listings/useListingForm';
@@ -17,6 +19,7 @@ import type { ListingInput } from '@/shared/listings/schemas';
 
 const TITLES = { request: 'Edit request', offer: 'Edit item' };
 
+/** Shows every field on one page, so that a single change can be saved at once. */
 function ExistingListingEditor({ listing }: { listing: Listing }): ReactElement {
   const { locale } = useDeviceRegion();
   const command = useEditListing(listing);
@@ -29,19 +32,28 @@ function ExistingListingEditor({ listing }: { listing: Listing }): ReactElement 
     navigateBack();
   }
 
+  // The invalid field may be scrolled out of view.
+  const submitForm = form.handleSubmit(saveListing, (errors) => {
+    const message = Object.values(errors)[0]?.message;
+    if (message) showToast(message, 'danger');
+  });
+
   return (
-    <>
-      <ListingEditor
-        kind={listing.kind}
-        form={form}
-        title={TITLES[listing.kind]}
-        refusal={command.refusal}
-        renderSubmitButton={(input) => (
-          <CommandButton label="Save changes" command={command} onPress={() => void saveListing(input)} />
-        )}
-      />
+    <Screen
+      title={TITLES[listing.kind]}
+      footer={<CommandButton label="Save changes" command={command} onPress={() => void submitForm()} />}
+    >
+      <ItemStep kind={listing.kind} form={form} />
+      <Text variant="heading" className="mt-2">
+        Delivery
+      </Text>
+      <DeliveryStep kind={listing.kind} form={form} />
+      <Text variant="heading" className="mt-2">
+        Price
+      </Text>
+      <PriceStep kind={listing.kind} form={form} />
       <DiscardChangesGuard hasChanges={form.formState.isDirty} />
-    </>
+    </Screen>
   );
 }
 

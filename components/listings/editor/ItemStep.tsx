@@ -5,7 +5,6 @@ import { FormTextField } from '@/components/commands/FormTextField';
 import { CategoryField } from '@/components/listings/editor/CategoryField';
 import type { EditorStepProps } from '@/components/listings/editor/editorStep';
 import { PhotosField } from '@/components/photos/PhotosField';
-import { Text } from '@/components/ui';
 import { useFieldBinding } from '@/hooks/listings/useFieldBinding';
 import { LIMITS } from '@/shared/limits';
 import { getProductHost, readProductUrl } from '@/shared/listings/productUrl';
@@ -28,7 +27,6 @@ export function ItemStep({ kind, form }: EditorStepProps): ReactElement {
 
   return (
     <>
-      <Text variant="title">{kind === 'request' ? 'What would you like?' : 'What can you bring?'}</Text>
       <FormTextField
         control={control}
         name="title"
@@ -67,7 +65,7 @@ export function ItemStep({ kind, form }: EditorStepProps): ReactElement {
         name="description"
         label="Description (optional)"
         placeholder={
-          kind === 'request' ? 'Colour, where to find it, with or without the box' : 'What makes it special'
+          kind === 'request' ? 'Color, where to find it, with or without the box' : 'What makes it special'
         }
         multiline
         characterLimit={LIMITS.descriptionLength}

@@ -1,9 +1,9 @@
 import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import type { ReactElement } from 'react';
+import * as z from 'zod';
 
-import { PublishButton } from '@/components/drafts/PublishButton';
 import { ResumeDraftSheet } from '@/components/drafts/ResumeDraftSheet';
-import { ListingEditor } from '@/components/listings/editor/ListingEditor';
+import { ListingWizard } from '@/components/listings/editor/ListingWizard';
 import { DocumentSkeleton, Screen, showToast } from '@/components/ui';
 import { useDraftEditor } from '@/hooks/drafts/useDraftEditor';
 import { useListingForm } from '@/hooks/listings/useListingForm';
@@ -17,19 +17,34 @@ import type { ListingInput } from '@/shared/listings/schemas';
 const TITLES = { request: 'Post a request', offer: 'Offer an item' };
 const PUBLISHED_MESSAGES = { request: 'Your request is live.', offer: 'Your item is live.' };
 
+/** `draftId` resumes a draft. The other parameters prefill a new listing. */
+const routeParamsSchema = z
+  .object({ draftId: z.string(), sourceId: z.string(), tripId: z.string(), title: z.string() })
+  .partial()
+  .catch({});
+
 interface NewListingEditorProps {
   kind: ListingKind;
   initialValues: ListingFormValues;
   draftId: string | undefined;
+  isPrefilled: boolean;
+  onSubmit: (input: ListingInput) => void;
 }
 
-function NewListingEditor({ kind, initialValues, draftId }: NewListingEditorProps): ReactElement {
+function NewListingEditor({
+  kind,
+  initialValues,
+  draftId,
+  isPrefilled,
+  onSubmit,
+}: NewListingEditorProps): ReactElement {
   const navigation = useNavigation();
   const form = useListingForm(kind, initialValues);
   const commandName = PUBLISH_COMMAND_NAMES[kind];
-  const editor = useDraftEditor({ commandName, form, draftId, getTitle: ({ title }) => title });
+  const editor = useDraftEditor({ commandName, form, draftId, isPrefilled, getTitle: ({ title }) => title });
 
   async function publishListing(input: ListingInput): Promise<void> {
+    onSubmit(input);
     const outcome = await editor.submitDraft(input);
     if (outcome?.status === 'published') showToast(PUBLISHED_MESSAGES[kind], 'success');
     // The member may have left the editor during a slow upload.
@@ -45,28 +60,21 @@ function NewListingEditor({ kind, initialValues, draftId }: NewListingEditorProp
 
   return (
     <>
-      <ListingEditor
+      <ListingWizard
         kind={kind}
         form={form}
         title={TITLES[kind]}
-        refusal={editor.refusal}
-        renderSubmitButton={(input) => (
-          <PublishButton label="Publish" editor={editor} onPress={() => void publishListing(input)} />
-        )}
+        publishStatus={editor}
+        onPublish={(input) => void publishListing(input)}
       />
       <ResumeDraftSheet editor={editor} />
     </>
   );
 }
 
-/** Route parameters: `draftId` resumes a draft, `sourceId` posts a listing again, `tripId` links an offer to a trip. */
 export function NewListingScreen({ kind }: { kind: ListingKind }): ReactElement {
-  const { draftId, sourceId, tripId } = useLocalSearchParams<{
-    draftId?: string;
-    sourceId?: string;
-    tripId?: string;
-  }>();
-  const initialValues = useNewListingValues(kind, sourceId, tripId);
+  const { draftId, ...prefill } = routeParamsSchema.parse(useLocalSearchParams());
+  const { initialValues, saveDefaults } = useNewListingValues(kind, prefill);
   if (!initialValues) {
     return (
       <Screen title={TITLES[kind]}>
@@ -74,8 +82,13 @@ export function NewListingScreen({ kind }: { kind: ListingKind }): ReactElement 
       </Screen>
     );
   }
-  // An id that names no draft keeps a prefilled editor from offering to resume an unrelated one.
   return (
-    <NewListingEditor kind={kind} initialValues={initialValues} draftId={draftId ?? sourceId ?? tripId} />
+    <NewListingEditor
+      kind={kind}
+      initialValues={initialValues}
+      draftId={draftId}
+      isPrefilled={Object.values(prefill).some(Boolean)}
+      onSubmit={saveDefaults}
+    />
   );
 }

@@ -7,7 +7,7 @@ import { DealSum } from '@/components/deals/terms/DealSum';
 import type { EditorStepProps } from '@/components/listings/editor/editorStep';
 import { CurrencyField } from '@/components/money/CurrencyField';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
-import { Card, Chip, Text } from '@/components/ui';
+import { Card, Chip } from '@/components/ui';
 import { useFieldBinding } from '@/hooks/listings/useFieldBinding';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import { computeTotal } from '@/shared/deals/terms';
@@ -35,7 +35,6 @@ export function PriceStep({ kind, form }: EditorStepProps): ReactElement {
 
   return (
     <>
-      <Text variant="title">What does it cost?</Text>
       <CurrencyField {...currencyField} />
       <FormTextField
         control={control}

@@ -6,7 +6,7 @@ import { FilterBar } from '@/components/listings/explore/FilterBar';
 import { SearchAlertButton } from '@/components/people/SearchAlertButton';
 import { Button, SegmentedControl } from '@/components/ui';
 import type { ExploreControls } from '@/hooks/listings/useExploreCriteria';
-import { getSearchText, isNarrowed } from '@/shared/listings/exploreCriteria';
+import { getSearchText, hasSearchOrFilters } from '@/shared/listings/exploreCriteria';
 import { KIND_OPTIONS } from '@/shared/listings/filters';
 
 const KIND_SEGMENTS = [{ value: 'all', label: 'All' } as const, ...KIND_OPTIONS];
@@ -37,7 +37,7 @@ export const ExploreFilters = memo(function ExploreFilters({
         className="mx-4 mb-1"
       />
       <FilterBar controls={controls} defaultCurrency={defaultCurrency} />
-      {isNarrowed(criteria) && (
+      {hasSearchOrFilters(criteria) && (
         <View className="flex-row flex-wrap items-start justify-between px-1">
           <SearchAlertButton criteria={criteria} />
           <Button label="Reset" icon="close" variant="quiet" isCompact onPress={resetCriteria} />

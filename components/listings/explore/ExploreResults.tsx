@@ -10,7 +10,7 @@ import type { ExploreControls } from '@/hooks/listings/useExploreCriteria';
 import { useExploreListings } from '@/hooks/listings/useExploreListings';
 import { useIsNewMember } from '@/hooks/listings/useIsNewMember';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
-import { isNarrowed } from '@/shared/listings/exploreCriteria';
+import { hasSearchOrFilters } from '@/shared/listings/exploreCriteria';
 import { getListingPath } from '@/shared/listings/listing';
 import { selectCurrency } from '@/shared/listings/selectCurrency';
 
@@ -23,7 +23,7 @@ export const ExploreResults = memo(function ExploreResults({ controls }: Explore
   const { criteria } = controls;
   const list = useExploreListings(criteria);
   const { currency } = useDeviceRegion();
-  const showsPrompts = useIsNewMember() && !isNarrowed(criteria);
+  const showsPrompts = useIsNewMember() && !hasSearchOrFilters(criteria);
 
   const header = (
     <View className="gap-3 pt-1">

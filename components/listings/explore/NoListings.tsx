@@ -4,14 +4,18 @@ import type { ReactElement } from 'react';
 import { EmptyState } from '@/components/ui';
 import type { ExploreControls } from '@/hooks/listings/useExploreCriteria';
 import { useIsOffline } from '@/hooks/useIsOffline';
-import { isNarrowed } from '@/shared/listings/exploreCriteria';
+import { getSearchText, hasSearchOrFilters } from '@/shared/listings/exploreCriteria';
 
 export function NoListings({ controls }: { controls: ExploreControls }): ReactElement {
   const isOffline = useIsOffline();
-  const clearAction = isNarrowed(controls.criteria)
+  const clearAction = hasSearchOrFilters(controls.criteria)
     ? { label: 'Clear filters', onPress: controls.resetCriteria }
     : undefined;
-  const askAction = { label: 'Ask travelers for it', onPress: () => router.push('/requests/new') };
+  const askAction = {
+    label: 'Ask travelers for it',
+    onPress: () =>
+      router.push({ pathname: '/requests/new', params: { title: getSearchText(controls.criteria) } }),
+  };
 
   if (isOffline) {
     return (

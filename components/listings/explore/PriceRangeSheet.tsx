@@ -49,11 +49,11 @@ function PriceRangeForm({ initialRange, onApply }: PriceRangeFormProps): ReactEl
         <FormTextField control={control} name="min" label="Minimum" inputMode="decimal" />
         <FormTextField control={control} name="max" label="Maximum" inputMode="decimal" />
       </FieldRow>
-      <View className="flex-row gap-3">
-        <Button label="Any price" variant="secondary" className="flex-1" onPress={() => onApply(null)} />
+      <View className="flex-row flex-wrap gap-3">
+        <Button label="Any price" variant="secondary" className="grow" onPress={() => onApply(null)} />
         <Button
           label="Apply"
-          className="flex-1"
+          className="grow"
           onPress={() => void handleSubmit((range) => onApply(range))()}
         />
       </View>

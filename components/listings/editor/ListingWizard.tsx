@@ -1,35 +1,42 @@
 import type { ReactElement } from 'react';
 
+import { PublishButton } from '@/components/drafts/PublishButton';
 import { ListingOverview } from '@/components/listings/detail/ListingOverview';
 import { DeliveryStep } from '@/components/listings/editor/DeliveryStep';
 import type { EditorStepProps } from '@/components/listings/editor/editorStep';
 import { ItemStep } from '@/components/listings/editor/ItemStep';
 import { PriceStep } from '@/components/listings/editor/PriceStep';
-import { Button, IconButton, navigateBack, Screen, StepProgress } from '@/components/ui';
+import { Button, IconButton, navigateBack, Screen, StepProgress, Text } from '@/components/ui';
+import type { CommandStatus } from '@/hooks/commands/useCommand';
 import { EDITOR_STEP_NAMES, useEditorSteps } from '@/hooks/listings/useEditorSteps';
 import { buildListingContent } from '@/shared/listings/listingFields';
 import type { ListingInput } from '@/shared/listings/schemas';
-import type { Refusal } from '@/shared/refusals';
 
-const STEP_COMPONENTS = [ItemStep, DeliveryStep, PriceStep];
+const INPUT_STEPS = [
+  { Fields: ItemStep, headings: { request: 'What would you like?', offer: 'What can you bring?' } },
+  { Fields: DeliveryStep, headings: { request: 'Where and by when?', offer: 'Where are you taking it?' } },
+  { Fields: PriceStep, headings: { request: 'What does it cost?', offer: 'What is your price?' } },
+];
 
-interface ListingEditorProps extends EditorStepProps {
+interface ListingWizardProps extends EditorStepProps {
   title: string;
-  /** The server's latest refusal. */
-  refusal: Refusal | null;
-  renderSubmitButton: (input: ListingInput) => ReactElement;
+  publishStatus: CommandStatus;
+  onPublish: (input: ListingInput) => void;
 }
 
-/** Three short steps and a preview, for a new or an existing listing of either kind. */
-export function ListingEditor({
+/** Three short steps and a preview, for a new listing of either kind. */
+export function ListingWizard({
   kind,
   form,
   title,
-  refusal,
-  renderSubmitButton,
-}: ListingEditorProps): ReactElement {
-  const { stepIndex, previewInput, openNextStep, openPreviousStep } = useEditorSteps(form, refusal);
-  const Step = STEP_COMPONENTS[stepIndex];
+  publishStatus,
+  onPublish,
+}: ListingWizardProps): ReactElement {
+  const { stepIndex, previewInput, openNextStep, openPreviousStep } = useEditorSteps(
+    form,
+    publishStatus.refusal,
+  );
+  const inputStep = INPUT_STEPS[stepIndex];
   const isFirstStep = stepIndex === 0;
 
   return (
@@ -41,14 +48,19 @@ export function ListingEditor({
       actions={!isFirstStep && <IconButton icon="close" label="Leave editor" onPress={navigateBack} />}
       footer={
         previewInput ? (
-          renderSubmitButton(previewInput)
+          <PublishButton label="Publish" editor={publishStatus} onPress={() => onPublish(previewInput)} />
         ) : (
           <Button label="Continue" onPress={() => void openNextStep()} />
         )
       }
     >
       <StepProgress steps={EDITOR_STEP_NAMES} currentIndex={stepIndex} />
-      {Step && <Step kind={kind} form={form} />}
+      {inputStep && (
+        <>
+          <Text variant="title">{inputStep.headings[kind]}</Text>
+          <inputStep.Fields kind={kind} form={form} />
+        </>
+      )}
       {previewInput && <ListingOverview listing={buildListingContent(previewInput)} />}
     </Screen>
   );
