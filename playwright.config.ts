@@ -10,7 +10,6 @@ process.env.VALISA_BROWSER_RUN_ID ??= String(process.pid);
 const timeoutFactor = stackName === 'dev' ? 2 : 1;
 
 const EMPTY_DATABASE_TESTS = 'emptyMarketplace.spec.ts';
-const MOVED_CLOCK_TAG = /@moved-clock/;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -18,15 +17,15 @@ export default defineConfig({
   reporter: 'list',
   forbidOnly: Boolean(process.env.CI),
   retries: 0,
-  // Only the `app` project may run on more workers, as it does in `npm test`.
+  // The tests share one movable clock. Also, while commits overlap, a listener on the emulator can miss the
+  // creation of its document.
   workers: 1,
   timeout: 90_000 * timeoutFactor,
   expect: { timeout: 15_000 * timeoutFactor },
   // One worker runs the projects in this order.
   projects: [
     { name: 'empty database', testMatch: EMPTY_DATABASE_TESTS },
-    { name: 'moved clock', grep: MOVED_CLOCK_TAG },
-    { name: 'app', testIgnore: EMPTY_DATABASE_TESTS, grepInvert: MOVED_CLOCK_TAG },
+    { name: 'app', testIgnore: EMPTY_DATABASE_TESTS },
   ],
   use: {
     baseURL: origins.app,

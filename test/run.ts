@@ -16,8 +16,7 @@ interface Suite {
 
 async function runBrowserTests(): Promise<void> {
   await clearEmulatorProject(PROJECT_ID);
-  await runProgram('playwright', ['test', '--project', 'empty database', 'moved clock']);
-  await runProgram('playwright', ['test', '--project', 'app', '--workers', '2']);
+  await runProgram('playwright', ['test']);
 }
 
 const SUITES: Record<string, Suite> = {

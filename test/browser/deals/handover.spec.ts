@@ -21,22 +21,24 @@ test('Acceptance check 6: scanning the buyer’s QR delivers the deal and opens 
   expect(await readDeal(dealId)).toMatchObject({ state: 'delivered', paymentStatus: 'released' });
 });
 
-test(
-  'Acceptance check 7: a token older than 15 minutes is expired, and the deal is unchanged',
-  { tag: '@moved-clock' },
-  async ({ buyer, traveler, openPage, fakeCamera, advanceClock }) => {
-    const dealId = await playDeal(buyer, traveler, 'in_transit');
-    const buyerPage = await openPage(buyer, { route: `/deals/${dealId}/show-qr` });
-    await fakeCamera.showImage(await captureQr(buyerPage));
-    const dealBeforeScan = await readDeal(dealId);
-    await advanceClock(16 * MINUTE_MS);
+test('Acceptance check 7: a token older than 15 minutes is expired, and the deal is unchanged', async ({
+  buyer,
+  traveler,
+  openPage,
+  fakeCamera,
+  advanceClock,
+}) => {
+  const dealId = await playDeal(buyer, traveler, 'in_transit');
+  const buyerPage = await openPage(buyer, { route: `/deals/${dealId}/show-qr` });
+  await fakeCamera.showImage(await captureQr(buyerPage));
+  const dealBeforeScan = await readDeal(dealId);
+  await advanceClock(16 * MINUTE_MS);
 
-    const travelerPage = await openPage(traveler, { route: `/deals/${dealId}/scan-qr`, camera: 'granted' });
+  const travelerPage = await openPage(traveler, { route: `/deals/${dealId}/scan-qr`, camera: 'granted' });
 
-    await expect(findText(travelerPage, 'Code expired, ask the buyer to refresh')).toBeVisible();
-    expect(await readDeal(dealId)).toEqual(dealBeforeScan);
-  },
-);
+  await expect(findText(travelerPage, 'Code expired, ask the buyer to refresh')).toBeVisible();
+  expect(await readDeal(dealId)).toEqual(dealBeforeScan);
+});
 
 test('Acceptance check 8: with the camera denied, the 6-digit code delivers the deal', async ({
   buyer,

@@ -5,6 +5,26 @@ import { ScriptError } from '@/scripts/runScript';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** This list replaces Playwright's own, because Chromium reads only the last --disable-features flag. */
+const DISABLED_FEATURES = [
+  // Extra renderer processes, which cost about two CPU seconds for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // Background traffic.
+  'AimEnabled',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  // Playwright's navigation, routing and shutdown need these off.
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'PaintHolding',
+];
+
 export function findChromium(): string {
   const commands = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : CHROMIUM_COMMANDS;
   const executablePath = commands.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
@@ -24,6 +44,7 @@ export function buildLaunchOptions(extraArgs: string[] = []): LaunchOptions {
       '--disable-sync',
       '--disable-quic',
       '--disable-gpu',
+      `--disable-features=${DISABLED_FEATURES.join(',')}`,
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
       ...extraArgs,
     ],
