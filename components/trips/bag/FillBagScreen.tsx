@@ -13,7 +13,7 @@ import type { Trip } from '@/shared/trips/documents';
 import { explainNoMatches, formatTripRoute } from '@/shared/trips/format';
 import { formatWeight, getRemainingGrams } from '@/shared/trips/weight';
 
-const SEARCH_LIMITS = { targetMatchCount: 500, maxCandidateCount: 1000 };
+const SEARCH_LIMITS = { targetMatchCount: 500, maxCandidateCount: 500 };
 
 function describePlan({ isWeightEstimated }: BagPlan): string {
   const estimateNote =
@@ -65,7 +65,8 @@ export function FillBagScreen({ trip }: { trip: Trip }): ReactElement {
   return (
     <Screen title="Fill my bag" body="fixed">
       <PagedList
-        list={{ ...matches, items: [...plan.requests, ...otherRequests] }}
+        // With few matches the end of the list stays in view, so automatic loading would read every candidate.
+        list={{ ...matches, items: [...plan.requests, ...otherRequests], isAutoLoadPaused: true }}
         getKey={({ id }) => id}
         renderItem={renderRequest}
         header={matches.items.length > 0 ? header : undefined}
