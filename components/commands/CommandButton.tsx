@@ -7,6 +7,8 @@ import type { CommandStatus } from '@/hooks/commands/useCommand';
 import { useIsOffline } from '@/hooks/useIsOffline';
 import { REFUSALS } from '@/shared/refusals';
 
+export type ButtonAppearance = Pick<ComponentProps<typeof Button>, 'variant' | 'isCompact' | 'className'>;
+
 interface CommandButtonProps extends Omit<ComponentProps<typeof Button>, 'isLoading'> {
   /** Omitted for a button that only leads to a step that needs a connection. */
   command?: CommandStatus;

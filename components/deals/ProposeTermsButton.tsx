@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { ButtonAppearance } from '@/components/deals/terms/OpenDealButton';
+import type { ButtonAppearance } from '@/components/commands/CommandButton';
 import { TermsSheet } from '@/components/deals/terms/TermsSheet';
 import { Button } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';

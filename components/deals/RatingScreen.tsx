@@ -6,10 +6,9 @@ import { CommandButton } from '@/components/commands/CommandButton';
 import { DiscardChangesGuard } from '@/components/commands/DiscardChangesGuard';
 import { FormTextField } from '@/components/commands/FormTextField';
 import { ReleasedNotice } from '@/components/deals/handover/ReleasedNotice';
-import { returnToDeal } from '@/components/deals/returnToDeal';
 import { StepUnavailable } from '@/components/deals/StepUnavailable';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
-import { Button, FieldMessage, Screen, showToast, StarsInput, Text } from '@/components/ui';
+import { Button, FieldMessage, navigateBack, Screen, showToast, StarsInput, Text } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
@@ -34,7 +33,7 @@ export function RatingScreen({ deal }: { deal: Deal }): ReactElement {
     if (!(await rateDeal.run({ ...rating, dealId: deal.id }))) return;
     setIsSent(true);
     showToast('Thank you for your rating', 'success');
-    returnToDeal(deal.id);
+    navigateBack();
   });
 
   // The member's own rating reaches the listener before this screen has closed.
@@ -45,7 +44,7 @@ export function RatingScreen({ deal }: { deal: Deal }): ReactElement {
   const footer = (
     <>
       <CommandButton label="Send rating" command={rateDeal} onPress={() => void sendRating()} />
-      <Button label="Later" variant="quiet" isCompact onPress={() => returnToDeal(deal.id)} />
+      <Button label="Later" variant="quiet" isCompact onPress={navigateBack} />
     </>
   );
   return (

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { DealStateTag } from '@/components/deals/DealStateTag';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
-import { Button, Card, ErrorState, ListSkeleton, Section, SegmentedControl, Text } from '@/components/ui';
+import { ListStatus } from '@/components/trips/ListStatus';
+import { Card, Section, SegmentedControl, Text } from '@/components/ui';
 import { useRequestOffers } from '@/hooks/deals/useRequestOffers';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import { formatDay } from '@/shared/calendar/format';
@@ -53,21 +54,19 @@ function TravelerOfferCard({ deal }: { deal: Deal }): ReactElement {
 /** The buyer's comparison of the travelers' offers on their own request. */
 export function RequestOffers({ request }: { request: ItemRequest }): ReactElement {
   const [order, setOrder] = useState<OfferOrder>('total');
-  const { items, isLoading, error, retry, hasMore, loadMore } = useRequestOffers(request, order);
+  const offers = useRequestOffers(request, order);
   return (
     <Section title="Offers">
-      {items.length > 1 && (
+      {offers.items.length > 1 && (
         <SegmentedControl label="Sort offers" segments={ORDER_SEGMENTS} value={order} onChange={setOrder} />
       )}
-      {items.map((deal) => (
+      {offers.items.map((deal) => (
         <TravelerOfferCard key={deal.id} deal={deal} />
       ))}
-      {hasMore && <Button label="Show more" variant="quiet" onPress={loadMore} />}
-      {isLoading && <ListSkeleton layout="rows" count={2} />}
-      {error !== null && <ErrorState message={error} onRetry={retry} />}
-      {items.length === 0 && !isLoading && error === null && (
-        <Text tone="secondary">No open offers. We will tell you when a traveler makes one.</Text>
-      )}
+      <ListStatus
+        list={offers}
+        empty={<Text tone="secondary">No open offers. We will tell you when a traveler makes one.</Text>}
+      />
     </Section>
   );
 }

@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { DealSum } from '@/components/deals/terms/DealSum';
+import { HandoverTerms } from '@/components/deals/terms/HandoverTerms';
 import { ProposalButtons } from '@/components/deals/terms/ProposalButtons';
 import { TripCapacityNotice } from '@/components/deals/terms/TripCapacityNotice';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
-import { Card, KeyValue, Notice, Skeleton, SkeletonGroup, type StatusTone, Tag, Text } from '@/components/ui';
+import { Card, Notice, Skeleton, SkeletonGroup, type StatusTone, Tag, Text } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
-import { formatLocalTime } from '@/shared/calendar/format';
 import type { Deal, TermProposal } from '@/shared/deals/documents';
 import { getOtherRole } from '@/shared/deals/roles';
 import { computeTotal } from '@/shared/deals/terms';
@@ -20,24 +20,6 @@ const STATUS_TAGS: Record<TermProposal['status'], { label: string; tone: StatusT
   rejected: { label: 'Declined', tone: 'danger' },
   superseded: { label: 'No longer open', tone: 'neutral' },
 };
-
-function HandoverTerm({
-  label,
-  value,
-  previousValue,
-}: {
-  label: string;
-  value: string;
-  previousValue: string;
-}): ReactElement {
-  return (
-    <KeyValue
-      label={label}
-      value={value}
-      previousValue={previousValue === value ? undefined : previousValue}
-    />
-  );
-}
 
 interface TermCardProps {
   deal: Deal;
@@ -77,17 +59,20 @@ export function TermCard({ deal, proposalId, hasButtons = true }: TermCardProps)
         </Text>
         <Tag {...statusTag} />
       </View>
-      <HandoverTerm label="Where" value={proposal.handoverPlace} previousValue={previous.handoverPlace} />
-      <HandoverTerm
-        label="When"
-        value={formatLocalTime(proposal.handoverLocalTime, destCity)}
-        previousValue={formatLocalTime(previous.handoverLocalTime, destCity)}
-      />
+      <HandoverTerms terms={proposal} previousTerms={previous} city={destCity} />
       <DealSum prices={proposal} previousPrices={previous} quantity={quantity} currency={currency} />
-      <Text variant="caption" tone="secondary">
-        This total is final. The traveler pays any tax and duty, and nothing is owed at the handover.
-      </Text>
-      {isPending && <CurrencyNotice currency={currency} amount={computeTotal(proposal, quantity)} />}
+      {(isPending || isAccepted) && (
+        <Text variant="caption" tone="secondary">
+          This total is final. The traveler pays any tax and duty, and nothing is owed at the handover.
+        </Text>
+      )}
+      {isPending && (
+        <CurrencyNotice
+          currency={currency}
+          amount={computeTotal(proposal, quantity)}
+          isWarningOnly={role === 'buyer'}
+        />
+      )}
       {isPending && role === 'traveler' && (
         <TripCapacityNotice tripId={deal.tripId} weightGrams={deal.weightGrams} />
       )}

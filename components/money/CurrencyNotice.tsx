@@ -13,10 +13,16 @@ interface CurrencyNoticeProps {
   currency: string;
   /** The deal total, once it is known. */
   amount?: number | null;
+  /** When true, nothing is rendered unless a method is ruled out. */
+  isWarningOnly?: boolean;
 }
 
 /** Says which methods can pay a currency in and out, and warns when the amount or the currency rules one out. */
-export function CurrencyNotice({ currency, amount }: CurrencyNoticeProps): ReactElement | null {
+export function CurrencyNotice({
+  currency,
+  amount,
+  isWarningOnly = false,
+}: CurrencyNoticeProps): ReactElement | null {
   const { data: settings } = useOperatorSettings();
   if (!settings) return null;
 
@@ -24,13 +30,14 @@ export function CurrencyNotice({ currency, amount }: CurrencyNoticeProps): React
   const unpayableMessage = findUnpayableTermsMessage(settings, currency, total);
   if (unpayableMessage) return <Notice tone="warning" message={unpayableMessage} />;
 
-  const summary = `${currency} is paid in and out by ${formatMethodList(listUsableMethods(settings, currency, total))}.`;
+  const summary = `${currency} can be paid and withdrawn by ${formatMethodList(listUsableMethods(settings, currency, total))}.`;
   const amountRestriction = listUsableMethods(settings, currency)
     .map((method) => findMethodRestriction(settings, method, currency, total))
     .find((restriction) => restriction !== null);
   if (amountRestriction)
     return <Notice tone="warning" message={`${amountRestriction} At this total, ${summary}`} />;
 
+  if (isWarningOnly) return null;
   return (
     <Text variant="caption" tone="secondary">
       {summary}

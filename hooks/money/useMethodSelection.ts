@@ -11,7 +11,7 @@ export interface MethodSelectionState {
   selectAccount: (accountId: string) => void;
   /** True while the buyer is choosing again although a transfer is pending. */
   isReopened: boolean;
-  reopen: () => void;
+  reopenSelection: () => void;
   command: CommandStatus;
   /** For PayPal it also opens the approval page. */
   startPayment: (account: OperatorAccount, shownFee: number) => Promise<void>;
@@ -30,5 +30,12 @@ export function useMethodSelection(dealId: string): MethodSelectionState {
     if (result.approvalUrl) await openApprovalPage({ approvalUrl: result.approvalUrl, returnUrl });
   }
 
-  return { accountId, selectAccount, isReopened, reopen: () => setIsReopened(true), command, startPayment };
+  return {
+    accountId,
+    selectAccount,
+    isReopened,
+    reopenSelection: () => setIsReopened(true),
+    command,
+    startPayment,
+  };
 }

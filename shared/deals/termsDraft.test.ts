@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { suggestHandoverTime } from './termsDraft';
+import { buildSampleDeal, OPENED_AT } from '../../test/samples/deal';
+import { suggestHandoverPlace, suggestHandoverTime } from './termsDraft';
 
 const NOW = Date.parse('2027-03-01T12:00Z');
 
@@ -27,4 +28,21 @@ test.each([
   { rule: 'an empty day when nothing is known', deadline: null, arrivalDay: null, expected: 'T18:00' },
 ])('suggests $rule', ({ deadline, arrivalDay, expected }) => {
   expect(suggestHandoverTime(deadline, arrivalDay, NOW)).toBe(expected);
+});
+
+test('suggests the place of the latest deal', () => {
+  const deals = [
+    buildSampleDeal(),
+    buildSampleDeal({ handoverPlace: 'Cais do Sodré', createdAt: OPENED_AT + 1 }),
+  ];
+  expect(suggestHandoverPlace(deals, 'Lisbon')).toBe('Cais do Sodré');
+});
+
+test('suggests no place from a deal in which the buyer proposed terms', () => {
+  const deal = buildSampleDeal({ timeline: [{ action: 'propose', actor: 'buyer', at: OPENED_AT }] });
+  expect(suggestHandoverPlace([deal], 'Lisbon')).toBeUndefined();
+});
+
+test('suggests no place in another city', () => {
+  expect(suggestHandoverPlace([buildSampleDeal()], 'Setúbal')).toBeUndefined();
 });

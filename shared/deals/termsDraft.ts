@@ -27,6 +27,20 @@ export function suggestHandoverTime(deadline: string | null, arrivalDay: string 
   return `${day < tomorrow ? tomorrow : day}T${SUGGESTED_TIME}`;
 }
 
+/**
+ * Returns the handover place in `destCity` that the traveler proposed last among `deals`.
+ * A deal in which the buyer has proposed terms is skipped, because its place may be the buyer's private address.
+ */
+export function suggestHandoverPlace(deals: readonly Deal[], destCity: string): string | undefined {
+  const [latestDeal] = deals
+    .filter((deal) => deal.destCity === destCity)
+    .filter(
+      ({ timeline }) => !timeline.some(({ action, actor }) => action === 'propose' && actor === 'buyer'),
+    )
+    .sort((left, right) => right.createdAt - left.createdAt);
+  return latestDeal?.handoverPlace;
+}
+
 export function buildListingDraft(listing: Listing, trip: Trip | null, now: number): TermsDraft {
   const request = listing.kind === 'request' ? listing : null;
   return {

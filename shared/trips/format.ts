@@ -17,3 +17,7 @@ export function explainNoMatches(trip: Trip): string {
   if (getRemainingGrams(trip) === 0) return 'The bag is full, so no other request fits.';
   return `No open request for ${trip.toCity} fits this trip yet. New ones appear here as soon as they are posted.`;
 }
+
+export function formatGoods({ title, quantity }: { title: string; quantity: number }): string {
+  return quantity > 1 ? `${quantity} × ${title}` : title;
+}

@@ -13,6 +13,7 @@ jest.mock('expo-camera', () => ({
   useCameraPermissions: () => [{ granted: true }],
 }));
 jest.mock('expo-router', () => ({ useIsFocused: () => true }));
+jest.mock('@/hooks/people/useMemberCard', () => ({ useMemberCard: () => ({ name: 'Ana Silva' }) }));
 jest.mock('@/hooks/useIsOffline', () => ({ useIsOffline: () => false }));
 jest.mock('@/services/commands', () => ({ sendCommand: jest.fn(), createId: () => String(Math.random()) }));
 
@@ -32,6 +33,11 @@ async function scanFrames(data: string) {
 beforeEach(async () => {
   sendCommandMock.mockReset().mockResolvedValue({ ok: true, value: {} });
   await render(<ScanQrScreen deal={DEAL} />);
+});
+
+test('the scanner names the goods and the buyer', () => {
+  expect(screen.queryByText(DEAL.title)).not.toBeNull();
+  expect(screen.queryByText(/For Ana Silva/)).not.toBeNull();
 });
 
 test('a QR that is read in 30 frames sends one command', async () => {

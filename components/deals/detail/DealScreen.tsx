@@ -30,6 +30,9 @@ export function DealScreen({ deal }: { deal: Deal }): ReactElement {
 
   const mainAction = getMainAction(deal, role, now);
   const mainButton = mainAction && <MainButton deal={deal} action={mainAction} />;
+  // The section that the next step needs comes first.
+  const isItemFirst = isAllowed('uploadProof');
+  const isHandoverFirst = deal.state === 'in_transit';
   return (
     <Screen
       title="Deal"
@@ -53,6 +56,8 @@ export function DealScreen({ deal }: { deal: Deal }): ReactElement {
           localTime={deal.pendingMeeting.localTime}
         />
       )}
+      {isItemFirst && <DealItemDetails deal={deal} />}
+      {isHandoverFirst && <HandoverSection deal={deal} />}
       <DealMoneyStatus deal={deal} />
       {deal.state === 'negotiating' && deal.lastProposalId ? (
         <TermCard deal={deal} proposalId={deal.lastProposalId} hasButtons={false} />
@@ -64,7 +69,7 @@ export function DealScreen({ deal }: { deal: Deal }): ReactElement {
               <KeyValue label="Payment method" value={METHOD_LABELS[deal.paymentMethod]} />
             )}
           </Card>
-          <HandoverSection deal={deal} />
+          {!isHandoverFirst && <HandoverSection deal={deal} />}
         </>
       )}
       {deal.proofUrl !== null && (
@@ -78,7 +83,7 @@ export function DealScreen({ deal }: { deal: Deal }): ReactElement {
           <MemberRow memberId={deal.travelerId} caption="Traveler" />
         </RowGroup>
       </Section>
-      <DealItemDetails deal={deal} />
+      {!isItemFirst && <DealItemDetails deal={deal} />}
       <Section title="Timeline">
         <DealTimeline deal={deal} />
       </Section>

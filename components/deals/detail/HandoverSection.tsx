@@ -2,10 +2,10 @@ import { type ReactElement, useState } from 'react';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { LocalTimeField } from '@/components/deals/LocalTimeField';
-import { Button, Card, KeyValue, RouteLine, Section, Sheet, showToast, Text } from '@/components/ui';
+import { HandoverTerms } from '@/components/deals/terms/HandoverTerms';
+import { Button, Card, RouteLine, Section, Sheet, showToast, Text } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
-import { formatLocalTime } from '@/shared/calendar/format';
 import type { Deal } from '@/shared/deals/documents';
 import { getMeetingTime } from '@/shared/deals/terms';
 import { formatOrigin } from '@/shared/listings/format';
@@ -50,11 +50,10 @@ export function HandoverSection({ deal }: { deal: Deal }): ReactElement {
     <Section title="Handover">
       <Card>
         <RouteLine from={formatOrigin(deal.originCountry)} to={deal.destCity} />
-        {deal.handoverPlace ? <KeyValue label="Where" value={deal.handoverPlace} /> : null}
-        <KeyValue
-          label="When"
-          value={formatLocalTime(getMeetingTime(deal).localTime, deal.destCity)}
-          previousValue={deal.meeting ? formatLocalTime(deal.handoverLocalTime, deal.destCity) : undefined}
+        <HandoverTerms
+          terms={{ ...deal, handoverLocalTime: getMeetingTime(deal).localTime }}
+          previousTerms={deal}
+          city={deal.destCity}
         />
         {isAllowed('proposeMeeting') && (
           <Button

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { CommandButton } from '@/components/commands/CommandButton';
-import { AddReceiptButton } from '@/components/deals/detail/AddReceiptButton';
+import { ScanQrButton } from '@/components/deals/handover/ScanQrButton';
 import { ProposeTermsButton } from '@/components/deals/ProposeTermsButton';
+import { ReceiptSheet } from '@/components/deals/ReceiptSheet';
 import { ProposalButtons } from '@/components/deals/terms/ProposalButtons';
 import { Button, KeyValue } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
@@ -12,6 +13,16 @@ import type { MainAction } from '@/shared/deals/guidance';
 import { getLatestTotal } from '@/shared/deals/terms';
 import { isPaymentBeingConfirmed } from '@/shared/deals/turn';
 import { formatAmount } from '@/shared/money/amount';
+
+function AddReceiptButton({ deal }: { deal: Deal }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button label="Add receipt" icon="receipt-outline" onPress={() => setIsOpen(true)} />
+      <ReceiptSheet deal={deal} isOpen={isOpen} onClose={() => setIsOpen(false)} />
+    </>
+  );
+}
 
 function MarkInTransitButton({ dealId }: { dealId: string }): ReactElement {
   const markInTransit = useCommand('markInTransit');
@@ -54,7 +65,7 @@ export function MainButton({ deal, action }: { deal: Deal; action: MainAction })
         />
       );
     case 'uploadProof':
-      return <AddReceiptButton dealId={id} />;
+      return <AddReceiptButton deal={deal} />;
     case 'markInTransit':
       return <MarkInTransitButton dealId={id} />;
     case 'issueHandoverCode':
@@ -66,13 +77,7 @@ export function MainButton({ deal, action }: { deal: Deal; action: MainAction })
         />
       );
     case 'confirmHandover':
-      return (
-        <CommandButton
-          label="Scan QR"
-          icon="scan-outline"
-          onPress={() => router.push(`/deals/${id}/scan-qr`)}
-        />
-      );
+      return <ScanQrButton dealId={id} />;
     case 'rate':
       return (
         <Button

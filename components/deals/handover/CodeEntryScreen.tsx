@@ -7,19 +7,20 @@ import { Screen } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { dealCommands, HANDOVER_CODE_LENGTH } from '@/shared/deals/commands';
+import type { Deal } from '@/shared/deals/documents';
 
 interface CodeEntryScreenProps {
-  dealId: string;
+  deal: Deal;
   onReleased: () => void;
   /** Shown below the field. */
   children: ReactNode;
 }
 
-export function CodeEntryScreen({ dealId, onReleased, children }: CodeEntryScreenProps): ReactElement {
+export function CodeEntryScreen({ deal, onReleased, children }: CodeEntryScreenProps): ReactElement {
   const confirmHandover = useCommand('confirmHandoverByCode');
   const { control, handleSubmit } = useSchemaForm({
     schema: dealCommands.confirmHandoverByCode.input,
-    defaultValues: { dealId, code: '' },
+    defaultValues: { dealId: deal.id, code: '' },
   });
   const sendCode = handleSubmit(async (input) => {
     if (await confirmHandover.run(input)) onReleased();
@@ -32,7 +33,7 @@ export function CodeEntryScreen({ dealId, onReleased, children }: CodeEntryScree
         <CommandButton label="Confirm handover" command={confirmHandover} onPress={() => void sendCode()} />
       }
     >
-      <KeepItemNotice />
+      <KeepItemNotice deal={deal} />
       <FormTextField
         control={control}
         name="code"

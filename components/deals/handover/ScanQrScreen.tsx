@@ -1,4 +1,3 @@
-import { useCameraPermissions } from 'expo-camera';
 import { type ReactElement, useState } from 'react';
 
 import { CodeEntryScreen } from '@/components/deals/handover/CodeEntryScreen';
@@ -6,13 +5,14 @@ import { ReleasedNotice } from '@/components/deals/handover/ReleasedNotice';
 import { ScannerScreen } from '@/components/deals/handover/ScannerScreen';
 import { PermissionNotice } from '@/components/photos/PermissionNotice';
 import { Button, Notice, Screen } from '@/components/ui';
+import { useCameraAccess } from '@/hooks/deals/useCameraAccess';
 import type { Deal } from '@/shared/deals/documents';
 
 /** The traveler's side of the handover: the scanner, or code entry by choice or when there is no camera. */
 export function ScanQrScreen({ deal }: { deal: Deal }): ReactElement {
-  const [permission] = useCameraPermissions({ request: true });
+  const cameraAccess = useCameraAccess();
   const [step, setStep] = useState<'scanning' | 'typing' | 'cameraFailed' | 'released'>('scanning');
-  const isCameraDenied = permission?.granted === false;
+  const isCameraDenied = cameraAccess === 'denied';
 
   if (step === 'released') {
     return (
@@ -24,8 +24,8 @@ export function ScanQrScreen({ deal }: { deal: Deal }): ReactElement {
   if (step === 'scanning' && !isCameraDenied) {
     return (
       <ScannerScreen
-        dealId={deal.id}
-        isCameraGranted={permission !== null}
+        deal={deal}
+        isCameraGranted={cameraAccess === 'granted'}
         onTypeCode={() => setStep('typing')}
         onCameraError={() => setStep('cameraFailed')}
         onReleased={() => setStep('released')}
@@ -33,7 +33,7 @@ export function ScanQrScreen({ deal }: { deal: Deal }): ReactElement {
     );
   }
   return (
-    <CodeEntryScreen dealId={deal.id} onReleased={() => setStep('released')}>
+    <CodeEntryScreen deal={deal} onReleased={() => setStep('released')}>
       {step === 'cameraFailed' && (
         <Notice tone="warning" message="The camera did not start, so type the code instead." />
       )}

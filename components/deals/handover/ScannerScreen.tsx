@@ -7,9 +7,10 @@ import { QrCamera } from '@/components/deals/handover/QrCamera';
 import { Screen, Text } from '@/components/ui';
 import { useHandoverScanner } from '@/hooks/deals/useHandoverScanner';
 import { useIsOffline } from '@/hooks/useIsOffline';
+import type { Deal } from '@/shared/deals/documents';
 
 interface ScannerScreenProps {
-  dealId: string;
+  deal: Deal;
   isCameraGranted: boolean;
   onTypeCode: () => void;
   onCameraError: () => void;
@@ -17,14 +18,14 @@ interface ScannerScreenProps {
 }
 
 export function ScannerScreen({
-  dealId,
+  deal,
   isCameraGranted,
   onTypeCode,
   onCameraError,
   onReleased,
 }: ScannerScreenProps): ReactElement {
   const isOffline = useIsOffline();
-  const { handleScan, resetScanner, isPending, refusal } = useHandoverScanner(dealId, onReleased);
+  const { handleScan, resetScanner, isPending, refusal } = useHandoverScanner(deal.id, onReleased);
   const footer = (
     <>
       <RefusalNotice refusal={refusal} onRetry={resetScanner} />
@@ -33,7 +34,7 @@ export function ScannerScreen({
   );
   return (
     <Screen title="Scan QR" footer={footer}>
-      <KeepItemNotice />
+      <KeepItemNotice deal={deal} />
       {isCameraGranted && !isOffline && (
         <>
           <QrCamera onScan={handleScan} onError={onCameraError} />

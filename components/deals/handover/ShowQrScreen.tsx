@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { DealItemHeader } from '@/components/deals/detail/DealItem';
@@ -12,6 +12,10 @@ import { areCodesLocked, isCodeVoided } from '@/shared/deals/guards';
 import { formatHandoverQr } from '@/shared/deals/handoverQr';
 import { MINUTE_MS, SECOND_MS } from '@/shared/limits';
 
+/** Below this window height, the typed code fits on the screen only under a QR of `COMPACT_QR_SIZE`. */
+const COMPACT_WINDOW_HEIGHT = 660;
+const COMPACT_QR_SIZE = 208;
+
 function formatCountdown(remainingMs: number): string {
   const seconds = Math.floor((remainingMs % MINUTE_MS) / SECOND_MS);
   return `${Math.floor(remainingMs / MINUTE_MS)}:${String(seconds).padStart(2, '0')}`;
@@ -20,12 +24,13 @@ function formatCountdown(remainingMs: number): string {
 function HandoverCode({ deal, issuedCode }: { deal: Deal; issuedCode: IssuedCode }): ReactElement {
   const { token, code, expiresAt } = issuedCode;
   const remainingMs = expiresAt - useNow(SECOND_MS);
+  const qrSize = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_QR_SIZE : undefined;
   if (remainingMs <= 0)
     return <EmptyState icon="time-outline" title="Code expired" message="Refresh to get a new one." />;
 
   return (
     <View className="items-center gap-1">
-      <QrCode value={formatHandoverQr({ dealId: deal.id, token })} label="Handover QR code" />
+      <QrCode value={formatHandoverQr({ dealId: deal.id, token })} label="Handover QR code" size={qrSize} />
       {!areCodesLocked(deal) && !isCodeVoided(deal) && (
         <>
           <Text variant="small" tone="secondary" className="text-center">

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 
-import { showOpenedDeal } from '@/components/deals/terms/showOpenedDeal';
+import type { OpenedDeal } from '@/components/deals/terms/showOpenedDeal';
 import { TermsSheet } from '@/components/deals/terms/TermsSheet';
 import { Stepper } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
@@ -13,9 +13,10 @@ interface BuySheetProps {
   offer: ItemOffer;
   draft: TermsDraft;
   onClose: () => void;
+  onSent: (result: OpenedDeal) => void;
 }
 
-export function BuySheet({ offer, draft, onClose }: BuySheetProps): ReactElement {
+export function BuySheet({ offer, draft, onClose, onSent }: BuySheetProps): ReactElement {
   const buyItem = useCommand('buyItem');
   const form = useTermsForm(draft, offer.currency, buyItem.refusal);
 
@@ -27,7 +28,7 @@ export function BuySheet({ offer, draft, onClose }: BuySheetProps): ReactElement
     });
     if (!result) return;
     onClose();
-    showOpenedDeal(result);
+    onSent(result);
   }
 
   return (

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { CommandButton } from '@/components/commands/CommandButton';
+import { type ButtonAppearance, CommandButton } from '@/components/commands/CommandButton';
 import { BuySheet } from '@/components/deals/terms/BuySheet';
 import { MakeOfferSheet } from '@/components/deals/terms/MakeOfferSheet';
+import { type OpenedDeal, showOpenedDeal } from '@/components/deals/terms/showOpenedDeal';
 import { Button } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveList } from '@/hooks/data/useLiveList';
@@ -13,23 +14,25 @@ import { buildOwnOfferDealQuery, buildOwnRequestDealQuery } from '@/shared/deals
 import { buildListingDraft, buildRepeatDraft, type TermsDraft } from '@/shared/deals/termsDraft';
 import type { Listing } from '@/shared/listings/documents';
 
-export type ButtonAppearance = Pick<ComponentProps<typeof Button>, 'variant' | 'isCompact' | 'className'>;
-
 interface OpenDealButtonProps extends ButtonAppearance {
-  label: string;
+  /** Defaults to "Make offer" for a request and "Buy" for an offered item. */
+  label?: string;
   listing: Listing;
   /** The traveler's trip to preselect for a request. */
   tripId?: string | null;
   /** A cancelled deal whose terms prefill the sheet. */
   previousDeal?: Deal;
+  /** Defaults to opening the Deal screen. */
+  onSent?: (result: OpenedDeal) => void;
 }
 
 /** Starts a deal on `listing`, or leads to the member's active deal on it. */
 export function OpenDealButton({
-  label,
   listing,
+  label = listing.kind === 'request' ? 'Make offer' : 'Buy',
   tripId,
   previousDeal,
+  onSent = showOpenedDeal,
   ...appearance
 }: OpenDealButtonProps): ReactElement {
   const buildOwnDealQuery = listing.kind === 'request' ? buildOwnRequestDealQuery : buildOwnOfferDealQuery;
@@ -58,10 +61,15 @@ export function OpenDealButton({
         <CommandButton {...appearance} label={label} isDisabled={isLoading} onPress={openSheet} />
       )}
       {sheet?.listing.kind === 'request' && (
-        <MakeOfferSheet request={sheet.listing} draft={sheet.draft} onClose={() => setSheet(null)} />
+        <MakeOfferSheet
+          request={sheet.listing}
+          draft={sheet.draft}
+          onClose={() => setSheet(null)}
+          onSent={onSent}
+        />
       )}
       {sheet?.listing.kind === 'offer' && (
-        <BuySheet offer={sheet.listing} draft={sheet.draft} onClose={() => setSheet(null)} />
+        <BuySheet offer={sheet.listing} draft={sheet.draft} onClose={() => setSheet(null)} onSent={onSent} />
       )}
     </>
   );

@@ -1,12 +1,13 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 
 import { CommandButton } from '@/components/commands/CommandButton';
 import { FormTextField } from '@/components/commands/FormTextField';
 import { LocalTimeField } from '@/components/deals/LocalTimeField';
 import { TravelerEarnings } from '@/components/deals/terms/TravelerEarnings';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
-import { ConfirmSheet, FieldMessage, FieldRow, KeyValue, Sheet } from '@/components/ui';
+import { Chip, ConfirmSheet, FieldMessage, FieldRow, KeyValue, Sheet } from '@/components/ui';
 import type { CommandStatus } from '@/hooks/commands/useCommand';
 import type { TermsForm } from '@/hooks/deals/useTermsForm';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
@@ -15,6 +16,15 @@ import { computeTotal } from '@/shared/deals/terms';
 import type { TermsDraft } from '@/shared/deals/termsDraft';
 import { LIMITS } from '@/shared/limits';
 import { formatAmount, readAmount } from '@/shared/money/amount';
+
+const FIELD_NAMES = {
+  tripId: 'trip',
+  quantity: 'quantity',
+  itemPrice: 'item price',
+  reward: 'reward',
+  handoverPlace: 'handover place',
+  handoverLocalTime: 'handover day',
+} satisfies Record<keyof TermsDraft, string>;
 
 interface TermsSheetProps {
   title: string;
@@ -25,6 +35,8 @@ interface TermsSheetProps {
   command: CommandStatus;
   onSubmit: (draft: TermsDraft) => Promise<void>;
   onClose: () => void;
+  /** Offered as a chip while the handover place is empty. */
+  suggestedPlace?: string;
   /** Fields shown above the terms. */
   children?: ReactNode;
 }
@@ -39,6 +51,7 @@ export function TermsSheet({
   command,
   onSubmit,
   onClose,
+  suggestedPlace,
   children,
 }: TermsSheetProps): ReactElement {
   const { currency, destCity } = item;
@@ -47,9 +60,9 @@ export function TermsSheet({
   const { isDirty, errors } = useFormState({ control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
-  const [itemPriceText, rewardText, quantity] = useWatch({
+  const [itemPriceText, rewardText, quantity, handoverPlace] = useWatch({
     control,
-    name: ['itemPrice', 'reward', 'quantity'],
+    name: ['itemPrice', 'reward', 'quantity', 'handoverPlace'],
   });
   const itemPrice = readAmount(itemPriceText, currency, locale);
   const reward = readAmount(rewardText, currency, locale);
@@ -58,7 +71,10 @@ export function TermsSheet({
       ? computeTotal({ itemPrice: itemPrice.value, reward: reward.value }, quantity)
       : undefined;
 
-  const hasFieldErrors = Object.keys(errors).length > 0 && !command.refusal;
+  // The footer names the invalid fields, because they may be scrolled out of view.
+  const invalidFieldNames = Object.entries(FIELD_NAMES).flatMap(([field, name]) =>
+    field in errors ? name : [],
+  );
   const footer = (
     <>
       <KeyValue
@@ -66,7 +82,9 @@ export function TermsSheet({
         value={total === undefined ? '–' : formatAmount(total, currency)}
         isTotal
       />
-      {hasFieldErrors && <FieldMessage error="Check the marked fields above" />}
+      {invalidFieldNames.length > 0 && !command.refusal && (
+        <FieldMessage error={`Check the ${invalidFieldNames.join(' and the ')}`} />
+      )}
       <CommandButton
         label={submitLabel}
         command={command}
@@ -109,6 +127,15 @@ export function TermsSheet({
           hint={`Somewhere public in ${destCity}. Only the two of you see it.`}
           characterLimit={LIMITS.handoverPlaceLength}
         />
+        {suggestedPlace && handoverPlace === '' ? (
+          <View className="-mt-2 flex-row">
+            <Chip
+              icon="location-outline"
+              label={suggestedPlace}
+              onPress={() => form.setValue('handoverPlace', suggestedPlace, { shouldValidate: true })}
+            />
+          </View>
+        ) : null}
         <Controller
           control={control}
           name="handoverLocalTime"

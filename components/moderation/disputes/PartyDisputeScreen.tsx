@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { returnToDeal } from '@/components/deals/returnToDeal';
+import { BackToDealButton } from '@/components/deals/BackToDealButton';
 import { AddStatementButton } from '@/components/moderation/disputes/AddStatementButton';
 import { DisputedItem } from '@/components/moderation/disputes/DisputedItem';
 import { DisputeOutcome } from '@/components/moderation/disputes/DisputeOutcome';
@@ -8,7 +8,7 @@ import { DisputeStatements } from '@/components/moderation/disputes/DisputeState
 import { DisputeSteps } from '@/components/moderation/disputes/DisputeSteps';
 import { SettlementSection, WithdrawalProposalCard } from '@/components/moderation/disputes/Settlement';
 import { DealMoneyStatus } from '@/components/money/DealMoneyStatus';
-import { Button, Notice, Screen } from '@/components/ui';
+import { Notice, Screen } from '@/components/ui';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
 import type { Deal } from '@/shared/deals/documents';
 import type { Dispute, StatementContent } from '@/shared/moderation/documents';
@@ -27,11 +27,7 @@ export function PartyDisputeScreen({ deal, dispute, statementDraft }: PartyDispu
   if (dispute.status === 'resolved') {
     return (
       // The key resets the scroll offset, so that the outcome is in view when it arrives.
-      <Screen
-        key="resolved"
-        title="Dispute"
-        footer={<Button label="Back to the deal" onPress={() => returnToDeal(deal.id)} />}
-      >
+      <Screen key="resolved" title="Dispute" footer={<BackToDealButton dealId={deal.id} />}>
         <DisputedItem item={deal} />
         <DisputeOutcome dispute={dispute} />
         <DealMoneyStatus deal={deal} />

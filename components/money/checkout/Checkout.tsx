@@ -32,7 +32,7 @@ function CheckoutStep({ deal, payment, selection }: CheckoutStepProps): ReactEle
             payment={payment}
             transfer={data}
             dueAt={deal.timerAt}
-            onChangeMethod={selection.reopen}
+            onChangeMethod={selection.reopenSelection}
           />
         )}
       </DocumentView>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { CommandButton } from '@/components/commands/CommandButton';
-import { BackToDealButton } from '@/components/money/checkout/BackToDealButton';
+import { BackToDealButton } from '@/components/deals/BackToDealButton';
 import { PAYMENT_STATUS_STYLES } from '@/components/money/PaymentNotice';
 import { EmptyState, Screen } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { CommandButton } from '@/components/commands/CommandButton';
-import { BackToDealButton } from '@/components/money/checkout/BackToDealButton';
+import { BackToDealButton } from '@/components/deals/BackToDealButton';
 import { PaymentNotice } from '@/components/money/PaymentNotice';
 import { SelectableValue } from '@/components/money/SelectableValue';
 import { TransferRefSheet } from '@/components/money/TransferRefSheet';

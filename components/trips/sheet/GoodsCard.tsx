@@ -3,15 +3,23 @@ import { View } from 'react-native';
 
 import { ProductLinkRow } from '@/components/listings/ProductLinkRow';
 import { ItemLink } from '@/components/trips/ItemLink';
-import { Card, Divider, type StatusTone, Text } from '@/components/ui';
+import { Button, Card, Divider, type StatusTone, Text } from '@/components/ui';
+import { useDealFlow } from '@/hooks/deals/useDealFlow';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import type { Deal } from '@/shared/deals/documents';
 import { formatAmount } from '@/shared/money/amount';
 import { computeGoodsPrice } from '@/shared/trips/goodsPrice';
 import { formatWeight } from '@/shared/trips/weight';
 
-export function GoodsCard({ deal, tone }: { deal: Deal; tone: StatusTone }): ReactElement {
+interface GoodsCardProps {
+  deal: Deal;
+  tone: StatusTone;
+  onAddReceipt: () => void;
+}
+
+export function GoodsCard({ deal, tone, onAddReceipt }: GoodsCardProps): ReactElement {
   const { name } = useMemberCard(deal.buyerId);
+  const { isAllowed } = useDealFlow(deal);
   const { quantity, itemPrice, currency } = deal;
   return (
     <Card tone={tone}>
@@ -33,6 +41,15 @@ export function GoodsCard({ deal, tone }: { deal: Deal; tone: StatusTone }): Rea
         <Text variant="small" numberOfLines={4}>
           {deal.description}
         </Text>
+      )}
+      {isAllowed('uploadProof') && (
+        <Button
+          label="Add receipt"
+          icon="receipt-outline"
+          variant="secondary"
+          isCompact
+          onPress={onAddReceipt}
+        />
       )}
       {deal.productUrl !== null && (
         <View className="-mx-4 -mb-4">

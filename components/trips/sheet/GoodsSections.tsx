@@ -1,7 +1,9 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { ReceiptSheet } from '@/components/deals/ReceiptSheet';
 import { GoodsCard } from '@/components/trips/sheet/GoodsCard';
 import { Section, type StatusTone } from '@/components/ui';
+import type { Deal } from '@/shared/deals/documents';
 import type { GoodsStatus, TripSheet } from '@/shared/trips/tripSheet';
 
 const SECTIONS: { status: GoodsStatus; title: string; description?: string; tone: StatusTone }[] = [
@@ -22,14 +24,32 @@ const SECTIONS: { status: GoodsStatus; title: string; description?: string; tone
   { status: 'delivered', title: 'Handed over', tone: 'neutral' },
 ];
 
-export function GoodsSections({ dealsByStatus }: Pick<TripSheet, 'dealsByStatus'>): ReactElement[] {
-  return SECTIONS.filter(({ status }) => dealsByStatus[status].length > 0).map(
-    ({ status, tone, ...heading }) => (
-      <Section key={status} {...heading}>
-        {dealsByStatus[status].map((deal) => (
-          <GoodsCard key={deal.id} deal={deal} tone={tone} />
-        ))}
-      </Section>
-    ),
+export function GoodsSections({ dealsByStatus }: Pick<TripSheet, 'dealsByStatus'>): ReactElement {
+  // Held above the cards, so that the sheet can show its refusal when a cancellation removes the deal's card.
+  const [receiptSheet, setReceiptSheet] = useState<{ deal: Deal; isOpen: boolean } | null>(null);
+  const sections = SECTIONS.filter(({ status }) => dealsByStatus[status].length > 0);
+
+  return (
+    <>
+      {sections.map(({ status, tone, ...heading }) => (
+        <Section key={status} {...heading}>
+          {dealsByStatus[status].map((deal) => (
+            <GoodsCard
+              key={deal.id}
+              deal={deal}
+              tone={tone}
+              onAddReceipt={() => setReceiptSheet({ deal, isOpen: true })}
+            />
+          ))}
+        </Section>
+      ))}
+      {receiptSheet && (
+        <ReceiptSheet
+          key={receiptSheet.deal.id}
+          {...receiptSheet}
+          onClose={() => setReceiptSheet({ ...receiptSheet, isOpen: false })}
+        />
+      )}
+    </>
   );
 }

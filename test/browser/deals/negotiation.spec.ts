@@ -45,6 +45,7 @@ test('Acceptance check 12: a new reward proposed in chat is accepted, and the te
   await pressButton(buyerPage, 'Send proposal');
 
   await expect(findText(travelerPage, 'Reward€20.00€15.00')).toBeVisible();
+  await expect(travelerPage.getByRole('button', { name: 'Accept', exact: true })).toBeInViewport();
   await pressButton(travelerPage, 'Accept');
 
   await expect(findText(buyerPage, 'Accepted')).toBeVisible();
