@@ -1,3 +1,4 @@
+import { friendlyFormatIBAN, isValidIBAN } from 'ibantools';
 import type { ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -30,7 +31,9 @@ const REFERENCE_FIELDS: Record<PaymentMethod, Pick<TextFieldProps, 'label' | 'hi
 /** Shows a valid reference back as it will be saved, since it is masked from then on. */
 function ReferencePreview({ method, text }: { method: PaymentMethod; text: string }): ReactElement | null {
   const reference = readPayoutRef(method, text);
-  return reference.ok ? <Notice title="Check this before you save" message={reference.value} /> : null;
+  if (!reference.ok) return null;
+  const iban = isValidIBAN(reference.value) ? friendlyFormatIBAN(reference.value) : null;
+  return <Notice title="Check this before you save" message={iban ?? reference.value} />;
 }
 
 export function PayoutMethodFields({ editor }: { editor: PayoutMethodEditor }): ReactElement {
@@ -100,7 +103,7 @@ export function PayoutMethodFields({ editor }: { editor: PayoutMethodEditor }): 
             <FormTextField
               control={control}
               name="holderName"
-              label="Account holder"
+              label="Account holder (optional)"
               hint="As your bank writes it. Leave it empty if that is your name on Valisa."
               autoComplete="name"
             />

@@ -1,10 +1,6 @@
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { useMoneyQueueCounts } from '@/hooks/money/useMoneyQueueCounts';
-import {
-  buildOpenDisputesQuery,
-  buildReportQueueQuery,
-  buildSuspensionsQuery,
-} from '@/shared/moderation/queries';
+import { buildOpenDisputesQuery, buildReportQueueQuery } from '@/shared/moderation/queries';
 
 export type AdminSegmentName =
   'reports' | 'disputes' | 'moneyIn' | 'moneyOut' | 'books' | 'suspended' | 'log';
@@ -21,7 +17,6 @@ interface AdminSegment {
 export function useAdminSegments(): AdminSegment[] {
   const reports = useLiveList(buildReportQueueQuery());
   const disputes = useLiveList(buildOpenDisputesQuery());
-  const suspensions = useLiveList(buildSuspensionsQuery());
   const { moneyIn, moneyOut, books } = useMoneyQueueCounts();
   return [
     { value: 'reports', label: 'Reports', count: reports.items.length, hasMore: reports.hasMore },
@@ -29,7 +24,7 @@ export function useAdminSegments(): AdminSegment[] {
     { value: 'moneyIn', label: 'Money in', ...moneyIn },
     { value: 'moneyOut', label: 'Money out', ...moneyOut },
     { value: 'books', label: 'Books', ...books },
-    { value: 'suspended', label: 'Suspended', count: suspensions.items.length, hasMore: suspensions.hasMore },
+    { value: 'suspended', label: 'Suspended' },
     { value: 'log', label: 'Log' },
   ];
 }

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { buildPayToQrContent, getAmountTag, listPayToDetails } from './payToDetails';
+import { buildPayToQrContent, getAmountTag, listPayToDetails, removeAmountTag } from './payToDetails';
 
 const request = { amount: 119_900, reference: 'VAL-7K3M-9QX2-PD4T' };
 const bankAccount = {
@@ -38,4 +38,15 @@ test('a stablecoin amount ends in four decimals below the cent', () => {
 
 test('the amount tag depends on the reference', () => {
   expect(getAmountTag('VAL-7K3M-9QX2-PD4V')).not.toBe(getAmountTag(request.reference));
+});
+
+test('removeAmountTag removes the tag of the reference', () => {
+  expect(removeAmountTag(`110.00${getAmountTag(request.reference)}`, request.reference)).toBe('110.00');
+});
+
+test.each([
+  { kind: 'another tag', amountText: `110.00${getAmountTag('VAL-0000-0000-0000')}` },
+  { kind: 'whole units that equal the tag', amountText: `11${getAmountTag(request.reference)}` },
+])('removeAmountTag keeps $kind', ({ amountText }) => {
+  expect(removeAmountTag(amountText, request.reference)).toBe(amountText);
 });

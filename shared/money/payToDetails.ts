@@ -31,6 +31,11 @@ export function getAmountTag(reference: string): string {
   ).join('');
 }
 
+/** Removes the tag of `reference` from the end of an amount that was copied with all its decimals. */
+export function removeAmountTag(amountText: string, reference: string): string {
+  return amountText.replace(new RegExp(`([.,]\\d{2})${getAmountTag(reference)}\\s*$`), '$1');
+}
+
 export function listPayToDetails({ account, amount, reference }: PayToRequest): PayToDetail[] {
   const decimal = formatDecimal(amount, account.currency);
   if (account.method === 'crypto') {

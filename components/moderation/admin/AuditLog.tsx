@@ -19,14 +19,11 @@ function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
   const [collection = '', id = ''] = entry.subjectPath.split('/');
   return (
     <Card>
-      <View className="flex-row flex-wrap items-start gap-x-2">
-        <View className="shrink grow gap-0.5">
-          <Text variant="bodyStrong">{AUDIT_ACTION_LABELS[entry.action]}</Text>
-          <Text variant="caption" tone="secondary">
-            {entry.moderatorId ? moderator.name : 'The operator'} · {formatDateTime(entry.createdAt)}
-          </Text>
-        </View>
-        <ViewCaseButton collection={collection} id={id} />
+      <View className="gap-0.5">
+        <Text variant="bodyStrong">{AUDIT_ACTION_LABELS[entry.action]}</Text>
+        <Text variant="caption" tone="secondary">
+          {entry.moderatorId ? moderator.name : 'The operator'} · {formatDateTime(entry.createdAt)}
+        </Text>
       </View>
       {entry.summary ? (
         <Text variant="small" tone="secondary">
@@ -41,6 +38,7 @@ function AuditEntryCard({ entry }: { entry: AuditEntry }): ReactElement {
           ))}
         </View>
       )}
+      <ViewCaseButton collection={collection} id={id} />
     </Card>
   );
 }

@@ -12,5 +12,13 @@ const CASE_ROUTES: Partial<Record<string, string>> = {
 export function ViewCaseButton({ collection, id }: { collection: string; id: string }): ReactElement | null {
   const route = CASE_ROUTES[collection];
   if (!route) return null;
-  return <Button label="View case" variant="quiet" isCompact onPress={() => router.push(`${route}/${id}`)} />;
+  return (
+    <Button
+      label="View case"
+      variant="secondary"
+      isCompact
+      className="grow"
+      onPress={() => router.push(`${route}/${id}`)}
+    />
+  );
 }

@@ -30,15 +30,6 @@ const EMPTY_STATES: Record<BooksView, { title: string; message: string }> = {
   closedChargebacks: { title: 'No past chargebacks', message: 'Those that PayPal has decided appear here.' },
 };
 
-function renderItem(item: BooksItem): ReactElement {
-  if ('totals' in item) return <CurrencyBooksCard key={item.id} books={item} />;
-  return 'differences' in item ? (
-    <DifferenceCard reconciliation={item} />
-  ) : (
-    <ChargebackCard key={item.id} chargeback={item} />
-  );
-}
-
 export function Books(): ReactElement {
   const [view, setView] = useState<BooksView>('totals');
   const isOffline = useIsOffline();
@@ -55,6 +46,15 @@ export function Books(): ReactElement {
   useEffect(() => {
     if (!isOffline) void refreshBooks({});
   }, [isOffline, refreshBooks]);
+
+  function renderItem(item: BooksItem): ReactElement {
+    if ('totals' in item)
+      return (
+        <CurrencyBooksCard key={item.id} books={item} onTransferRecorded={() => void refreshBooks({})} />
+      );
+    if ('differences' in item) return <DifferenceCard reconciliation={item} />;
+    return <ChargebackCard key={item.id} chargeback={item} />;
+  }
 
   const header = (
     <View className="gap-2 px-4 py-2">

@@ -1,10 +1,10 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { CommandButton } from '@/components/commands/CommandButton';
+import { FormSheetButton } from '@/components/commands/FormSheetButton';
 import { FormTextField } from '@/components/commands/FormTextField';
 import { getTransferRefFieldProps } from '@/components/money/transferRefFieldProps';
-import { Notice, Sheet, showToast, Text } from '@/components/ui';
+import { Notice } from '@/components/ui';
 import { useCommand } from '@/hooks/commands/useCommand';
 import { useSchemaForm } from '@/hooks/commands/useSchemaForm';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
@@ -13,15 +13,24 @@ import { formatAmount, readAmount } from '@/shared/money/amount';
 import { moneyCommands } from '@/shared/money/commands';
 import type { Payment } from '@/shared/money/documents';
 import { getAmountDue } from '@/shared/money/paymentProgress';
-import { getAmountTag } from '@/shared/money/payToDetails';
+import { getAmountTag, removeAmountTag } from '@/shared/money/payToDetails';
 import { readTransferRef } from '@/shared/money/transferRef';
+import type { ParseResult } from '@/shared/text/parseResult';
 
 function getInstruction({ method, providerRef, createdAt }: Payment): string {
   const source =
     method === 'crypto'
-      ? `Copy both from the wallet’s own history, the amount to the cent. It is this buyer’s transfer if its decimals end in ${getAmountTag(providerRef ?? '')}. Otherwise ask them for proof that they sent it.`
+      ? `Copy both from the wallet’s own history. It is this buyer’s transfer if its decimals end in ${getAmountTag(providerRef ?? '')}. Otherwise ask them for proof, and enter it to the cent.`
       : `Copy both from the account’s own statement, for ${providerRef}.`;
   return `${source} It must have been sent after ${formatDateTime(createdAt)}. This cannot be undone.`;
+}
+
+function readArrivedAmount(
+  { method, providerRef, currency }: Payment,
+  text: string,
+  locale: string,
+): ParseResult<number> {
+  return readAmount(method === 'crypto' ? removeAmountTag(text, providerRef ?? '') : text, currency, locale);
 }
 
 function findAmountWarning(payment: Payment, amount: number): string | null {
@@ -37,50 +46,39 @@ function findAmountWarning(payment: Payment, amount: number): string | null {
 export function ConfirmTransferButton({ payment }: { payment: Payment }): ReactElement {
   const { id: paymentId, method, currency } = payment;
   const { locale } = useDeviceRegion();
-  const [isOpen, setIsOpen] = useState(false);
   const command = useCommand('confirmTransfer');
   const form = useSchemaForm({
     schema: moneyCommands.confirmTransfer.input,
     defaultValues: { paymentId, amount: '', transferRef: '' },
     parseFields: ({ amount, transferRef }) => ({
-      amount: readAmount(amount, currency, locale),
+      amount: readArrivedAmount(payment, amount, locale),
       transferRef: readTransferRef(method, transferRef),
     }),
   });
-  const typedAmount = readAmount(useWatch({ control: form.control, name: 'amount' }), currency, locale);
+  const typedAmount = readArrivedAmount(payment, useWatch({ control: form.control, name: 'amount' }), locale);
   const warning = typedAmount.ok ? findAmountWarning(payment, typedAmount.value) : null;
 
-  const submitForm = form.handleSubmit(async (input) => {
-    if (!(await command.run(input))) return;
-    setIsOpen(false);
-    form.reset();
-    showToast('Transfer booked', 'success');
-  });
-
   return (
-    <>
-      <CommandButton
-        label="Money arrived"
-        variant={payment.stage === 'awaiting_moderator' ? 'primary' : 'secondary'}
-        onPress={() => setIsOpen(true)}
+    <FormSheetButton
+      label="Money arrived"
+      variant={payment.stage === 'awaiting_moderator' ? 'primary' : 'secondary'}
+      title="What arrived?"
+      message={getInstruction(payment)}
+      submitLabel="Book transfer"
+      successMessage="Transfer booked"
+      form={form}
+      command={command}
+      onSubmit={command.run}
+    >
+      <FormTextField
+        control={form.control}
+        name="amount"
+        label="Amount that arrived"
+        inputMode="decimal"
+        suffix={currency}
       />
-      <Sheet
-        isOpen={isOpen}
-        onClose={() => setIsOpen(false)}
-        title="What arrived?"
-        footer={<CommandButton command={command} label="Book transfer" onPress={() => void submitForm()} />}
-      >
-        <Text tone="secondary">{getInstruction(payment)}</Text>
-        <FormTextField
-          control={form.control}
-          name="amount"
-          label="Amount that arrived"
-          inputMode="decimal"
-          suffix={currency}
-        />
-        <FormTextField control={form.control} name="transferRef" {...getTransferRefFieldProps(method)} />
-        {warning ? <Notice tone="warning" message={warning} /> : null}
-      </Sheet>
-    </>
+      <FormTextField control={form.control} name="transferRef" {...getTransferRefFieldProps(method)} />
+      {warning ? <Notice tone="warning" message={warning} /> : null}
+    </FormSheetButton>
   );
 }

@@ -19,7 +19,12 @@ function CashRow({ account, currency }: { account: LedgerLine; currency: string 
   );
 }
 
-export function CurrencyBooksCard({ books }: { books: CurrencyBooks }): ReactElement {
+interface CurrencyBooksCardProps {
+  books: CurrencyBooks;
+  onTransferRecorded: () => void;
+}
+
+export function CurrencyBooksCard({ books, onTransferRecorded }: CurrencyBooksCardProps): ReactElement {
   const currency = books.id;
   const summary = summarizeBooks(books);
   return (
@@ -33,6 +38,11 @@ export function CurrencyBooksCard({ books }: { books: CurrencyBooks }): ReactEle
       {summary.cashAccounts.map((account) => (
         <CashRow key={account.holderId} account={account} currency={currency} />
       ))}
+      {summary.cashAccounts.some(({ amount }) => amount < 0) && (
+        <Text variant="caption" tone="secondary">
+          An account below zero has paid out more than it took in. Record the transfer that covered it.
+        </Text>
+      )}
       {summary.dispatched !== 0 && (
         <KeyValue label="Sent, not yet received" value={formatAmount(summary.dispatched, currency)} />
       )}
@@ -41,7 +51,7 @@ export function CurrencyBooksCard({ books }: { books: CurrencyBooks }): ReactEle
       <KeyValue label="Fees collected, less fees paid" value={formatAmount(summary.netFees, currency)} />
       <KeyValue label="Lost to chargebacks" value={formatAmount(summary.losses, currency)} />
       <KeyValue label="Own money put in" value={formatAmount(summary.capital, currency)} />
-      <OperatorTransferButton currency={currency} />
+      <OperatorTransferButton currency={currency} onRecorded={onTransferRecorded} />
     </Card>
   );
 }

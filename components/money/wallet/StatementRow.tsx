@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { ListRow, Text } from '@/components/ui';
+import { joinClasses, ListRow, Text } from '@/components/ui';
 import { formatDate } from '@/shared/calendar/format';
 import { formatAmount } from '@/shared/money/amount';
 import type { StatementLine } from '@/shared/money/documents';
@@ -28,7 +28,8 @@ function getMainChange({ changes }: StatementLine): { amount: number; balanceLab
 export function StatementRow({ line }: { line: StatementLine }): ReactElement {
   const { amount, balanceLabel } = getMainChange(line);
   const change = (
-    <View className="items-end">
+    // Without a chevron, the padding keeps the amounts in one column.
+    <View className={joinClasses('items-end', !line.dealId && 'pr-7')}>
       <Text variant="label" tone={line.changes.releasable > 0 ? 'success' : 'ink'}>
         {`${amount > 0 ? '+' : '−'}${formatAmount(Math.abs(amount), line.currency)}`}
       </Text>

@@ -1,5 +1,3 @@
-import { readdirSync } from 'node:fs';
-
 import { afterEach, beforeEach, describe, expect, jest, test } from '@jest/globals';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -24,13 +22,6 @@ const COMMAND_RESULTS: Record<string, object> = {
   checkAccountDeletion: { blocker: null },
   suggestMembers: { suggestions: [{ memberId: 'traveler', reasons: ['Likes tea'] }] },
 };
-
-const APP_FILES = readdirSync('app', { recursive: true, encoding: 'utf8' }).filter((file) =>
-  file.endsWith('.tsx'),
-);
-
-// With a cold cache, transforming the whole app could exceed the timeout of the first test.
-for (const file of APP_FILES) jest.requireActual(`@/app/${file}`);
 
 const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation(() => undefined);
 

@@ -1,3 +1,5 @@
+import { readdirSync } from 'node:fs';
+
 import { jest } from '@jest/globals';
 import { act, cleanup, renderRouter } from 'expo-router/testing-library';
 import type { ReactNode } from 'react';
@@ -20,6 +22,13 @@ const DEPENDENCIES = { settings: TEST_APP_SETTINGS, appleSignIn: nativeAppleSign
 /** Each step delivers the pending snapshots and renders them, which may open further listeners. */
 const LOAD_STEP_COUNT = 8;
 const LOAD_STEP_MS = 50;
+
+const APP_FILES = readdirSync('app', { recursive: true, encoding: 'utf8' }).filter((file) =>
+  file.endsWith('.tsx'),
+);
+
+// With a cold cache, transforming the whole app could exceed the timeout of the first test.
+for (const file of APP_FILES) jest.requireActual(`@/app/${file}`);
 
 function Providers({ children }: { children: ReactNode }) {
   return <AppProviders dependencies={DEPENDENCIES}>{children}</AppProviders>;
