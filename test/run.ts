@@ -32,7 +32,7 @@ void runScript(async (resources) => {
   const suiteNames = selectNames(Object.keys(SUITES));
   if (suiteNames.includes('browser')) findChromium();
   await checkPrerequisites();
-  const suites = suiteNames.map((name) => ({ name, preparation: SUITES[name].prepare?.() }));
+  const suites = suiteNames.map((name) => ({ name, preparation: SUITES[name]?.prepare?.() }));
   // This handles an early rejection, which would otherwise end the process before the loop reports it.
   void Promise.allSettled(suites.map((suite) => suite.preparation));
   console.log('Starting the emulators…');
@@ -43,7 +43,7 @@ void runScript(async (resources) => {
     console.log(`\nRunning the ${name} tests…`);
     try {
       await preparation;
-      await SUITES[name].run();
+      await SUITES[name]?.run();
     } catch (error) {
       console.error(String(error));
       failedSuiteNames.push(name);
