@@ -7,10 +7,17 @@ import { AUCKLAND, LIMA } from '@/test/scenarios/places';
 import { publishTrip } from '@/test/scenarios/trips';
 import { createMember } from '@/test/support/account';
 
-test('blocking a member hides their listing in Explore and in the saved listings', async ({ openMember }) => {
+/** On the Firestore emulator, a listener on a missing document can miss its creation. */
+async function createMemberWithBlockList() {
+  const member = await createMember();
+  await blockMember(member, await createMember());
+  return member;
+}
+
+test('blocking a member hides their listing in Explore and in the saved listings', async ({ openPage }) => {
   const title = `${createUniqueWord()} teapot`;
   await publishOffer(await createMember({ displayName: 'Viktor' }), { title });
-  const { page } = await openMember();
+  const page = await openPage(await createMemberWithBlockList());
   await page.getByRole('searchbox').fill(title);
   await pressButton(page, `Save ${title}`);
   await page.getByRole('link', { name: title }).click();
@@ -30,7 +37,7 @@ test('blocking a member hides their listing in Explore and in the saved listings
 
 test('blocking a buyer removes their request from a trip’s matches', async ({ openPage }) => {
   const title = `${createUniqueWord()} poncho`;
-  const [buyer, traveler] = await Promise.all([createMember(), createMember()]);
+  const [buyer, traveler] = await Promise.all([createMember(), createMemberWithBlockList()]);
   const requestId = await publishRequest(buyer, {
     title,
     originCountry: LIMA.country,
