@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/components/account/credentialFieldProps';
+import {
+  EMAIL_FIELD_PROPS,
+  PASSWORD_FIELD_PROPS,
+  NEXT_KEY_PROPS,
+} from '@/components/account/credentialFieldProps';
 import { PasswordResetButton } from '@/components/account/PasswordResetButton';
 import { ScreenIntro } from '@/components/account/ScreenIntro';
 import { CommandButton } from '@/components/commands/CommandButton';
@@ -25,8 +29,7 @@ export default function SignInRoute(): ReactElement {
         {...EMAIL_FIELD_PROPS}
         control={control}
         name="email"
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('password')}
       />
       <FormTextField

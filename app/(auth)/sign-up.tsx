@@ -2,7 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { EMAIL_FIELD_PROPS, NEW_PASSWORD_FIELD_PROPS } from '@/components/account/credentialFieldProps';
+import {
+  EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+  NEXT_KEY_PROPS,
+} from '@/components/account/credentialFieldProps';
 import { ScreenIntro } from '@/components/account/ScreenIntro';
 import { LegalNotice } from '@/components/account/signIn/LegalNotice';
 import { CommandButton } from '@/components/commands/CommandButton';
@@ -30,8 +34,7 @@ export default function SignUpRoute(): ReactElement {
         control={control}
         name="email"
         hint="Other members never see it."
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('newPassword')}
       />
       <FormTextField

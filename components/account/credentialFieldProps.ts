@@ -24,3 +24,9 @@ export const NEW_PASSWORD_FIELD_PROPS = {
   isPassword: true,
   autoComplete: 'new-password',
 } satisfies Partial<TextFieldProps>;
+
+/** Keeps the keyboard open while `onSubmitEditing` focuses the next field. */
+export const NEXT_KEY_PROPS = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+} satisfies Partial<TextFieldProps>;

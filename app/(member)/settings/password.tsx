@@ -1,6 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { NEW_PASSWORD_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/components/account/credentialFieldProps';
+import {
+  NEW_PASSWORD_FIELD_PROPS,
+  PASSWORD_FIELD_PROPS,
+  NEXT_KEY_PROPS,
+} from '@/components/account/credentialFieldProps';
 import { PasswordResetButton } from '@/components/account/PasswordResetButton';
 import { CommandButton } from '@/components/commands/CommandButton';
 import { FormTextField } from '@/components/commands/FormTextField';
@@ -27,8 +31,7 @@ export default function PasswordRoute(): ReactElement {
         control={control}
         name="password"
         label="Current password"
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('newPassword')}
       />
       <PasswordResetButton email={details?.email ?? ''} />

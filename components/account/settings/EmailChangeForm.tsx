@@ -1,6 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { EMAIL_FIELD_PROPS, PASSWORD_FIELD_PROPS } from '@/components/account/credentialFieldProps';
+import {
+  EMAIL_FIELD_PROPS,
+  PASSWORD_FIELD_PROPS,
+  NEXT_KEY_PROPS,
+} from '@/components/account/credentialFieldProps';
 import { CommandButton } from '@/components/commands/CommandButton';
 import { FormTextField } from '@/components/commands/FormTextField';
 import { Notice } from '@/components/ui';
@@ -27,8 +31,7 @@ export function EmailChangeForm(): ReactElement {
         control={control}
         name="email"
         label="New e-mail"
-        enterKeyHint="next"
-        submitBehavior="submit"
+        {...NEXT_KEY_PROPS}
         onSubmitEditing={() => setFocus('password')}
       />
       <FormTextField
