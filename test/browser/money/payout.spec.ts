@@ -12,6 +12,11 @@ import { createTransferRef, payByPayPal, SAMPLE_PAYOUT_METHODS } from '@/test/sc
 import type { CommandClient } from '@/test/support/commandClient';
 
 const EXPECTED_PAYOUTS = { paypal: '€117.64', bank: '€120.00', crypto: '€119.00' };
+const EXPECTED_REFERENCE_PREVIEWS = {
+  paypal: SAMPLE_PAYOUT_METHODS.paypal.reference,
+  bank: 'PT50 0002 0123 1234 5678 9015 4',
+  crypto: SAMPLE_PAYOUT_METHODS.crypto.reference,
+};
 
 async function deliverDeal(buyer: CommandClient, traveler: CommandClient, dealId: string) {
   await uploadProof(traveler, dealId);
@@ -25,7 +30,7 @@ async function withdrawEverything(page: Page, method: PaymentMethod) {
   await page.getByRole('radio', { name: METHOD_LABELS[method] }).click();
   if (method === 'crypto') await page.getByRole('radio', { name: 'EURC on Base' }).click();
   await page.getByRole('textbox').first().fill(SAMPLE_PAYOUT_METHODS[method].reference.toLowerCase());
-  await expectText(page, SAMPLE_PAYOUT_METHODS[method].reference);
+  await expectText(page, EXPECTED_REFERENCE_PREVIEWS[method]);
   await pressButton(page, 'Save payout method');
 
   await pressButton(page, 'Withdraw EUR');
