@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { MessageList } from '@/components/chat/MessageList';
-import { EmptyState, ErrorState, Notice, Skeleton, SkeletonGroup } from '@/components/ui';
+import { EmptyState, ErrorState, RetryNotice, Skeleton, SkeletonGroup } from '@/components/ui';
 import { useChatRows } from '@/hooks/chat/useChatRows';
 import type { ThreadAddress } from '@/shared/chat/thread';
 import type { Deal } from '@/shared/deals/documents';
@@ -26,14 +26,7 @@ export function ThreadMessages({ thread, deal }: { thread: ThreadAddress; deal: 
   if (rows.length > 0) {
     return (
       <>
-        {error !== null && (
-          <Notice
-            tone="warning"
-            message={error}
-            action={{ label: 'Retry', onPress: retry }}
-            className="m-4"
-          />
-        )}
+        {error !== null && <RetryNotice message={error} onRetry={retry} className="m-4" />}
         <MessageList rows={rows} deal={deal} onLoadEarlier={hasMore ? loadMore : null} />
       </>
     );

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 
 import { DealStateTag } from '@/components/deals/DealStateTag';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
-import { ListStatus } from '@/components/trips/ListStatus';
-import { Card, Section, SegmentedControl, Text } from '@/components/ui';
+import { Card, ListStatus, Section, SegmentedControl, Text } from '@/components/ui';
 import { useRequestOffers } from '@/hooks/deals/useRequestOffers';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import { formatDay } from '@/shared/calendar/format';

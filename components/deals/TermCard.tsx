@@ -6,7 +6,7 @@ import { HandoverTerms } from '@/components/deals/terms/HandoverTerms';
 import { ProposalButtons } from '@/components/deals/terms/ProposalButtons';
 import { TripCapacityNotice } from '@/components/deals/terms/TripCapacityNotice';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
-import { Card, Notice, Skeleton, SkeletonGroup, type StatusTone, Tag, Text } from '@/components/ui';
+import { Card, RetryNotice, Skeleton, SkeletonGroup, type StatusTone, Tag, Text } from '@/components/ui';
 import { useMemberId } from '@/contexts/MemberIdContext';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useDealFlow } from '@/hooks/deals/useDealFlow';
@@ -35,8 +35,7 @@ export function TermCard({ deal, proposalId, hasButtons = true }: TermCardProps)
   const { data: proposal, error, retry } = useLiveDocument('termProposals', proposalId);
   const { data: previousProposal } = useLiveDocument('termProposals', proposal?.previousProposalId);
 
-  if (!proposal && error)
-    return <Notice tone="warning" message={error} action={{ label: 'Retry', onPress: retry }} />;
+  if (!proposal && error) return <RetryNotice message={error} onRetry={retry} />;
   if (!proposal)
     return (
       <SkeletonGroup>

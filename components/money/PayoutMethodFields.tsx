@@ -10,6 +10,7 @@ import {
   FieldMessage,
   ListSkeleton,
   Notice,
+  RetryNotice,
   RowGroup,
   type TextFieldProps,
 } from '@/components/ui';
@@ -43,8 +44,7 @@ export function PayoutMethodFields({ editor }: { editor: PayoutMethodEditor }): 
   const account = useController({ control, name: 'accountId' });
   const referenceText = useWatch({ control, name: 'reference' });
 
-  if (!settings && error)
-    return <Notice tone="warning" message={error} action={{ label: 'Retry', onPress: retry }} />;
+  if (!settings && error) return <RetryNotice message={error} onRetry={retry} />;
   if (!settings) return <ListSkeleton layout="rows" count={3} />;
 
   const selectedMethod = method.field.value;

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { MemberAvatar } from '@/components/people/MemberAvatar';
 import { OfferCard } from '@/components/trips/OfferCard';
 import { TripCard } from '@/components/trips/TripCard';
-import { Notice, Skeleton, SkeletonGroup, Text, Touchable } from '@/components/ui';
+import { RetryNotice, Skeleton, SkeletonGroup, Text, Touchable } from '@/components/ui';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import { useNow } from '@/hooks/useNow';
@@ -24,7 +24,7 @@ export function FeedCard({ entry }: { entry: FeedEntry }): ReactElement | null {
 
   function renderItem(): ReactElement {
     if (item) return isOffer(item) ? <OfferCard offer={item} /> : <TripCard trip={item} />;
-    if (error) return <Notice tone="warning" message={error} action={{ label: 'Retry', onPress: retry }} />;
+    if (error) return <RetryNotice message={error} onRetry={retry} />;
     return (
       <SkeletonGroup>
         <Skeleton className="h-28 rounded-md" />

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
 import { CitySheet } from '@/components/places/CitySheet';
-import { type FieldProps, SelectField } from '@/components/ui';
+import { type PickerProps, SelectField } from '@/components/ui';
 import { getCountryName } from '@/shared/places/countries';
 import type { Place } from '@/shared/places/place';
 
-interface CityFieldProps extends FieldProps {
+interface CityFieldProps extends PickerProps {
   value: Place | null;
   onChange: (place: Place) => void;
 }

@@ -7,7 +7,7 @@ import { CountryField } from '@/components/places/CountryField';
 import { TripField } from '@/components/trips/TripField';
 import { DayField } from '@/components/ui';
 import { CATEGORIES } from '@/data/categories';
-import { useFieldBinding } from '@/hooks/listings/useFieldBinding';
+import { useFieldBinding } from '@/hooks/commands/useFieldBinding';
 import { useNow } from '@/hooks/useNow';
 import { getEarliestCurrentDay } from '@/shared/calendar/day';
 import { formatDay } from '@/shared/calendar/format';

@@ -5,7 +5,7 @@ import { FormTextField } from '@/components/commands/FormTextField';
 import { CategoryField } from '@/components/listings/editor/CategoryField';
 import type { EditorStepProps } from '@/components/listings/editor/editorStep';
 import { PhotosField } from '@/components/photos/PhotosField';
-import { useFieldBinding } from '@/hooks/listings/useFieldBinding';
+import { useFieldBinding } from '@/hooks/commands/useFieldBinding';
 import { LIMITS } from '@/shared/limits';
 import { getProductHost, readProductUrl } from '@/shared/listings/productUrl';
 

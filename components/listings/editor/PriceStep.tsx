@@ -8,7 +8,7 @@ import type { EditorStepProps } from '@/components/listings/editor/editorStep';
 import { CurrencyField } from '@/components/money/CurrencyField';
 import { CurrencyNotice } from '@/components/money/CurrencyNotice';
 import { Card, Chip } from '@/components/ui';
-import { useFieldBinding } from '@/hooks/listings/useFieldBinding';
+import { useFieldBinding } from '@/hooks/commands/useFieldBinding';
 import { useDeviceRegion } from '@/hooks/useDeviceRegion';
 import { computeTotal } from '@/shared/deals/terms';
 import { parseNumberFields } from '@/shared/listings/formValues';

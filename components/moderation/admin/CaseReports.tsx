@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { MemberLine } from '@/components/moderation/MemberLine';
-import { ListStatus } from '@/components/trips/ListStatus';
-import { Card, Section, Text } from '@/components/ui';
+import { Card, ListStatus, Section, Text } from '@/components/ui';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import type { ReportCase } from '@/shared/moderation/documents';
 import { buildCaseReportsQuery } from '@/shared/moderation/queries';

@@ -3,7 +3,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { CaseHeading } from '@/components/moderation/admin/CaseHeading';
-import { Card, EmptyState, Notice, PagedList, Skeleton, SkeletonGroup, Tag } from '@/components/ui';
+import {
+  Card,
+  EmptyState,
+  Notice,
+  PagedList,
+  RetryNotice,
+  Skeleton,
+  SkeletonGroup,
+  Tag,
+} from '@/components/ui';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { buildReportQueueQuery } from '@/shared/moderation/queries';
@@ -12,7 +21,7 @@ import { formatCount } from '@/shared/text/formatCount';
 
 function ReportCaseCard({ caseId }: { caseId: string }): ReactElement {
   const { data: reportCase, isLoading, error, retry } = useLiveDocument('reportCases', caseId);
-  if (error) return <Notice tone="warning" message={error} action={{ label: 'Retry', onPress: retry }} />;
+  if (error) return <RetryNotice message={error} onRetry={retry} />;
   if (isLoading) {
     return (
       <SkeletonGroup>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { StatementCard } from '@/components/moderation/disputes/StatementCard';
-import { ListStatus } from '@/components/trips/ListStatus';
-import { Notice, Section, Text } from '@/components/ui';
+import { ListStatus, Notice, Section, Text } from '@/components/ui';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { listRolesWithoutStatement } from '@/shared/moderation/disputes';
 import type { Dispute } from '@/shared/moderation/documents';

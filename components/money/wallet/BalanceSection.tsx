@@ -28,6 +28,7 @@ export function BalanceSection({
     <View className="gap-2">
       <View className="flex-row flex-wrap gap-2">
         <FigureTile
+          isHalfWidth
           label="Releasable"
           value={formatAmount(releasable, currency)}
           caption="Yours to withdraw"
@@ -35,6 +36,7 @@ export function BalanceSection({
           isEmphasized
         />
         <FigureTile
+          isHalfWidth
           label="Held"
           value={formatAmount(held, currency)}
           caption="In escrow"

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { FollowCountsRow } from '@/components/people/profile/FollowCountsRow';
-import { Notice, Tag, Text } from '@/components/ui';
+import { RetryNotice, Tag, Text } from '@/components/ui';
 import { useLiveDocument } from '@/hooks/data/useLiveDocument';
 
 /** The part of a profile that depends on its visibility. Mount it only for a viewer who may read it. */
@@ -12,9 +12,7 @@ export function MemberAbout({ memberId }: { memberId: string }): ReactElement {
   return (
     <View className="gap-3">
       <FollowCountsRow memberId={memberId} />
-      {error !== null && (
-        <Notice tone="warning" message={error} action={{ label: 'Retry', onPress: retry }} />
-      )}
+      {error !== null && <RetryNotice message={error} onRetry={retry} />}
       {bio !== '' && <Text>{bio}</Text>}
       {interests.length > 0 && (
         <View role="group" aria-label="Interests" className="flex-row flex-wrap gap-2">

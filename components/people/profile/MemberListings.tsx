@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { ListingCard } from '@/components/listings/ListingCard';
-import { ListStatus } from '@/components/trips/ListStatus';
-import { Rail, Section } from '@/components/ui';
+import { ListStatus, Rail, Section } from '@/components/ui';
 import { type LiveList, useLiveList } from '@/hooks/data/useLiveList';
 import type { Listing } from '@/shared/listings/documents';
 import { buildPublishedOffersQuery, buildPublishedRequestsQuery } from '@/shared/listings/queries';

@@ -2,11 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { MemberAvatar } from '@/components/people/MemberAvatar';
-import { ListStatus } from '@/components/trips/ListStatus';
-import { Card, Section, SegmentedControl, Stars, Text } from '@/components/ui';
+import { Card, ListStatus, Section, SegmentedControl, Stars, Text } from '@/components/ui';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
-import { useListPreview } from '@/hooks/trips/useListPreview';
+import { useListPreview } from '@/hooks/data/useListPreview';
 import { formatDate } from '@/shared/calendar/format';
 import type { DealRole, Rating } from '@/shared/deals/documents';
 import { buildLatestRatingQuery, buildRoleRatingsQuery } from '@/shared/people/queries';

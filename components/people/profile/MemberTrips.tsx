@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ListStatus } from '@/components/trips/ListStatus';
 import { TripCard } from '@/components/trips/TripCard';
-import { Section, Text } from '@/components/ui';
+import { ListStatus, Section, Text } from '@/components/ui';
 import { useLiveList } from '@/hooks/data/useLiveList';
-import { useListPreview } from '@/hooks/trips/useListPreview';
+import { useListPreview } from '@/hooks/data/useListPreview';
 import { buildPublishedTripsQuery } from '@/shared/trips/queries';
 
 export function MemberTrips({ memberId }: { memberId: string }): ReactElement {

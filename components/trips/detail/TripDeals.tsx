@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { DealCard } from '@/components/deals/DealCard';
-import { ListStatus } from '@/components/trips/ListStatus';
-import { Section } from '@/components/ui';
+import { ListStatus, Section } from '@/components/ui';
 import type { LiveList } from '@/hooks/data/useLiveList';
-import { useListPreview } from '@/hooks/trips/useListPreview';
+import { useListPreview } from '@/hooks/data/useListPreview';
 import type { Deal } from '@/shared/deals/documents';
 
 export function TripDeals({ deals }: { deals: LiveList<Deal> }): ReactElement | null {

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { ListStatus } from '@/components/trips/ListStatus';
 import { OfferCard } from '@/components/trips/OfferCard';
-import { Section } from '@/components/ui';
+import { ListStatus, Section } from '@/components/ui';
 import type { LiveList } from '@/hooks/data/useLiveList';
-import { useListPreview } from '@/hooks/trips/useListPreview';
+import { useListPreview } from '@/hooks/data/useListPreview';
 import type { ItemOffer } from '@/shared/listings/documents';
 
 export function TripOffers({ offers }: { offers: LiveList<ItemOffer> }): ReactElement | null {

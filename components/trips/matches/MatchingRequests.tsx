@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ListStatus } from '@/components/trips/ListStatus';
 import { RequestMatchCard } from '@/components/trips/matches/RequestMatchCard';
-import { Section, Text } from '@/components/ui';
-import { useListPreview } from '@/hooks/trips/useListPreview';
+import { ListStatus, Section, Text } from '@/components/ui';
+import { useListPreview } from '@/hooks/data/useListPreview';
 import { useMatchingRequests } from '@/hooks/trips/useMatches';
 import { LIMITS } from '@/shared/limits';
 import type { Trip } from '@/shared/trips/documents';

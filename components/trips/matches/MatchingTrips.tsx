@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ListStatus } from '@/components/trips/ListStatus';
 import { TripMatchCard } from '@/components/trips/matches/TripMatchCard';
-import { Section, Text } from '@/components/ui';
-import { useListPreview } from '@/hooks/trips/useListPreview';
+import { ListStatus, Section, Text } from '@/components/ui';
+import { useListPreview } from '@/hooks/data/useListPreview';
 import { useMatchingTrips } from '@/hooks/trips/useMatches';
 import { formatDay } from '@/shared/calendar/format';
 import type { ItemRequest } from '@/shared/listings/documents';

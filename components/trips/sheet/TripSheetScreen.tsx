@@ -7,8 +7,7 @@ import { MarkAllInTransitButton } from '@/components/trips/sheet/MarkAllInTransi
 import { MeetingsSection } from '@/components/trips/sheet/MeetingsSection';
 import { MoneySection } from '@/components/trips/sheet/MoneySection';
 import { TripRoute } from '@/components/trips/TripRoute';
-import { EmptyState, FigureTile, navigateBack, Notice, Screen } from '@/components/ui';
-import { ListStatus } from '@/components/trips/ListStatus';
+import { EmptyState, FigureTile, ListStatus, navigateBack, Notice, Screen } from '@/components/ui';
 import { useLiveList } from '@/hooks/data/useLiveList';
 import type { Trip } from '@/shared/trips/documents';
 import { buildTripSheetDealsQuery } from '@/shared/trips/queries';

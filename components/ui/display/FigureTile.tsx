@@ -10,6 +10,8 @@ interface FigureTileProps {
   caption?: string;
   icon?: IconName;
   isEmphasized?: boolean;
+  /** Set it on both tiles of a pair, to give them equal widths. */
+  isHalfWidth?: boolean;
 }
 
 /** A labelled number. Tiles in a `flex-row flex-wrap` parent share its width and wrap when a value is long. */
@@ -19,13 +21,15 @@ export function FigureTile({
   caption,
   icon,
   isEmphasized = false,
+  isHalfWidth = false,
 }: FigureTileProps): ReactElement {
   const labelTone = isEmphasized ? 'page' : 'secondary';
   return (
     <View
       accessible
       className={joinClasses(
-        'min-w-[28%] max-w-full grow gap-1 rounded-md border p-3',
+        'max-w-full grow gap-1 rounded-md border p-3',
+        isHalfWidth ? 'min-w-[48%]' : 'min-w-[31%]',
         isEmphasized ? 'border-accent bg-accent' : 'border-line bg-page',
       )}
     >

@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '@/components/ui/sheets/Sheet';
 import { DayCalendar } from '@/components/ui/fields/DayCalendar';
-import type { FieldProps } from '@/components/ui/fields/FieldFrame';
-import { SelectField } from '@/components/ui/fields/SelectField';
+import { type PickerProps, SelectField } from '@/components/ui/fields/SelectField';
 
 /** Every day is a 'YYYY-MM-DD' string. */
-interface DayFieldProps extends FieldProps {
+interface DayFieldProps extends PickerProps {
   /** `null` or an empty string while no day is selected. */
   value: string | null;
   onChange: (day: string) => void;

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
+import type { HostInstance } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/primitives/Icon';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
 import { Text } from '@/components/ui/primitives/Text';
@@ -6,7 +7,12 @@ import { Touchable } from '@/components/ui/primitives/Touchable';
 import { FieldFrame, type FieldProps } from '@/components/ui/fields/FieldFrame';
 import { getFieldBoxClasses } from '@/components/ui/fields/getFieldBoxClasses';
 
-interface SelectFieldProps extends FieldProps {
+export interface PickerProps extends FieldProps {
+  /** Lets a form focus this field as its first invalid one, rather than a text field further down. */
+  ref?: Ref<HostInstance>;
+}
+
+interface SelectFieldProps extends PickerProps {
   /** Display text of the selection; `null` or an empty string shows `placeholder`. */
   value: string | null;
   onPress: () => void;
@@ -21,6 +27,7 @@ export function SelectField({
   placeholder = 'Choose',
   icon = 'chevron-down',
   isDisabled = false,
+  ref,
   ...field
 }: SelectFieldProps): ReactElement {
   const hasValue = value !== null && value !== '';
@@ -28,6 +35,7 @@ export function SelectField({
   return (
     <FieldFrame {...field}>
       <Touchable
+        ref={ref}
         aria-label={`${field.label}: ${displayText}`}
         disabled={isDisabled}
         onPress={onPress}

@@ -3,10 +3,10 @@ import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/ui/controls/Button';
 import { ErrorState } from '@/components/ui/feedback/ErrorState';
-import { Notice } from '@/components/ui/feedback/Notice';
+import { RetryNotice } from '@/components/ui/feedback/RetryNotice';
 import { ListSkeleton, type ListLayout } from '@/components/ui/feedback/Skeleton';
 
-interface PagedListState<Item> {
+export interface PagedListState<Item> {
   items: readonly Item[];
   isLoading: boolean;
   error: string | null;
@@ -61,10 +61,7 @@ export function PagedList<Item>({
 
   function renderStatus(): ReactElement | null {
     if (error !== null && isEmpty) return <ErrorState message={error} onRetry={retry} />;
-    if (error !== null)
-      return (
-        <Notice tone="danger" message={error} action={{ label: 'Retry', onPress: retry }} className="m-4" />
-      );
+    if (error !== null) return <RetryNotice message={error} onRetry={retry} className="m-4" />;
     if (isLoading) return <ListSkeleton layout={layout} count={isEmpty ? 4 : 2} />;
     if (hasMore && loadMore)
       return <Button label="Show more" variant="quiet" onPress={loadMore} className="m-4" />;

@@ -1,6 +1,6 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
-import { useState, type ComponentProps, type ReactElement } from 'react';
-import { Animated, Platform, Pressable, type PressableProps } from 'react-native';
+import { useState, type ComponentProps, type ReactElement, type Ref } from 'react';
+import { Animated, type HostInstance, Platform, Pressable, type PressableProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { motion } from '@/constants/theme';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
@@ -15,6 +15,7 @@ const SpringPressable = Animated.createAnimatedComponent(StyledPressable);
 interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' | 'onPressOut'> {
   onPress: () => void;
   className?: string;
+  ref?: Ref<HostInstance>;
 }
 
 /** The base of every control: scales down while pressed and plays a light haptic on release. */

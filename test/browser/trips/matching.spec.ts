@@ -21,6 +21,11 @@ test('a traveler publishes a trip, sees a matching request and makes an offer', 
   await publishRequest(buyer, { title, originCountry: AUCKLAND.country, destination: HONOLULU });
   const { page } = await openMember({ route: '/trips/new' });
 
+  await test.step('an empty form focuses its first invalid field', async () => {
+    await page.getByRole('button', { name: 'Publish trip' }).click();
+    await expect(page.getByRole('button', { name: /^From:/ })).toBeFocused();
+  });
+
   await fillTripEditor(page, AUCKLAND, HONOLULU);
   await page.getByRole('button', { name: 'Publish trip' }).click();
   await expect(page.getByText('This trip can earn')).toBeVisible();
