@@ -175,6 +175,6 @@ export default defineConfig(
   { files: ['constants/theme.ts'], rules: { 'no-restricted-syntax': 'off' } },
   { files: TEST_FILES, rules: { 'no-restricted-syntax': ['error', unawaitedPropertyRestriction] } },
   // A Playwright fixture declares its dependencies by destructuring, even when it has none.
-  { files: ['test/browser/**'], rules: { 'no-empty-pattern': 'off' } },
+  { files: ['test/{browser,screens}/**'], rules: { 'no-empty-pattern': 'off' } },
   prettierConfig,
 );

@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { pressButton } from '@/test/browser/support/locators';
 
 export const OUTPUT_DIRECTORY = 'screens';
+export const LONG_NAME = 'Wolfeschlegelsteinhausen Bergerdorff-Montgomery';
 
 type PageAction = (page: Page) => Promise<void>;
 
@@ -15,4 +16,12 @@ export function createPressAction(buttonName: string | RegExp): PageAction {
 
 export function createSegmentAction(segmentName: string): PageAction {
   return (page) => page.getByRole('tab', { name: segmentName }).click();
+}
+
+export function createRadioAction(radioName: string): PageAction {
+  return (page) => page.getByRole('radio', { name: radioName }).click();
+}
+
+export function createSearchAction(text: string): PageAction {
+  return (page) => page.getByRole('searchbox').fill(text);
 }

@@ -5,7 +5,13 @@ import {
   continueEditor,
   fillPrices,
 } from '@/test/browser/listings/editorSteps';
-import { createPressAction, createSegmentAction, type ScreenCase } from '@/test/screens/screenCase';
+import {
+  createPressAction,
+  createRadioAction,
+  createSearchAction,
+  createSegmentAction,
+  type ScreenCase,
+} from '@/test/screens/screenCase';
 
 const { trips, requests, offerIds, dealIds, pastDealIds, disputeId, reportCaseId } = readSampleIds();
 const tripUrl = `/trips/${trips.kenjiToBuenosAires.id}`;
@@ -55,6 +61,10 @@ export const NEWCOMER_CASES: ScreenCase[] = [
   ['settings-delete', '/settings/delete-account'],
   ['trip-editor', '/trips/new'],
   ['offer-editor', '/offers/new'],
+  ['bank-payout-method', '/wallet/payout-method', createRadioAction('Bank')],
+  ['crypto-payout-method', '/wallet/payout-method', createRadioAction('Crypto')],
+  ['deletion-sheet', '/settings/delete-account', createPressAction('Delete my account')],
+  ['city-sheet', '/trips/new', createPressAction(/^From:/), createSearchAction('sao')],
   ['calendar-sheet', '/trips/new', createPressAction(/^Departure:/)],
   ['request-editor-errors', '/requests/new', continueEditor],
   [
@@ -63,6 +73,14 @@ export const NEWCOMER_CASES: ScreenCase[] = [
     (page) => completeItemStep(page, 'Yuzu marmalade'),
     completeRequestDeliveryStep,
     (page) => fillPrices(page, '24', '8'),
+  ],
+  [
+    'request-editor-preview',
+    '/requests/new',
+    createPressAction('Resume draft'),
+    continueEditor,
+    continueEditor,
+    continueEditor,
   ],
 ];
 
@@ -98,7 +116,11 @@ export const BUYER_CASES: ScreenCase[] = [
   ['create-sheet', '/', createPressAction('Create')],
   ['price-sheet', '/', createPressAction('Price')],
   ['country-sheet', '/', createPressAction('From')],
-  ['no-matches', '/', (page) => page.getByRole('searchbox').fill('xylophone')],
+  ['no-matches', '/', createSearchAction('xylophone')],
+  ['search-results', '/', createSearchAction('teapot'), createSegmentAction('For sale')],
+  ['category-sheet', '/', createPressAction('Category')],
+  ['sort-sheet', '/', createPressAction('Sort')],
+  ['people-search', '/people', createSearchAction('ken')],
 ];
 
 export const BANK_BUYER_CASES: ScreenCase[] = [
@@ -136,6 +158,7 @@ export const TRAVELER_CASES: ScreenCase[] = [
   ['cancel-sheet', `/deals/${dealIds.funded}`, createPressAction('Cancel deal')],
   ['code-entry', `/deals/${dealIds.inTransit}/scan-qr`, createPressAction('Type the code')],
   ['withdraw-sheet', '/wallet', createPressAction('Withdraw USD')],
+  ['past-deals', '/deals', createSegmentAction('Past')],
   ['payouts', '/wallet', createSegmentAction('Payouts')],
   ['suggestions', '/people', createSegmentAction('Suggested')],
 ];

@@ -4,11 +4,10 @@ import { expect, test } from '@/test/browser/support/fixtures';
 import { pressButton } from '@/test/browser/support/locators';
 import { captureScreens } from '@/test/screens/captureScreens';
 import { listClippedContent } from '@/test/screens/pageScripts';
+import { LONG_NAME } from '@/test/screens/screenCase';
 import * as cases from '@/test/screens/screenCases';
 import { createAccount } from '@/test/support/account';
 import { listUncoveredRouteFiles } from '@/test/support/routeFiles';
-
-const LONG_NAME = 'Wolfeschlegelsteinhausen Bergerdorff-Montgomery';
 
 async function signInAsSampleMember(page: Page, loginLabel: string): Promise<void> {
   await page.goto('/welcome');
