@@ -29,7 +29,7 @@ export function FigureTile({
       accessible
       className={joinClasses(
         'max-w-full grow gap-1 rounded-md border p-3',
-        isHalfWidth ? 'min-w-[48%]' : 'min-w-[31%]',
+        isHalfWidth ? 'min-w-[48%]' : 'min-w-[28%]',
         isEmphasized ? 'border-accent bg-accent' : 'border-line bg-page',
       )}
     >

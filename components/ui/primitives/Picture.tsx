@@ -1,6 +1,7 @@
 import { Image, type ImageSource } from 'expo-image';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/ui/primitives/Icon';
 import { joinClasses } from '@/components/ui/primitives/joinClasses';
 
 const FADE_DURATION_MS = 150;
@@ -16,8 +17,12 @@ interface PictureProps {
 }
 
 export function Picture({ source, label = '', fit = 'cover', className }: PictureProps): ReactElement {
+  // A list recycles this component for other photos, so the state names the one that failed.
+  const [failedUri, setFailedUri] = useState<string>();
+  const hasFailed = failedUri !== undefined && failedUri === source?.uri;
   return (
-    <View className={joinClasses('overflow-hidden bg-fill', className)}>
+    <View className={joinClasses('items-center justify-center overflow-hidden bg-fill', className)}>
+      {hasFailed && <Icon name="image-outline" size={24} tone="quiet" />}
       <Image
         source={source}
         recyclingKey={source?.uri}
@@ -25,6 +30,7 @@ export function Picture({ source, label = '', fit = 'cover', className }: Pictur
         accessibilityLabel={label}
         contentFit={fit}
         transition={FADE_DURATION_MS}
+        onError={() => setFailedUri(source?.uri)}
         style={StyleSheet.absoluteFill}
       />
     </View>
