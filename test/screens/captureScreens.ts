@@ -61,7 +61,7 @@ async function captureVariants(page: Page, screenName: string): Promise<void> {
 
 /** Opens, checks and captures each case. A failed check fails the test after the remaining cases have run. */
 export async function captureScreens(page: Page, groupName: string, cases: ScreenCase[]): Promise<void> {
-  let needsReload = false;
+  let needsReload = true;
   for (const [name, url, ...actions] of cases) {
     const screenName = `${groupName}-${name}`;
     await test.step(screenName, async () => {

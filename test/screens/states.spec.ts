@@ -105,9 +105,18 @@ test('admin states', async ({ buyer, traveler, moderator, openPage }) => {
 
   await captureScreens(await openPage(moderator), 'admin', [
     ['claimed-payout', '/admin?segment=moneyOut'],
-    ['chargeback', '/admin?segment=books', (page) => expectText(page, LONG_TITLE)],
+    [
+      'chargeback',
+      '/admin?segment=books',
+      (page) => page.getByText(/^Chargebacks/).click(),
+      (page) => expectText(page, LONG_TITLE),
+    ],
     ['export-sheet', '/admin?segment=books', createPressAction('Export for the accountant')],
-    ['operator-transfer-sheet', '/admin?segment=books', createPressAction('Record a transfer')],
+    [
+      'operator-transfer-sheet',
+      '/admin?segment=books',
+      (page) => page.getByText('Record a transfer').first().click(),
+    ],
   ]);
 });
 
