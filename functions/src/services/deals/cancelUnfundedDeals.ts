@@ -1,4 +1,6 @@
+import type { Backend } from '@/functions/src/backend';
 import { applyDealAction } from '@/functions/src/services/deals/applyDealAction';
+import { runBatches } from '@/functions/src/store/runBatches';
 import type { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import type { CancelReason, Deal, DealCancellation, DealSelector } from '@/shared/deals/documents';
 import {
@@ -10,6 +12,10 @@ import {
 import { UNFUNDED_STATES } from '@/shared/deals/states';
 import type { QuerySpec } from '@/shared/store/query';
 
+/** Bounds the time that one cancellation takes from a command or a sweep. The next sweep continues it. */
+const MAX_PAGES_PER_RUN = 10;
+const NEGOTIATION_ONLY_REASONS: CancelReason[] = ['rivalFunded', 'soldOut', 'tripCompleted'];
+
 function buildPageQuery(selector: DealSelector, afterId: string): QuerySpec<'deals'> {
   if ('requestId' in selector) return buildUnfundedRequestDealsQuery(selector.requestId, afterId);
   if ('offerId' in selector) return buildUnfundedOfferDealsQuery(selector.offerId, afterId);
@@ -20,16 +26,8 @@ function buildPageQuery(selector: DealSelector, afterId: string): QuerySpec<'dea
 function isCancellable(deal: Deal, { reason, createdAt }: DealCancellation): boolean {
   // A deal can be newer than the cancellation when its listing has reopened since.
   if (!UNFUNDED_STATES.includes(deal.state) || deal.createdAt > createdAt) return false;
-  switch (reason) {
-    case 'rivalFunded':
-    case 'soldOut':
-    case 'tripCompleted':
-      return deal.state === 'negotiating';
-    case 'requestExpired':
-      return deal.paymentStatus !== 'pending';
-    default:
-      return true;
-  }
+  if (NEGOTIATION_ONLY_REASONS.includes(reason)) return deal.state === 'negotiating';
+  return reason !== 'requestExpired' || deal.paymentStatus !== 'pending';
 }
 
 /** Cancels `agreed` deals one at a time, since several may return stock to one offer or weight to one trip. */
@@ -56,19 +54,27 @@ async function cancelNextPage(unit: UnitOfWork, cancellation: DealCancellation):
   return !afterId;
 }
 
-/** Cancels one page of the unfunded deals of a listing, trip or member. The sweep cancels any others. */
+/** Cancels the next pages of a stored cancellation, each in a transaction of its own. */
+export function continueCancellation(backend: Backend, now: number, id: string): Promise<void> {
+  return runBatches(backend, now, MAX_PAGES_PER_RUN, async (unit) => {
+    const cancellation = await unit.get('dealCancellations', id);
+    const isComplete = !cancellation || (await cancelNextPage(unit, cancellation));
+    if (isComplete) unit.delete('dealCancellations', id);
+    return isComplete;
+  });
+}
+
+/**
+ * Cancels one page of the unfunded deals of a listing, trip or member. Further pages follow after the commit
+ * if they may hold a payable deal. Otherwise they wait for the sweep.
+ */
 export async function cancelUnfundedDeals(
   unit: UnitOfWork,
   selector: DealSelector,
   reason: CancelReason,
 ): Promise<void> {
-  await cancelNextPage(unit, { id: unit.createId(), selector, reason, afterId: '', createdAt: unit.now });
-}
-
-/** Cancels the next page of a stored cancellation. Resolves to true once nothing is left. */
-export async function continueCancellation(unit: UnitOfWork, id: string): Promise<boolean> {
-  const cancellation = await unit.get('dealCancellations', id);
-  const isComplete = !cancellation || (await cancelNextPage(unit, cancellation));
-  if (isComplete) unit.delete('dealCancellations', id);
-  return isComplete;
+  const id = unit.createId();
+  const isComplete = await cancelNextPage(unit, { id, selector, reason, afterId: '', createdAt: unit.now });
+  if (isComplete || NEGOTIATION_ONLY_REASONS.includes(reason)) return;
+  unit.afterCommit(() => continueCancellation(unit.backend, unit.now, id));
 }

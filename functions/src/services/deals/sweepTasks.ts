@@ -2,13 +2,9 @@ import { applyDealAction } from '@/functions/src/services/deals/applyDealAction'
 import { continueCancellation } from '@/functions/src/services/deals/cancelUnfundedDeals';
 import { openOverdueDispute } from '@/functions/src/services/moderation/disputes/openDispute';
 import { createSweepTask, type SweepTask } from '@/functions/src/services/sweepTask';
-import { runBatches } from '@/functions/src/store/runBatches';
 import { UnitOfWork } from '@/functions/src/store/unitOfWork';
 import { buildDealCancellationsQuery, buildDueDealsQuery } from '@/shared/deals/queries';
 import { getDealTimer } from '@/shared/deals/timer';
-
-/** Bounds the time that one cancellation takes from a sweep. The next sweep continues it. */
-const MAX_CANCELLATION_PAGES_PER_RUN = 25;
 
 async function runDealTimer(unit: UnitOfWork, dealId: string): Promise<void> {
   const timer = getDealTimer(await unit.require('deals', dealId));
@@ -21,8 +17,7 @@ export const dealSweepTasks: SweepTask[] = [
   createSweepTask({
     name: 'continueDealCancellations',
     buildQuery: buildDealCancellationsQuery,
-    processDocument: (backend, now, { id }) =>
-      runBatches(backend, now, MAX_CANCELLATION_PAGES_PER_RUN, (unit) => continueCancellation(unit, id)),
+    processDocument: (backend, now, { id }) => continueCancellation(backend, now, id),
   }),
   createSweepTask({
     name: 'runDealTimers',
