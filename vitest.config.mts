@@ -28,6 +28,7 @@ export default defineConfig({
           // Each test has a project of its own, so files can share one import of the server and the SDKs.
           isolate: false,
           restoreMocks: true,
+          globalSetup: ['test/support/requireEmulator.ts'],
           setupFiles: ['test/support/emulatorEnvironment.ts'],
           testTimeout: EMULATOR_TIMEOUT_MS,
           hookTimeout: EMULATOR_TIMEOUT_MS,
