@@ -28,8 +28,9 @@ async function buildFunctions(): Promise<void> {
   checkReleaseSources(outfile, Object.keys(metafile.inputs));
 }
 
-async function buildApp(): Promise<void> {
-  await runProgram('expo', ['export', '--platform', 'all', '--source-maps', '--output-dir', 'dist']);
+async function buildApp(platforms: string[]): Promise<void> {
+  const platformArgs = platforms.flatMap((platform) => ['--platform', platform]);
+  await runProgram('expo', ['export', ...platformArgs, '--source-maps', '--output-dir', 'dist']);
   const sourceMapPaths = globSync('dist/_expo/static/js/**/*.map');
   if (sourceMapPaths.length === 0) throw new ScriptError('expo export wrote no source maps to dist/.');
   for (const sourceMapPath of sourceMapPaths) {
@@ -38,9 +39,10 @@ async function buildApp(): Promise<void> {
   }
 }
 
-// `npm run build -- functions` skips the app. A deploy of the functions runs it.
+// `npm run build -- ios web` builds only the named targets. A deploy builds `functions`.
 void runScript(async () => {
-  const targetNames = selectNames(['functions', 'app']);
+  const targetNames = selectNames(['functions', 'ios', 'android', 'web']);
   if (targetNames.includes('functions')) await buildFunctions();
-  if (targetNames.includes('app')) await buildApp();
+  const platforms = targetNames.filter((name) => name !== 'functions');
+  if (platforms.length > 0) await buildApp(platforms);
 });

@@ -19,12 +19,19 @@ async function runBrowserTests(): Promise<void> {
   await runProgram('playwright', ['test']);
 }
 
+/** Loads the whole app and runs no test, so that Jest transforms it while the other suites leave a core idle. */
+function warmUpJestCache(): Promise<void> {
+  return runProgram('jest', ['test/native/routes/routes.test.tsx', '--testNamePattern', '^$'], {
+    isBackground: true,
+  });
+}
+
 const SUITES: Record<string, Suite> = {
   unit: { run: () => runProgram('vitest', ['run', '--project', 'unit']) },
   functions: { run: () => runProgram('vitest', ['run', '--project', 'functions']) },
   rules: { run: () => runProgram('vitest', ['run', '--project', 'rules']) },
-  native: { run: () => runProgram('jest', []) },
   browser: { prepare: serveWebExport, run: runBrowserTests },
+  native: { prepare: warmUpJestCache, run: () => runProgram('jest', []) },
 };
 
 // `npm test -- rules browser` runs only the named suites.

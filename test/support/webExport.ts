@@ -16,7 +16,7 @@ export async function serveWebExport(projectDirectory = devAppDirectory, port = 
   const root = path.join(stackDirectory, 'web', path.basename(projectDirectory));
   await runProgram('expo', ['export', '--platform', 'web', '--output-dir', root], {
     cwd: projectDirectory,
-    isSilent: true,
+    isBackground: true,
   });
   const app = new Hono()
     .on('GET', IMMUTABLE_PATHS, (context, next) => {
