@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { MemberAvatar } from '@/components/people/MemberAvatar';
-import { Text, Touchable } from '@/components/ui';
+import { Text, Touchable, WrapItem } from '@/components/ui';
 import { useMemberCard } from '@/hooks/people/useMemberCard';
 import { formatRating } from '@/shared/people/formatRating';
 import { getCountryName } from '@/shared/places/countries';
@@ -20,10 +20,9 @@ interface MemberActionRowProps {
 
 export function MemberActionRow({ memberId, subtitle, children }: MemberActionRowProps): ReactElement {
   const { user, name } = useMemberCard(memberId);
-  const { fontScale } = useWindowDimensions();
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3 px-4 py-1">
-      <View className="shrink grow" style={{ flexBasis: MIN_MEMBER_WIDTH * fontScale }}>
+      <WrapItem baseWidth={MIN_MEMBER_WIDTH}>
         <Touchable
           role="link"
           onPress={() => router.push(`/people/${memberId}`)}
@@ -37,7 +36,7 @@ export function MemberActionRow({ memberId, subtitle, children }: MemberActionRo
             </Text>
           </View>
         </Touchable>
-      </View>
+      </WrapItem>
       {/* The key resets the buttons' state when the list recycles this row for another member. */}
       <View key={memberId} className="max-w-full flex-row flex-wrap justify-end gap-2">
         {children}

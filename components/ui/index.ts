@@ -44,6 +44,7 @@ export { Rail } from '@/components/ui/layout/Rail';
 export { RowGroup } from '@/components/ui/layout/RowGroup';
 export { Screen } from '@/components/ui/layout/Screen';
 export { Section } from '@/components/ui/layout/Section';
+export { WrapItem } from '@/components/ui/layout/WrapItem';
 export { Icon, type IconName } from '@/components/ui/primitives/Icon';
 export { joinClasses } from '@/components/ui/primitives/joinClasses';
 export { Picture } from '@/components/ui/primitives/Picture';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { OpenDealButton } from '@/components/deals/terms/OpenDealButton';
-import { Button } from '@/components/ui';
+import { Button, WrapItem } from '@/components/ui';
 import { getChatLink } from '@/shared/chat/thread';
 import type { Listing } from '@/shared/listings/documents';
 import { getListingOwnerId } from '@/shared/listings/listing';
@@ -16,8 +16,6 @@ interface VisitorActionsProps {
 }
 
 export function VisitorActions({ listing, isAvailable }: VisitorActionsProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-
   function openChat(): void {
     const pathname = getChatLink({ recipientId: getListingOwnerId(listing) });
     router.push({ pathname, params: { subject: listing.title } });
@@ -27,9 +25,9 @@ export function VisitorActions({ listing, isAvailable }: VisitorActionsProps): R
     <View className="flex-row flex-wrap items-start gap-2">
       <Button label="Message" variant="secondary" className="grow" onPress={openChat} />
       {isAvailable && (
-        <View className="shrink grow-[3]" style={{ flexBasis: MIN_DEAL_BUTTON_WIDTH * fontScale }}>
+        <WrapItem baseWidth={MIN_DEAL_BUTTON_WIDTH} flexGrow={3}>
           <OpenDealButton listing={listing} />
-        </View>
+        </WrapItem>
       )}
     </View>
   );
